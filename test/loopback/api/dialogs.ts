@@ -1,0 +1,84 @@
+// The chat list, with its pins and drafts.
+import type { tl } from '@mtcute/core';
+import { now } from '../clock';
+import { push } from '../events';
+import { historyOf, idOf, type Message } from '../model';
+import type { Out } from '../mtproto/tl';
+import { refuse } from '../rpcError';
+import { dialogsView, stateView } from '../views/dialogs';
+import { peerView } from '../views/peers';
+import type { Handlers } from './handlers';
+
+export const dialogs: Handlers = {
+  'messages.getDialogs'(
+    { folderId, offsetDate, offsetId, limit },
+    { world, me },
+  ) {
+    const chats = folderId
+      ? []
+      : world.chatsOf(me).filter(chat => !me.pinnedChats.includes(chat));
+    const tops = chats.flatMap(chat => historyOf(chat, me).slice(-1));
+    const compare = (message: Message, date: number, id: number) =>
+      message.date - date || idOf(message, me) - id;
+    const page = tops
+      .filter(
+        message => !offsetDate || compare(message, offsetDate, offsetId) < 0,
+      )
+      .sort((a, b) => compare(b, a.date, idOf(a, me)))
+      .slice(0, limit)
+      .map(message => message.chat);
+    return {
+      _: 'messages.dialogsSlice',
+      count: tops.length,
+      ...dialogsView(me, page),
+    };
+  },
+
+  'messages.getPinnedDialogs': ({ folderId }, { me }) => ({
+    _: 'messages.peerDialogs',
+    ...dialogsView(me, folderId ? [] : me.pinnedChats),
+    state: stateView(me),
+  }),
+
+  'messages.getPeerDialogs'({ peers }, { world, me }) {
+    const chats = peers.flatMap(input =>
+      'peer' in input ? world.chat(input.peer, me) : [],
+    );
+    return {
+      _: 'messages.peerDialogs',
+      ...dialogsView(me, chats),
+      state: stateView(me),
+    };
+  },
+
+  'messages.toggleDialogPin'({ peer: input, pinned }, { world, me, device }) {
+    const chat =
+      'peer' in input
+        ? world.chat(input.peer, me)
+        : refuse(400, 'PEER_ID_INVALID');
+    const others = me.pinnedChats.filter(other => other !== chat);
+    me.pinnedChats = pinned ? [chat, ...others] : others;
+    const peer = { _: 'dialogPeer', peer: peerView(chat, me) } as const;
+    push(me, chat, { _: 'updateDialogPinned', pinned, peer }, device);
+    return true;
+  },
+
+  'messages.saveDraft'(
+    { peer, message, entities, replyTo },
+    { world, me, device },
+  ) {
+    const chat = world.chat(peer, me);
+    const draft: Out<tl.TypeDraftMessage> =
+      message || replyTo
+        ? { _: 'draftMessage', message, entities, replyTo, date: now() }
+        : { _: 'draftMessageEmpty', date: now() };
+    chat.drafts.set(me, draft);
+    push(
+      me,
+      chat,
+      { _: 'updateDraftMessage', peer: peerView(chat, me), draft },
+      device,
+    );
+    return true;
+  },
+};

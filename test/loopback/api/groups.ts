@@ -1,0 +1,123 @@
+import { post, updatesView } from '../events';
+import { randomLong } from '../mtproto/crypto';
+import { refuse } from '../rpcError';
+import { pinnedMessageId, readStateView } from '../views/dialogs';
+import { notifySettings, peerView, peersView, userView } from '../views/peers';
+import type { Handlers } from './handlers';
+
+const availableReactions = { _: 'chatReactionsAll' } as const;
+
+export const groups: Handlers = {
+  'messages.createChat'({ users, title }, call) {
+    const { world, me } = call;
+    const members = [me, ...users.map(input => world.user(input, me))];
+    const chat = world.addChat('group', members, { title });
+    const action = {
+      _: 'messageActionChatCreate' as const,
+      title,
+      users: members.map(user => user.id),
+    };
+    // TDLib wants an updateMessageID here although it sent no random id.
+    const updates = post(call, chat, { action }, randomLong());
+    return {
+      _: 'messages.invitedUsers',
+      updates: updatesView(me, chat, updates),
+    };
+  },
+
+  'messages.getFullChat'({ chatId }, { world, me }) {
+    const chat = world.chat({ _: 'inputPeerChat', chatId }, me);
+    return {
+      _: 'messages.chatFull',
+      ...peersView(me, [chat]),
+      fullChat: {
+        _: 'chatFull',
+        id: chatId,
+        notifySettings,
+        availableReactions,
+        pinnedMsgId: pinnedMessageId(chat, me),
+        participants: {
+          _: 'chatParticipants',
+          chatId,
+          version: 1,
+          participants: [...chat.members].map(user =>
+            user === chat.creator
+              ? { _: 'chatParticipantCreator', userId: user.id }
+              : {
+                  _: 'chatParticipant',
+                  userId: user.id,
+                  inviterId: chat.creator.id,
+                  date: chat.date,
+                },
+          ),
+        },
+      },
+    };
+  },
+
+  'contacts.search'({ q }, { world, me }) {
+    const found = [...world.chats.values()].filter(
+      ({ title, username }) =>
+        username &&
+        `${title} ${username}`.toLowerCase().includes(q.toLowerCase()),
+    );
+    const peers = (isJoined: boolean) =>
+      found
+        .filter(chat => chat.members.has(me) === isJoined)
+        .map(chat => peerView(chat, me));
+    return {
+      _: 'contacts.found',
+      myResults: peers(true),
+      results: peers(false),
+      ...peersView(me, found),
+    };
+  },
+
+  'channels.getChannels'({ id }, { world, me }) {
+    const chats = id.map(input => world.chat(input, me));
+    return { _: 'messages.chats', chats: peersView(me, chats).chats };
+  },
+
+  'channels.getFullChannel'({ channel }, { world, me }) {
+    const chat = world.chat(channel, me);
+    return {
+      _: 'messages.chatFull',
+      ...peersView(me, [chat]),
+      fullChat: {
+        _: 'channelFull',
+        id: chat.id,
+        pts: chat.pts,
+        participantsCount: chat.members.size,
+        ...readStateView(chat, me),
+        chatPhoto: { _: 'photoEmpty' },
+        notifySettings,
+        availableReactions,
+      },
+    };
+  },
+
+  'channels.joinChannel'({ channel }, { world, me }) {
+    const chat = world.chat(channel, me);
+    chat.members.add(me);
+    chat.readUpTo.set(me, chat.lastMessageId);
+    const updates = updatesView(me, chat, [
+      { _: 'updateChannel', channelId: chat.id },
+    ]);
+    return { _: 'messages.chatInviteJoinResultOk', updates };
+  },
+
+  'channels.getParticipant'({ channel }, { world, me }) {
+    const chat = world.chat(channel, me);
+    if (!chat.members.has(me)) refuse(400, 'USER_NOT_PARTICIPANT');
+    return {
+      _: 'channels.channelParticipant',
+      participant: {
+        _: 'channelParticipantSelf',
+        userId: me.id,
+        inviterId: me.id,
+        date: chat.date,
+      },
+      users: [userView(me, me)],
+    };
+  },
+};

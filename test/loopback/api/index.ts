@@ -1,0 +1,52 @@
+import type { Query } from '../mtproto/endpoint';
+import { refuse } from '../rpcError';
+import { auth } from './auth';
+import { background } from './background';
+import { config } from './config';
+import { dialogs } from './dialogs';
+import { files } from './files';
+import { groups } from './groups';
+import type { Call, GuestCall, Handlers } from './handlers';
+import { history } from './history';
+import { interactions } from './interactions';
+import { messages } from './messages';
+import { password } from './password';
+import { reading } from './reading';
+import { secretChats } from './secretChats';
+import { stickers } from './stickers';
+import { updates } from './updates';
+import { users } from './users';
+
+type Routes<Context> = Partial<
+  Record<string, (query: Query, call: Context) => unknown>
+>;
+
+const routesOf = <Context>(...areas: Handlers<Context>[]): Routes<Context> =>
+  Object.assign({}, ...areas);
+
+const forGuests = routesOf<GuestCall>(auth, config, password);
+const forUsers = routesOf<Call>(
+  background,
+  dialogs,
+  files,
+  groups,
+  history,
+  interactions,
+  messages,
+  reading,
+  secretChats,
+  stickers,
+  updates,
+  users,
+);
+
+export function route(query: Query, call: GuestCall) {
+  const open = forGuests[query._];
+  if (open) return open(query, call);
+  const handler = forUsers[query._];
+  if (!handler) throw new Error(`${query._} is not implemented`);
+  return handler(query, {
+    ...call,
+    me: call.device.user ?? refuse(401, 'AUTH_KEY_UNREGISTERED'),
+  });
+}

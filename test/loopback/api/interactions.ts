@@ -1,0 +1,54 @@
+// What people do to a message: pin, react and vote.
+import { broadcast, emit, post, updatesView } from '../events';
+import { idOf } from '../model';
+import { refuse } from '../rpcError';
+import { pollView, reactionsView } from '../views/messages';
+import { peerView } from '../views/peers';
+import type { Handlers } from './handlers';
+
+export const interactions: Handlers = {
+  'messages.updatePinnedMessage'({ peer, id, unpin }, call) {
+    const message = call.world.message(peer, id, call.me);
+    const { chat } = message;
+    message.isPinned = !unpin;
+    const updates = emit(call, chat, user => ({
+      _: 'updatePinnedMessages',
+      pinned: !unpin,
+      peer: peerView(chat, user),
+      messages: [idOf(message, user)],
+    }));
+    if (!unpin)
+      updates.push(
+        ...post(call, chat, {
+          action: { _: 'messageActionPinMessage' },
+          replyTo: message,
+        }),
+      );
+    return updatesView(call.me, chat, updates);
+  },
+
+  'messages.sendReaction'({ peer, msgId, reaction: [reaction] = [] }, call) {
+    const message = call.world.message(peer, msgId, call.me);
+    if (reaction?._ === 'reactionEmoji')
+      message.reactions.set(call.me, reaction.emoticon);
+    else message.reactions.delete(call.me);
+    return broadcast(call, message.chat, user => ({
+      _: 'updateMessageReactions',
+      peer: peerView(message.chat, user),
+      msgId: idOf(message, user),
+      reactions: reactionsView(message, user),
+    }));
+  },
+
+  'messages.sendVote'({ peer, msgId, options }, call) {
+    const { chat, poll } = call.world.message(peer, msgId, call.me);
+    if (!poll) refuse(400, 'MESSAGE_ID_INVALID');
+    if (options.length) poll.votes.set(call.me, options);
+    else poll.votes.delete(call.me);
+    return broadcast(call, chat, user => ({
+      _: 'updateMessagePoll',
+      pollId: poll.definition.id,
+      ...pollView(poll, user),
+    }));
+  },
+};

@@ -1,0 +1,1 @@
+export const now = () => Math.floor(Date.now() / 1000);

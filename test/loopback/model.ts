@@ -1,0 +1,116 @@
+import type { tl } from '@mtcute/core';
+import type { Session } from './mtproto/session';
+import type { Out } from './mtproto/tl';
+
+export type Update = Out<tl.TypeUpdate>;
+
+/**
+ * The owner of a numbering of messages and events (pts). As on Telegram, a
+ * channel or supergroup has one for everybody; elsewhere each user has their own.
+ */
+export interface Box {
+  pts: number;
+  lastMessageId: number;
+  log: { pts: number; viewFor(user: User): Update }[];
+}
+
+export interface Profile {
+  firstName: string;
+  lastName?: string;
+  username?: string;
+  /** Digits only. Bots have none. */
+  phone?: string;
+  password?: string;
+  passwordHint?: string;
+  /** What the account is asked for in place of an ordinary login code. */
+  signInDemand?: 'email' | 'payment';
+  botCommands?: { command: string; description: string }[];
+}
+
+export interface User extends Profile, Box {
+  id: number;
+  accessHash: bigint;
+  loginEmail?: string;
+  devices: Set<Device>;
+  contacts: Set<User>;
+  pinnedChats: Chat[];
+  /** The answer to each send, by its random id. */
+  sends: Map<bigint, Update[]>;
+  qts: number;
+  secretLog: { qts: number; message: Out<tl.TypeEncryptedMessage> }[];
+}
+
+/** One permanent auth key. */
+export interface Device {
+  user?: User;
+  /** Gave the right code and still owes the password. */
+  candidate?: User;
+  checkPassword?: (id: bigint, A: Buffer, proof: Buffer) => boolean;
+  updateSession?: Session;
+}
+
+export type ChatKind = 'private' | 'group' | 'supergroup' | 'channel';
+
+export interface Chat extends Box {
+  kind: ChatKind;
+  id: number;
+  accessHash: bigint;
+  title?: string;
+  username?: string;
+  date: number;
+  creator: User;
+  members: Set<User>;
+  /** Authors of forwarded messages, who must travel with the chat. */
+  quotedAuthors: Set<User>;
+  messages: Message[];
+  readUpTo: Map<User, number>;
+  drafts: Map<User, Out<tl.TypeDraftMessage>>;
+}
+
+export interface Poll {
+  definition: Out<tl.RawPoll>;
+  options: Buffer[];
+  votes: Map<User, Buffer[]>;
+}
+
+export interface Content {
+  text?: string;
+  entities?: Out<tl.TypeMessageEntity>[];
+  media?: Out<tl.TypeMessageMedia>;
+  action?: Out<tl.TypeMessageAction>;
+  poll?: Poll;
+  replyTo?: Message;
+  original?: Message;
+  date?: number;
+}
+
+export interface Message extends Content {
+  chat: Chat;
+  ids: Map<Box, number>;
+  from: User;
+  date: number;
+  editDate?: number;
+  isPinned?: boolean;
+  reactions: Map<User, string>;
+  deletedFor: Set<User>;
+}
+
+export interface SecretChat {
+  id: number;
+  accessHash: bigint;
+  date: number;
+  adminId: number;
+  participantId: number;
+}
+
+export const hasOwnBox = (chat: Chat) =>
+  chat.kind === 'channel' || chat.kind === 'supergroup';
+
+/** 0 when the user was not there to receive the message. */
+export const idOf = (message: Message, user: User) =>
+  message.ids.get(hasOwnBox(message.chat) ? message.chat : user) ?? 0;
+
+export const historyOf = (chat: Chat, user: User) =>
+  chat.messages.filter(
+    message => idOf(message, user) && !message.deletedFor.has(user),
+  );

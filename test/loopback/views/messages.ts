@@ -1,0 +1,77 @@
+// Messages as one user sees them.
+import type { tl } from '@mtcute/core';
+import { idOf, type Message, type Poll, type User } from '../model';
+import type { Out } from '../mtproto/tl';
+import { peerUser, peerView } from './peers';
+
+export function reactionsView(
+  { reactions }: Message,
+  me: User,
+): Out<tl.RawMessageReactions> {
+  const all = [...reactions.values()];
+  return {
+    _: 'messageReactions',
+    results: [...new Set(all)].map(emoticon => ({
+      _: 'reactionCount',
+      reaction: { _: 'reactionEmoji', emoticon },
+      count: all.filter(each => each === emoticon).length,
+      chosenOrder: reactions.get(me) === emoticon ? 0 : undefined,
+    })),
+  };
+}
+
+export function pollView({ definition, options, votes }: Poll, me: User) {
+  const includes = (vote: Buffer[] = [], option: Buffer) =>
+    vote.some(each => each.equals(option));
+  const results: Out<tl.RawPollResults> = {
+    _: 'pollResults',
+    totalVoters: votes.size,
+    results: votes.has(me)
+      ? options.map(option => ({
+          _: 'pollAnswerVoters',
+          option,
+          chosen: includes(votes.get(me), option),
+          recentVoters: [],
+          voters: [...votes.values()].filter(vote => includes(vote, option))
+            .length,
+        }))
+      : undefined,
+  };
+  return { poll: definition, results };
+}
+
+export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
+  const { chat, from, replyTo, original, action, poll } = message;
+  const post = chat.kind === 'channel';
+  const isSaved = chat.kind === 'private' && chat.members.size === 1;
+  const common = {
+    id: idOf(message, me),
+    peerId: peerView(chat, me),
+    fromId: post ? undefined : peerUser(from),
+    out: from === me && !isSaved,
+    savedPeerId: isSaved ? peerUser(me) : undefined,
+    post,
+    date: message.date,
+    replyTo:
+      replyTo &&
+      ({ _: 'messageReplyHeader', replyToMsgId: idOf(replyTo, me) } as const),
+  };
+  if (action) return { _: 'messageService', ...common, action };
+  return {
+    _: 'message',
+    ...common,
+    message: message.text,
+    entities: message.entities,
+    editDate: message.editDate,
+    pinned: message.isPinned,
+    media: poll
+      ? { _: 'messageMediaPoll', ...pollView(poll, me) }
+      : message.media,
+    reactions: message.reactions.size ? reactionsView(message, me) : undefined,
+    fwdFrom: original && {
+      _: 'messageFwdHeader',
+      fromId: peerUser(original.from),
+      date: original.date,
+    },
+  };
+}

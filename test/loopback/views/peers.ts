@@ -1,0 +1,70 @@
+// Users and chats as one user sees them.
+import type { tl } from '@mtcute/core';
+import { hasOwnBox, type Chat, type User } from '../model';
+import type { Out } from '../mtproto/tl';
+
+const FOREVER = 2 ** 31 - 1;
+
+export const notifySettings = { _: 'peerNotifySettings' } as const;
+
+export const peerUser = (user: User) =>
+  ({ _: 'peerUser', userId: user.id }) as const;
+
+export function peerView(chat: Chat, me: User): Out<tl.TypePeer> {
+  if (hasOwnBox(chat)) return { _: 'peerChannel', channelId: chat.id };
+  if (chat.kind === 'group') return { _: 'peerChat', chatId: chat.id };
+  return peerUser([...chat.members].find(user => user !== me) ?? me);
+}
+
+export const userView = (user: User, me: User): Out<tl.RawUser> => ({
+  _: 'user',
+  id: user.id,
+  accessHash: user.accessHash,
+  firstName: user.firstName,
+  lastName: user.lastName,
+  username: user.username,
+  phone: user.phone,
+  self: user === me,
+  contact: me.contacts.has(user),
+  bot: Boolean(user.botCommands),
+  botInfoVersion: user.botCommands && 1,
+});
+
+function chatView(chat: Chat, me: User): Out<tl.TypeChat> {
+  const common = {
+    id: chat.id,
+    title: chat.title,
+    date: chat.date,
+    photo: { _: 'chatPhotoEmpty' },
+    creator: chat.creator === me,
+    left: !chat.members.has(me),
+    participantsCount: chat.members.size,
+    defaultBannedRights:
+      chat.kind === 'channel'
+        ? undefined
+        : ({ _: 'chatBannedRights', untilDate: FOREVER } as const),
+  } as const;
+  if (chat.kind === 'group') return { _: 'chat', ...common, version: 1 };
+  return {
+    _: 'channel',
+    ...common,
+    broadcast: chat.kind === 'channel',
+    megagroup: chat.kind === 'supergroup',
+    accessHash: chat.accessHash,
+    username: chat.username,
+  };
+}
+
+/** The `users` and `chats` that must travel with anything that mentions them. */
+export function peersView(me: User, chats: Chat[]) {
+  const people = chats.flatMap(chat => [
+    ...(chat.kind === 'channel' ? [] : chat.members),
+    ...chat.quotedAuthors,
+  ]);
+  return {
+    users: [...new Set(people)].map(user => userView(user, me)),
+    chats: [...new Set(chats)]
+      .filter(chat => chat.kind !== 'private')
+      .map(chat => chatView(chat, me)),
+  };
+}
