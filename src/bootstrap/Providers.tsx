@@ -1,0 +1,75 @@
+import { useEffect, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { Appearance, Platform, useColorScheme } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ErrorState } from '../components/ErrorState';
+import { Screen } from '../components/Screen';
+import { useStoreSelector } from '../hooks/store';
+import { useMidnightRefresh } from '../hooks/useMidnightRefresh';
+import { i18n } from '../i18n';
+import type { AppStore } from '../redux/store';
+import { ThemeContext, themes } from '../theme/useTheme';
+
+function ChosenTheme({ children }: { children: ReactNode }) {
+  const appearance = useStoreSelector(state => state.settings.appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => {
+    // The keyboard and system bars follow this, not our theme.
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
+  return (
+    <ThemeContext
+      value={themes[appearance === 'system' ? systemScheme : appearance]}
+    >
+      {children}
+    </ThemeContext>
+  );
+}
+
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ErrorState
+        title={t('crash.title')}
+        reason={t('crash.reason')}
+        onRetry={resetErrorBoundary}
+      />
+    </Screen>
+  );
+}
+
+function Calendar() {
+  useMidnightRefresh();
+  return null;
+}
+
+export function Providers({
+  store,
+  children,
+}: {
+  store: AppStore;
+  children: ReactNode;
+}) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Provider store={store}>
+        <Calendar />
+        <I18nextProvider i18n={i18n}>
+          <ChosenTheme>
+            <ErrorBoundary FallbackComponent={Crashed}>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </ErrorBoundary>
+          </ChosenTheme>
+        </I18nextProvider>
+      </Provider>
+    </SafeAreaProvider>
+  );
+}

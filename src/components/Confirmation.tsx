@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, Text } from 'react-native';
+import { gutter, type } from '../theme/tokens';
+import { themedStyles } from '../theme/useTheme';
+import { Button } from './Button';
+
+interface Props {
+  title: string;
+  warning: string;
+  choices: { label: string; onPress(): void }[];
+  onCancel(): void;
+}
+
+/** The content of a sheet that asks before something is lost. */
+export function Confirmation({ title, warning, choices, onCancel }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Text role="heading" style={styles.title}>
+        {title}
+      </Text>
+      <Text style={styles.warning}>{warning}</Text>
+      {choices.map(choice => (
+        <Button key={choice.label} kind="danger" {...choice} />
+      ))}
+      <Button kind="link" label={t('common.cancel')} onPress={onCancel} />
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  content: { paddingHorizontal: gutter.list, paddingVertical: 12, gap: 8 },
+  title: { ...type.title, color: colors.text, textAlign: 'center' },
+  warning: {
+    ...type.body,
+    color: colors.muted,
+    textAlign: 'center',
+    marginBottom: 12,
+  },
+}));

@@ -1,0 +1,94 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLingering } from '../hooks/useLingering';
+import { motion, radius } from '../theme/tokens';
+import { themedStyles } from '../theme/useTheme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  isOpen: boolean;
+  label: string;
+  onClose(): void;
+  /** Keeps the full height whatever the content, for a list that is filtered. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+const RISE = 64;
+
+export function Sheet({ isOpen, label, onClose, isTall, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const isShown = useLingering(isOpen, motion.outMs);
+  const presence = useSharedValue(0);
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+    presence.set(
+      withTiming(isOpen ? 1 : 0, {
+        duration: isOpen ? motion.inMs : motion.outMs,
+      }),
+    );
+  }, [isOpen, presence]);
+  const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
+  const rise = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - presence.get()) * RISE }],
+  }));
+
+  if (!isShown) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Animated.View style={[styles.scrim, !isOpen && styles.leaving, fade]}>
+        <Touchable
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            isTall && styles.tall,
+            { paddingBottom: bottom },
+            rise,
+          ]}
+        >
+          <View style={styles.handle} />
+          {children}
+        </Animated.View>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  leaving: { pointerEvents: 'none' },
+  sheet: {
+    maxHeight: '82%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  tall: { height: '82%' },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.full,
+    backgroundColor: colors.divider,
+  },
+}));

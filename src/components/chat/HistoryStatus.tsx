@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SPINNER_DELAY_MS } from '../../config/limits';
+import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
+import { useChatIdentity } from '../../hooks/useChatIdentity';
+import { useLasting } from '../../hooks/useLasting';
+import { describeFailure } from '../../i18n/describe';
+import { selectWindow } from '../../redux/features/history/historySelectors';
+import { retryHistory } from '../../redux/features/history/historyThunks';
+import { useTheme } from '../../theme/useTheme';
+import { Avatar } from '../Avatar';
+import { ErrorState } from '../ErrorState';
+import { Explanation } from '../Explanation';
+
+/** What lies before the oldest loaded message: more to come, a failure, or an empty chat. */
+export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const identity = useChatIdentity(chatId);
+  const failure = useStoreSelector(
+    state => selectWindow(state, chatId)?.failure,
+  );
+  const hasOlder = useStoreSelector(
+    state => selectWindow(state, chatId)?.hasOlder ?? true,
+  );
+  const isEmpty = useStoreSelector(
+    state => selectWindow(state, chatId)?.ids.length === 0,
+  );
+  const isSlow = useLasting(hasOlder, SPINNER_DELAY_MS);
+
+  if (failure) {
+    return (
+      <ErrorState
+        title={t('chat.failed')}
+        reason={describeFailure(t, failure)}
+        onRetry={() => dispatch(retryHistory(chatId))}
+      />
+    );
+  }
+  if (hasOlder)
+    return (
+      isSlow && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.primary}
+          style={styles.spinner}
+        />
+      )
+    );
+  return (
+    isEmpty && (
+      <Explanation
+        picture={<Avatar {...identity} size={88} />}
+        title={identity.name}
+        text={t('chat.empty')}
+      />
+    )
+  );
+});
+
+const styles = StyleSheet.create({ spinner: { padding: 16 } });

@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, Text, View } from 'react-native';
+import { useStoreDispatch } from '../../hooks/store';
+import { describeMessage } from '../../i18n/describe';
+import {
+  copyText,
+  deleteMessage,
+} from '../../redux/features/history/messageThunks';
+import { font, gutter, radius, type } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { Message, MessageAbilities } from '../../types/message';
+import { oneLine } from '../../utils/text';
+import { Confirmation } from '../Confirmation';
+import { Copy, Pencil, Trash, type Icon } from '../icons';
+import { Touchable } from '../Touchable';
+
+interface TileProps {
+  icon: Icon;
+  label: string;
+  onPress(): void;
+  isDanger?: boolean;
+}
+
+function Tile({ icon: Glyph, label, onPress, isDanger }: TileProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+      <View style={styles.square}>
+        <Glyph size={22} color={isDanger ? colors.danger : colors.primary} />
+      </View>
+      <Text style={[styles.label, isDanger && styles.danger]}>{label}</Text>
+    </Touchable>
+  );
+}
+
+interface Props {
+  message: Message;
+  abilities: MessageAbilities;
+  onEdit(id: number): void;
+  onClose(): void;
+}
+
+export function MessageMenu({ message, abilities, onEdit, onClose }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useStoreDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { content } = message;
+  const text = 'text' in content ? content.text : '';
+  const closing = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+  const deletions = [
+    {
+      isAllowed: abilities.canDeleteForEveryone,
+      label: t('menu.deleteForEveryone'),
+      forEveryone: true,
+    },
+    {
+      isAllowed: abilities.canDeleteForMe,
+      label: t('menu.deleteForMe'),
+      forEveryone: false,
+    },
+  ]
+    .filter(({ isAllowed }) => isAllowed)
+    .map(({ label, forEveryone }) => ({
+      label,
+      onPress: closing(() => dispatch(deleteMessage(message, forEveryone))),
+    }));
+
+  if (isConfirming) {
+    return (
+      <Confirmation
+        title={t('menu.confirmDelete')}
+        warning={t('menu.deleteWarning')}
+        choices={deletions}
+        onCancel={onClose}
+      />
+    );
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.preview}>
+        <Text numberOfLines={2} style={styles.previewText}>
+          {oneLine(describeMessage(t, message))}
+        </Text>
+      </View>
+      <View style={styles.tiles}>
+        {abilities.canCopy && text !== '' && (
+          <Tile
+            icon={Copy}
+            label={t('menu.copy')}
+            onPress={closing(() => dispatch(copyText(text)))}
+          />
+        )}
+        {abilities.canEdit && content.type === 'text' && (
+          <Tile
+            icon={Pencil}
+            label={t('menu.edit')}
+            onPress={closing(() => onEdit(message.id))}
+          />
+        )}
+        {deletions.length > 0 && (
+          <Tile
+            isDanger
+            icon={Trash}
+            label={t('menu.delete')}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  content: {
+    gap: 16,
+    paddingHorizontal: gutter.list,
+    paddingTop: 6,
+    paddingBottom: 20,
+  },
+  preview: {
+    padding: 12,
+    borderRadius: radius.medium,
+    backgroundColor: colors.field,
+  },
+  previewText: { ...type.preview, color: colors.text },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 16 },
+  tile: { alignItems: 'center', gap: 6 },
+  square: {
+    width: 52,
+    height: 52,
+    borderRadius: radius.large,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tint,
+  },
+  label: { ...type.caption, fontFamily: font.medium, color: colors.text },
+  danger: { color: colors.danger },
+}));

@@ -1,0 +1,131 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { UNREAD_BADGE_MAX } from '../../config/limits';
+import { useStoreSelector } from '../../hooks/store';
+import { useChatIdentity } from '../../hooks/useChatIdentity';
+import {
+  selectChat,
+  selectDelivery,
+} from '../../redux/features/chats/chatsSelectors';
+import { font, gutter, radius, type } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { formatListTime } from '../../utils/time';
+import { Avatar } from '../Avatar';
+import { DeliveryMark } from '../DeliveryMark';
+import { Lock, Pin } from '../icons';
+import { Touchable } from '../Touchable';
+import { ChatPreview } from './ChatPreview';
+
+interface Props {
+  chatId: number;
+  onOpen(chatId: number): void;
+}
+
+function UnreadBadge({ count }: { count: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      role="img"
+      aria-label={
+        count ? t('chatList.unread', { count }) : t('chatList.markedUnread')
+      }
+      style={styles.badge}
+    >
+      <Text style={styles.count}>
+        {count > UNREAD_BADGE_MAX ? `${UNREAD_BADGE_MAX}+` : count || ''}
+      </Text>
+    </View>
+  );
+}
+
+export const ChatRow = memo(({ chatId, onOpen }: Props) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const identity = useChatIdentity(chatId);
+  const chat = useStoreSelector(state => selectChat(state, chatId));
+  const delivery = useStoreSelector(state =>
+    selectDelivery(state, chat?.lastMessage),
+  );
+  const today = useStoreSelector(state => state.device.today);
+  const uses24HourClock = useStoreSelector(
+    state => state.device.uses24HourClock,
+  );
+  if (!chat) return null;
+  return (
+    <Touchable
+      accessibilityHint={t('chatList.openHint')}
+      onPress={() => onOpen(chatId)}
+      style={styles.row}
+    >
+      <Avatar {...identity} size={52} />
+      <View style={styles.body}>
+        <View style={styles.line}>
+          {chat.type === 'secret' && (
+            <View role="img" aria-label={t('chatList.secret')}>
+              <Lock size={13} color={colors.primary} />
+            </View>
+          )}
+          <Text numberOfLines={1} style={styles.name}>
+            {identity.name}
+          </Text>
+          {chat.isPinned && (
+            <View role="img" aria-label={t('chatList.pinned')}>
+              <Pin size={12} color={colors.muted} />
+            </View>
+          )}
+          {delivery && <DeliveryMark delivery={delivery} />}
+          {chat.lastMessage && (
+            <Text style={styles.time}>
+              {formatListTime(chat.lastMessage.date, today, uses24HourClock)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.line}>
+          <ChatPreview chat={chat} />
+          {(chat.unreadCount > 0 || chat.isMarkedUnread) && (
+            <UnreadBadge count={chat.unreadCount} />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: gutter.list,
+    paddingVertical: 8,
+  },
+  body: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 20 },
+  name: {
+    ...type.name,
+    flex: 1,
+    marginRight: 4,
+    color: colors.text,
+    textAlign: 'left',
+  },
+  time: { ...type.time, color: colors.muted },
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    marginLeft: 4,
+    paddingHorizontal: 6,
+    borderRadius: radius.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
+  count: {
+    ...type.time,
+    fontFamily: font.bold,
+    fontVariant: ['tabular-nums'],
+    color: colors.onPrimary,
+  },
+}));

@@ -1,0 +1,22 @@
+export const CHAT_PAGE_SIZE = 30;
+export const UNREAD_BADGE_MAX = 999;
+
+export const HISTORY_PAGE_SIZE = 40;
+/** The most messages of one chat that are held in memory. */
+export const HISTORY_WINDOW_SIZE = 200;
+/** How many messages are kept loaded beyond each edge of the screen. */
+export const HISTORY_MARGIN = 30;
+
+/** In characters. Telegram's limit for one text message. */
+export const MESSAGE_MAX_LENGTH = 4096;
+export const NAME_MAX_LENGTH = 64;
+
+export const DRAFT_SAVE_DELAY_MS = 1000;
+/** Offline, a request waits rather than fails; after this long the user is told. */
+export const ANSWER_PATIENCE_MS = 12_000;
+/** A load or reconnection quicker than this shows no spinner or banner. */
+export const SPINNER_DELAY_MS = 600;
+export const SIGN_OUT_PATIENCE_MS = 3000;
+
+export const TOAST_LIFE_MS = 2800;
+export const TOASTS_MAX = 3;

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { selectChat } from '../redux/features/chats/chatsSelectors';
+import { useStoreSelector } from './store';
+
+/** What a chat is called on screen. */
+export function useChatIdentity(chatId: number) {
+  const { t } = useTranslation();
+  const title = useStoreSelector(state => selectChat(state, chatId)?.title);
+  const isSaved = useStoreSelector(state => state.peers.ownId === chatId);
+  return {
+    isSaved,
+    name: isSaved
+      ? t('chatList.savedMessages')
+      : title || t('common.deletedAccount'),
+  };
+}

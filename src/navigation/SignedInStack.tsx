@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ChatListScreen } from '../screens/ChatListScreen';
+import { ChatScreen } from '../screens/ChatScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { SignedInRoutes } from '../types/navigation';
+
+const Stack = createNativeStackNavigator<SignedInRoutes>();
+
+export function SignedInStack() {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+    >
+      <Stack.Screen name="ChatList" component={ChatListScreen} />
+      <Stack.Screen
+        name="Chat"
+        component={ChatScreen}
+        getId={({ params }) => String(params.chatId)}
+      />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </Stack.Navigator>
+  );
+}

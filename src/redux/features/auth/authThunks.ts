@@ -1,0 +1,51 @@
+import { ANSWER_PATIENCE_MS } from '../../../config/limits';
+import type { SignInAnswer } from '../../../types/auth';
+import type { Failure } from '../../../types/failure';
+import { attempt, withPatience } from '../../../utils/failure';
+import { ignore } from '../../../utils/ignore';
+import { eventsArrived } from '../../networkEvents';
+import type { AppThunk } from '../../types';
+import { toastOnFailure } from '../toasts/toastsThunks';
+import { selectWaitEnd, waitKey } from './authSelectors';
+import { countriesLoaded, phoneSubmitted, waitImposed } from './authSlice';
+
+export const startNetwork =
+  (): AppThunk =>
+  (dispatch, _, { network }) =>
+    network.start(events => dispatch(eventsArrived(events)));
+
+/** The next step arrives as an event; this resolves with the failure, if any. */
+export const submitAnswer =
+  (answer: SignInAnswer): AppThunk<Promise<Failure | undefined>> =>
+  async (dispatch, getState, { network }) => {
+    const retryAt = selectWaitEnd(getState(), answer);
+    if (retryAt > Date.now()) return { reason: 'floodWait', retryAt };
+    if (answer.to === 'phone') dispatch(phoneSubmitted(answer.phone));
+    const failure = await attempt(
+      withPatience(network.signIn(answer), ANSWER_PATIENCE_MS),
+    );
+    if (failure?.retryAt)
+      dispatch(
+        waitImposed({
+          key: waitKey(getState(), answer),
+          until: failure.retryAt,
+        }),
+      );
+    return failure;
+  };
+
+export const loadCountries =
+  (): AppThunk =>
+  (dispatch, _, { network }) => {
+    // Without the list, a number typed with its calling code still works.
+    network.getCountries().then(countries => {
+      dispatch(
+        countriesLoaded(countries.sort((a, b) => a.name.localeCompare(b.name))),
+      );
+    }, ignore);
+  };
+
+export const signOut = () => toastOnFailure(({ network }) => network.signOut());
+
+export const eraseLocally = () =>
+  toastOnFailure(({ network }) => network.eraseLocally());

@@ -1,0 +1,39 @@
+import type { Chat, WriteBarrier } from '../../../types/chat';
+import type { Message } from '../../../types/message';
+import { lookUp } from '../../../utils/table';
+import type { RootState } from '../../types';
+import { selectMembership, selectUser } from '../peers/peersSelectors';
+
+export type Delivery = Message['sendState'] | 'read';
+
+export const selectChat = (state: RootState, chatId: number) =>
+  lookUp(state.chats.byId, chatId);
+
+export const isGroup = (chat?: Chat) =>
+  chat?.type === 'group' || chat?.type === 'supergroup';
+
+/** Nothing for an incoming message. */
+export function selectDelivery(
+  state: RootState,
+  message?: Message,
+): Delivery | undefined {
+  if (!message?.isOutgoing || message.content.type === 'service')
+    return undefined;
+  const readUpTo = selectChat(state, message.chatId)?.readByPeerUpTo ?? 0;
+  return message.sendState === 'sent' && message.id <= readUpTo
+    ? 'read'
+    : message.sendState;
+}
+
+export function selectWriteBarrier(
+  state: RootState,
+  chatId: number,
+): WriteBarrier | undefined {
+  const chat = selectChat(state, chatId);
+  if (selectUser(state, chat?.userId)?.kind === 'deleted')
+    return 'deletedAccount';
+  const standing = selectMembership(state, chatId)?.standing ?? 'member';
+  if (standing === 'admin') return undefined;
+  if (standing !== 'member') return standing;
+  return isGroup(chat) && !chat?.membersMayWrite ? 'readOnly' : undefined;
+}

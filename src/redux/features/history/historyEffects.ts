@@ -1,0 +1,53 @@
+import { HISTORY_PAGE_SIZE } from '../../../config/limits';
+import { failureOf } from '../../../utils/failure';
+import { ignore } from '../../../utils/ignore';
+import type { Listen } from '../../types';
+import { selectWindow } from './historySelectors';
+import { windowStatusChanged } from './historySlice';
+import { nextRequest } from './historyWindow';
+
+export const keepHistoryFilled = (listen: Listen) =>
+  listen({
+    predicate: (_, now, before) => now.history !== before.history,
+    effect(_, { dispatch, getState, extra: { network } }) {
+      for (const request of Object.values(getState().history).map(
+        nextRequest,
+      )) {
+        if (!request) continue;
+        const { chatId } = request;
+        dispatch(windowStatusChanged({ chatId, isLoading: true }));
+        network.getHistory(request, HISTORY_PAGE_SIZE).catch(error => {
+          dispatch(
+            windowStatusChanged({
+              chatId,
+              isLoading: false,
+              failure: failureOf(error),
+            }),
+          );
+        });
+      }
+    },
+  });
+
+/** A message counts as read once it has been on screen with the app in front. */
+export const reportViewedMessages = (listen: Listen) =>
+  listen({
+    predicate: (_, now, before) =>
+      now.device.isForeground &&
+      (now.history !== before.history || !before.device.isForeground),
+    effect(_, { getState, getOriginalState, extra: { network } }) {
+      const before = getOriginalState();
+      for (const { chatId, ids, visible } of Object.values(
+        getState().history,
+      )) {
+        const isReported =
+          before.device.isForeground &&
+          selectWindow(before, chatId)?.visible === visible;
+        if (!visible || isReported) continue;
+        const viewed = ids.filter(
+          id => id >= visible.oldest && id <= visible.newest,
+        );
+        network.markViewed(chatId, viewed).catch(ignore);
+      }
+    },
+  });

@@ -1,0 +1,25 @@
+import type { RootState } from '../../types';
+import type { HistoryWindow } from './historyWindow';
+
+const NO_IDS: number[] = [];
+
+export const selectWindow = (
+  state: RootState,
+  chatId: number,
+): HistoryWindow | undefined => state.history[chatId];
+
+export const selectMessageIds = (state: RootState, chatId: number) =>
+  selectWindow(state, chatId)?.ids ?? NO_IDS;
+
+export const selectMessage = (state: RootState, chatId: number, id?: number) =>
+  id === undefined ? undefined : selectWindow(state, chatId)?.byId[id];
+
+export function selectIsAwayFromLatest(state: RootState, chatId: number) {
+  const window = selectWindow(state, chatId);
+  // One row of slack, for a new message that is on screen but not yet reported.
+  return (
+    Boolean(
+      window?.visible && window.visible.newest < (window.ids.at(-2) ?? 0),
+    ) || Boolean(window?.hasNewer)
+  );
+}

@@ -1,0 +1,51 @@
+import { ANSWER_PATIENCE_MS } from '../../../config/limits';
+import type { Failure } from '../../../types/failure';
+import type { MessageAbilities, MessageRef } from '../../../types/message';
+import { attempt, withPatience } from '../../../utils/failure';
+import { ignore } from '../../../utils/ignore';
+import type { AppThunk } from '../../types';
+import { toastShown } from '../toasts/toastsSlice';
+import { toastOnFailure } from '../toasts/toastsThunks';
+
+type Attempt = AppThunk<Promise<Failure | undefined>>;
+
+/** Fails only when no bubble was made; a later failure shows on the bubble. */
+export const sendText =
+  (chatId: number, text: string): Attempt =>
+  (_dispatch, _, { network }) =>
+    attempt(network.sendMessage(chatId, text));
+
+export const editText =
+  (message: MessageRef, text: string): Attempt =>
+  (_dispatch, _, { network }) =>
+    attempt(
+      withPatience(network.editMessage(message, text), ANSWER_PATIENCE_MS),
+    );
+
+export const saveDraft =
+  (chatId: number, text: string): AppThunk =>
+  (_dispatch, _, { network }) => {
+    // Refused only where the user can no longer write, or has signed out.
+    network.setDraft(chatId, text).catch(ignore);
+  };
+
+export const retrySend = (message: MessageRef) =>
+  toastOnFailure(({ network }) => network.resendMessage(message));
+
+export const deleteMessage = (message: MessageRef, forEveryone: boolean) =>
+  toastOnFailure(({ network }) => network.deleteMessage(message, forEveryone));
+
+export const copyText =
+  (text: string): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const isCopied = await dispatch(
+      toastOnFailure(({ device }) => device.copyText(text)),
+    );
+    if (isCopied) dispatch(toastShown({ success: 'copied' }));
+  };
+
+/** Asked afresh each time, as rights lapse with no update. Nothing if the message is gone. */
+export const fetchAbilities =
+  (message: MessageRef): AppThunk<Promise<MessageAbilities | undefined>> =>
+  (_dispatch, _, { network }) =>
+    network.getAbilities(message).catch(() => undefined);

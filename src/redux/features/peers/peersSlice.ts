@@ -1,0 +1,38 @@
+import type { Membership, User } from '../../../types/chat';
+import { emptyTable, withRecord, type Table } from '../../../utils/table';
+import { mirrorReducer } from '../../networkEvents';
+
+interface PeersState {
+  ownId?: number;
+  users: Table<User>;
+  /** By chat id. */
+  memberships: Table<Membership>;
+}
+
+export const peersReducer = mirrorReducer<PeersState>(
+  { users: emptyTable, memberships: emptyTable },
+  (state, event) => {
+    switch (event.type) {
+      case 'ownId':
+        return { ...state, ownId: event.userId };
+      case 'user':
+        return {
+          ...state,
+          users: withRecord(state.users, event.user.id, event.user),
+        };
+      case 'membership': {
+        const { membership } = event;
+        return {
+          ...state,
+          memberships: withRecord(
+            state.memberships,
+            membership.chatId,
+            membership,
+          ),
+        };
+      }
+      default:
+        return state;
+    }
+  },
+);

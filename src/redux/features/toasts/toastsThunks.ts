@@ -1,0 +1,15 @@
+import type { Services } from '../../../services/Services';
+import { attempt } from '../../../utils/failure';
+import type { AppThunk } from '../../types';
+import { toastShown } from './toastsSlice';
+
+/** For actions with no form to show an error in. Resolves with whether it worked. */
+export const toastOnFailure =
+  (
+    work: (services: Services) => Promise<unknown>,
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch, _, services) => {
+    const failure = await attempt(work(services));
+    if (failure) dispatch(toastShown({ failure }));
+    return !failure;
+  };

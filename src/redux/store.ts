@@ -1,0 +1,36 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { Services } from '../services/Services';
+import { keepChatListFilled } from './features/chats/chatsEffects';
+import {
+  keepHistoryFilled,
+  reportViewedMessages,
+} from './features/history/historyEffects';
+import { rootReducer } from './rootReducer';
+import type { AppDispatch, RootState } from './types';
+
+export function createStore(services: Services) {
+  const effects = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+  });
+  for (const register of [
+    keepChatListFilled,
+    keepHistoryFilled,
+    reportViewedMessages,
+  ]) {
+    register(effects.startListening);
+  }
+  return configureStore({
+    reducer: rootReducer,
+    // The store holds message text, which no inspector should be offered.
+    devTools: false,
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: services },
+        // Both checks walk the whole state on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(effects.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;

@@ -1,0 +1,75 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChatHeader } from '../components/chat/ChatHeader';
+import { Composer } from '../components/chat/Composer';
+import { History, type HistoryHandle } from '../components/chat/History';
+import { MessageEditor } from '../components/chat/MessageEditor';
+import { MessageMenu } from '../components/chat/MessageMenu';
+import { ConnectionBanner } from '../components/ConnectionBanner';
+import { Sheet } from '../components/Sheet';
+import { useStoreDispatch } from '../hooks/store';
+import { useMessageMenu } from '../hooks/useMessageMenu';
+import { closeChat, openChat } from '../redux/features/history/historyThunks';
+import { themedStyles } from '../theme/useTheme';
+import type { ScreenProps } from '../types/navigation';
+
+export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
+  const { chatId } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useStoreDispatch();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const history = useRef<HistoryHandle>(null);
+  const menu = useMessageMenu(chatId);
+  const [editedId, setEditedId] = useState<number>();
+
+  useLayoutEffect(() => {
+    dispatch(openChat(chatId));
+    return () => dispatch(closeChat(chatId));
+  }, [dispatch, chatId]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the composer need not clear both.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
+      <ChatHeader chatId={chatId} onBack={navigation.goBack} />
+      <ConnectionBanner />
+      <History ref={history} chatId={chatId} onMenu={menu.open} />
+      <View style={[styles.footer, { paddingBottom: bottom }]}>
+        {editedId === undefined ? (
+          <Composer
+            chatId={chatId}
+            onSend={() => history.current?.goToLatest()}
+          />
+        ) : (
+          <MessageEditor
+            key={editedId}
+            chatId={chatId}
+            id={editedId}
+            onDone={() => setEditedId(undefined)}
+          />
+        )}
+      </View>
+      <Sheet isOpen={menu.isOpen} label={t('menu.title')} onClose={menu.close}>
+        {menu.subject && (
+          <MessageMenu
+            {...menu.subject}
+            onEdit={setEditedId}
+            onClose={menu.close}
+          />
+        )}
+      </Sheet>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: { backgroundColor: colors.surface },
+}));

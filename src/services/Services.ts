@@ -1,0 +1,15 @@
+import type { Device } from './device/Device';
+import type { NetworkClient } from './network/NetworkClient';
+
+/** Small, unencrypted and readable before the first frame. Never for secrets or messages. */
+export interface Preferences {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+}
+
+/** Everything outside the app. Thunks receive it as their extra argument. */
+export interface Services {
+  network: NetworkClient;
+  device: Device;
+  preferences: Preferences;
+}

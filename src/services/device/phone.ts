@@ -1,0 +1,32 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
+import type { Connectivity } from '../../types/device';
+import type { Device } from './Device';
+
+function toConnectivity({ type, isConnected }: NetInfoState): Connectivity {
+  if (isConnected === false) return 'none';
+  if (type === 'wifi') return 'wifi';
+  return type === 'cellular' ? 'mobile' : 'other';
+}
+
+export const phone: Device = {
+  locale: {
+    languageTag: getLocales()[0].languageTag,
+    country: getCountry(),
+    uses24HourClock: uses24HourClock(),
+  },
+  async copyText(text) {
+    Clipboard.setString(text);
+  },
+  watchConnectivity(listener) {
+    // By default netinfo polls a Google address to test the connection.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    NetInfo.addEventListener(state => listener(toConnectivity(state)));
+  },
+  watchForeground(listener) {
+    listener(AppState.currentState === 'active');
+    AppState.addEventListener('change', state => listener(state === 'active'));
+  },
+};

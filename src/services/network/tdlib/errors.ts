@@ -1,0 +1,48 @@
+import type * as Td from 'tdlib-types';
+import type { Failure, FailureReason } from '../../../types/failure';
+import { FailureError } from '../../../utils/failure';
+
+const NEVER_SHOWN = 406;
+
+const REASONS: [RegExp, FailureReason][] = [
+  [/^PHONE_NUMBER_INVALID|^Phone number must be/, 'invalidNumber'],
+  [/^PHONE_NUMBER_BANNED/, 'bannedNumber'],
+  [/^PHONE_(NUMBER|PASSWORD)_FLOOD/, 'tooManyAttempts'],
+  [/^(PHONE_)?CODE_(INVALID|EMPTY)/, 'wrongCode'],
+  [/^(PHONE_CODE|EMAIL_VERIFY)_EXPIRED/, 'expiredCode'],
+  [/^PASSWORD_HASH_INVALID/, 'wrongPassword'],
+  [/^EMAIL_(INVALID|NOT_ALLOWED)/, 'invalidEmail'],
+  [/^(FIRST|LAST)NAME_INVALID|^First name must be/, 'invalidName'],
+  [/^API_ID_|^Valid api_(id|hash)/, 'invalidApiId'],
+  [/^Wrong database encryption key/, 'wrongDatabaseKey'],
+  [/^(YOU_BLOCKED_USER|USER_IS_BLOCKED)|was blocked/, 'blocked'],
+  [
+    /^CHAT_WRITE_FORBIDDEN|no write access|^Need administrator rights/,
+    'writeForbidden',
+  ],
+  [/^MESSAGE_EDIT_TIME_EXPIRED|^Message can't be edited/, 'notEditable'],
+];
+
+export function toFailure({ code, message }: Td.error): Failure {
+  const waitSeconds = /retry after (\d+)$/.exec(message)?.[1];
+  if (waitSeconds)
+    return {
+      reason: 'floodWait',
+      retryAt: Date.now() + Number(waitSeconds) * 1000,
+    };
+  const known = REASONS.find(([pattern]) => pattern.test(message));
+  if (known) return { reason: known[1] };
+  return {
+    reason: 'unknown',
+    detail: code === NEVER_SHOWN ? undefined : message,
+  };
+}
+
+export class TdError extends FailureError {
+  readonly code: number;
+
+  constructor(error: Td.error) {
+    super(toFailure(error));
+    this.code = error.code;
+  }
+}

@@ -1,0 +1,121 @@
+// Keeps a TDLib client running: a closed one answers nothing, so signing out needs a new one.
+import type * as Td from 'tdlib-types';
+import type { Connectivity } from '../../../types/device';
+import type { NetworkEvent } from '../../../types/networkEvent';
+import { FailureError, failureOf } from '../../../utils/failure';
+import { ignore } from '../../../utils/ignore';
+import type { SecretStore } from '../../device/SecretStore';
+import type { SessionClient } from '../NetworkClient';
+import type { TdTransport } from '../transport';
+import { connect, type Connection, type Request } from './connection';
+import { forgetDatabaseKey, loadDatabaseKey } from './databaseKey';
+import { toEvent } from './toEvent';
+
+export interface TdlibSettings {
+  transport: TdTransport;
+  secrets: SecretStore;
+  apiId: number;
+  apiHash: string;
+  directory: string;
+  deviceModel: string;
+  languageTag: string;
+  appVersion: string;
+}
+
+const NETWORK_TYPES: Record<Connectivity, Td.NetworkType$Input> = {
+  none: { _: 'networkTypeNone' },
+  wifi: { _: 'networkTypeWiFi' },
+  mobile: { _: 'networkTypeMobile' },
+  other: { _: 'networkTypeOther' },
+};
+
+export function createSession(settings: TdlibSettings) {
+  let connection: Connection | undefined;
+  let emit: (events: NetworkEvent[]) => void = ignore;
+  let connectivity: Connectivity = 'other';
+  let isForeground = false;
+
+  const request: Request = (query, asEvent) =>
+    connection?.request(query, asEvent) ??
+    Promise.reject(new FailureError({ reason: 'libraryStopped' }));
+
+  // A client that refuses these is closing, and the next one is told again.
+  function reportConnectivity() {
+    request({ _: 'setNetworkType', type: NETWORK_TYPES[connectivity] }).catch(
+      ignore,
+    );
+  }
+  function reportPresence() {
+    const value = { _: 'optionValueBoolean', value: isForeground } as const;
+    request({ _: 'setOption', name: 'online', value }).catch(ignore);
+  }
+
+  function stop(error: unknown) {
+    connection?.end();
+    emit([
+      { type: 'accountClosed' },
+      {
+        type: 'authStep',
+        step: { name: 'stopped', failure: failureOf(error) },
+      },
+    ]);
+  }
+
+  async function openDatabase(client: Connection, wasErased: boolean) {
+    if (wasErased) await forgetDatabaseKey(settings.secrets);
+    await client.request({
+      _: 'setTdlibParameters',
+      database_directory: settings.directory,
+      database_encryption_key: await loadDatabaseKey(settings.secrets),
+      use_file_database: true,
+      use_chat_info_database: true,
+      use_message_database: true,
+      use_secret_chats: true,
+      api_id: settings.apiId,
+      api_hash: settings.apiHash,
+      system_language_code: settings.languageTag,
+      device_model: settings.deviceModel,
+      application_version: settings.appVersion,
+    });
+  }
+
+  function open(wasErased: boolean) {
+    let isErasing = false;
+    const client = connect(settings.transport, {
+      translate: toEvent,
+      onLost: stop,
+      onEvents(events) {
+        emit(events);
+        for (const event of events) {
+          isErasing ||=
+            event.type === 'authStep' && event.step.name === 'signingOut';
+          if (event.type === 'accountClosed') open(isErasing);
+        }
+      },
+    });
+    connection?.end();
+    connection = client;
+    reportConnectivity();
+    reportPresence();
+    openDatabase(client, wasErased).catch(
+      error => client.hasEnded() || stop(error),
+    );
+  }
+
+  const session: SessionClient = {
+    start(onEvents) {
+      emit = onEvents;
+      emit([{ type: 'authStep', step: { name: 'starting' } }]);
+      open(false);
+    },
+    setConnectivity(next) {
+      connectivity = next;
+      reportConnectivity();
+    },
+    setForeground(next) {
+      isForeground = next;
+      reportPresence();
+    },
+  };
+  return { session, request };
+}

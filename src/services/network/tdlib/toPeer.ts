@@ -1,0 +1,78 @@
+import type * as Td from 'tdlib-types';
+import type { Membership, User } from '../../../types/chat';
+
+const SUPERGROUP_ID_BASE = -1_000_000_000_000;
+const SECRET_CHAT_ID_BASE = -2_000_000_000_000;
+
+const USER_KINDS: Record<Td.UserType['_'], User['kind']> = {
+  userTypeRegular: 'person',
+  userTypeBot: 'bot',
+  userTypeDeleted: 'deleted',
+  userTypeUnknown: 'deleted',
+};
+
+const SECRET_STANDINGS: Record<
+  Td.SecretChatState['_'],
+  Membership['standing']
+> = {
+  secretChatStatePending: 'secretPending',
+  secretChatStateReady: 'member',
+  secretChatStateClosed: 'secretClosed',
+};
+
+export const toUser = (user: Td.user): User => ({
+  id: user.id,
+  kind: USER_KINDS[user.type._],
+  firstName: user.first_name,
+  fullName: `${user.first_name} ${user.last_name}`.trim(),
+  username: user.usernames?.active_usernames[0],
+  phone: user.phone_number,
+});
+
+function toStanding(
+  status: Td.ChatMemberStatus,
+  isChannel: boolean,
+): Membership['standing'] {
+  switch (status._) {
+    case 'chatMemberStatusCreator':
+      return status.is_member ? 'admin' : 'notMember';
+    case 'chatMemberStatusAdministrator':
+      return !isChannel || status.rights.can_post_messages
+        ? 'admin'
+        : 'readOnly';
+    case 'chatMemberStatusMember':
+      return isChannel ? 'readOnly' : 'member';
+    case 'chatMemberStatusRestricted':
+      if (!status.is_member) return 'notMember';
+      return status.permissions.can_send_basic_messages
+        ? 'member'
+        : 'restricted';
+    default:
+      return 'notMember';
+  }
+}
+
+export function toMembership(
+  peer: Td.basicGroup | Td.supergroup | Td.secretChat,
+): Membership {
+  switch (peer._) {
+    case 'basicGroup':
+      return {
+        chatId: -peer.id,
+        memberCount: peer.member_count,
+        standing: peer.is_active ? toStanding(peer.status, false) : 'notMember',
+      };
+    case 'supergroup':
+      return {
+        chatId: SUPERGROUP_ID_BASE - peer.id,
+        memberCount: peer.member_count,
+        standing: toStanding(peer.status, peer.is_channel),
+      };
+    case 'secretChat':
+      return {
+        chatId: SECRET_CHAT_ID_BASE + peer.id,
+        memberCount: 0,
+        standing: SECRET_STANDINGS[peer.state._],
+      };
+  }
+}

@@ -1,0 +1,33 @@
+/** The eight colours a theme is made from. */
+export interface Palette {
+  primary: string;
+  onPrimary: string;
+  background: string;
+  surface: string;
+  bubbleOut: string;
+  bubbleIn: string;
+  text: string;
+  accent: string;
+}
+
+export const dayPalette: Palette = {
+  primary: '#DB2061',
+  onPrimary: '#FFFFFF',
+  background: '#F8F8F8',
+  surface: '#FFFFFF',
+  bubbleOut: '#DB2061',
+  bubbleIn: '#EAEEF3',
+  text: '#10182B',
+  accent: '#D1195A',
+};
+
+export const nightPalette: Palette = {
+  primary: '#FF4E8C',
+  onPrimary: '#0A0A0A',
+  background: '#000000',
+  surface: '#111111',
+  bubbleOut: '#CC3E70',
+  bubbleIn: '#1E1E1E',
+  text: '#FFFFFF',
+  accent: '#FF7FA8',
+};

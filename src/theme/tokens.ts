@@ -1,0 +1,49 @@
+// One file per weight, named the same on Android, iOS and the web.
+export const font = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+};
+
+const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+});
+
+export const type = {
+  hero: face(font.bold, 26, 32),
+  largeTitle: face(font.bold, 22, 28),
+  title: face(font.bold, 17, 22),
+  button: face(font.bold, 16, 20),
+  field: face(font.regular, 16, 20),
+  name: face(font.semibold, 15, 20),
+  label: face(font.medium, 15, 20),
+  message: face(font.regular, 15, 20),
+  body: face(font.regular, 14, 20),
+  section: face(font.semibold, 13, 18),
+  preview: face(font.regular, 13, 18),
+  caption: face(font.regular, 12, 16),
+  captionStrong: face(font.semibold, 12, 16),
+  time: face(font.regular, 11, 14),
+};
+
+export const radius = {
+  small: 8,
+  medium: 12,
+  field: 14,
+  large: 16,
+  bubble: 18,
+  sheet: 20,
+  pill: 24,
+  full: 999,
+};
+
+export const gutter = { signIn: 24, list: 20, settings: 16, chat: 12 };
+
+export const opacity = { pressed: 0.7, busy: 0.65 };
+
+export const motion = { inMs: 200, outMs: 160 };
+
+export const MIN_TOUCH_SIZE = 44;

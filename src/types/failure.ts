@@ -1,0 +1,26 @@
+export type FailureReason =
+  | 'invalidNumber'
+  | 'bannedNumber'
+  | 'tooManyAttempts'
+  | 'wrongCode'
+  | 'expiredCode'
+  | 'wrongPassword'
+  | 'invalidEmail'
+  | 'invalidName'
+  | 'invalidApiId'
+  | 'wrongDatabaseKey'
+  | 'libraryStopped'
+  | 'floodWait'
+  | 'noAnswer'
+  | 'blocked'
+  | 'writeForbidden'
+  | 'notEditable'
+  | 'unknown';
+
+export interface Failure {
+  reason: FailureReason;
+  /** The network's own words, when we have none for this failure. */
+  detail?: string;
+  /** When a flood wait ends, in epoch milliseconds. */
+  retryAt?: number;
+}

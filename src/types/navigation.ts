@@ -1,0 +1,12 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignedOutRoutes = { StartUp: undefined; SignIn: undefined };
+
+export type SignedInRoutes = {
+  ChatList: undefined;
+  Chat: { chatId: number };
+  Settings: undefined;
+};
+
+export type ScreenProps<Route extends keyof SignedInRoutes> =
+  NativeStackScreenProps<SignedInRoutes, Route>;

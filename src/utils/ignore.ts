@@ -1,0 +1,2 @@
+/** For results and failures that change nothing for the user. */
+export function ignore() {}
