@@ -1,0 +1,49 @@
+// The page's WebSockets: one per TDLib client, and one for its simulated device.
+import type { Server } from 'node:http';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { TdlibHost } from '../../test/tdlib/host';
+import { deviceOf, type Devices } from './devices';
+import { isOwnRequest } from './guard';
+
+function relayTdlib(socket: WebSocket, device: string, host: TdlibHost) {
+  const channel = host.connect(device, {
+    onBatch: json => socket.send(json),
+    onLost: () => socket.close(),
+  });
+  socket.on('message', async data => (await channel).send(String(data)));
+  socket.on('close', async () => (await channel).close());
+}
+
+function relayDevice(socket: WebSocket, device: string, devices: Devices) {
+  const report = () => socket.send(JSON.stringify(devices.stateOf(device)));
+  report();
+  devices.on('change', report);
+  socket.on('close', () => devices.off('change', report));
+}
+
+/** Upgrades that pass the guard and are not the bridge's go on to `others`. */
+export function attachBridge(
+  server: Server,
+  others: Server,
+  host: TdlibHost,
+  devices: Devices,
+) {
+  const sockets = new WebSocketServer({ noServer: true });
+  server.on('upgrade', (request, stream, head) => {
+    const device = deviceOf(request);
+    const isBridge =
+      request.url === '/bridge/tdlib' || request.url === '/bridge/device';
+    stream.on('error', () => stream.destroy());
+    if (!isOwnRequest(request) || (isBridge && !device))
+      stream.end('HTTP/1.1 403 Forbidden\r\n\r\n');
+    else if (!isBridge || !device)
+      others.emit('upgrade', request, stream, head);
+    else {
+      sockets.handleUpgrade(request, stream, head, socket => {
+        socket.on('error', () => socket.terminate());
+        if (request.url === '/bridge/tdlib') relayTdlib(socket, device, host);
+        else relayDevice(socket, device, devices);
+      });
+    }
+  });
+}

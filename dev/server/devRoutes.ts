@@ -1,0 +1,98 @@
+// The /dev routes, which exist only on the loopback network.
+import { randomBytes } from 'node:crypto';
+import express, { type ErrorRequestHandler } from 'express';
+import { z } from 'zod';
+import type { LoopbackHost } from '../../test/tdlib/host';
+import { signInRawClient, type RawClient } from '../../test/tdlib/rawClient';
+import { deviceChange, type Account } from '../routes';
+import { deviceOf, type Devices } from './devices';
+
+const phoneQuery = z.object({ phone: z.string() });
+const tdlibRequest = z.looseObject({ '@type': z.string() });
+const control = z.enum([
+  'account',
+  'addChat',
+  'addUser',
+  'countCalls',
+  'expireCode',
+  'makeContacts',
+  'post',
+  'problems',
+  'refuseNext',
+  'revokeDevices',
+  'setLatency',
+  'setOutage',
+  'texts',
+]);
+
+const explain: ErrorRequestHandler = (
+  error: Error,
+  _request,
+  response,
+  _next,
+) => {
+  response
+    .status(400)
+    .json({
+      error:
+        error instanceof z.ZodError ? z.prettifyError(error) : error.message,
+    });
+};
+
+function otherDevices(host: LoopbackHost) {
+  const clients = new Map<number, Promise<RawClient>>();
+  return async (phone: string) => {
+    const account = await host.server.account(phone);
+    if (!account) throw new Error('No account has this phone number');
+    const signIn = () => signInRawClient(host, phone);
+    const client =
+      clients
+        .get(account.userId)
+        ?.then(known => (known.isSignedOut() ? signIn() : known), signIn) ??
+      signIn();
+    clients.set(account.userId, client);
+    return client;
+  };
+}
+
+export function devRoutes(
+  host: LoopbackHost,
+  accounts: Account[],
+  devices: Devices,
+) {
+  const otherDeviceOf = otherDevices(host);
+  const aiKey = `sk-${randomBytes(24).toString('hex')}`;
+  return (
+    express
+      .Router()
+      .use(express.json({ type: () => true, limit: '20mb' }))
+      .get('/accounts', (_, response) => response.json(accounts))
+      .get('/code', async (request, response) => {
+        const { phone } = phoneQuery.parse(request.query);
+        response.json({ code: (await host.server.latestCode(phone)) ?? null });
+      })
+      .post('/as/:phone', async (request, response) => {
+        const query = tdlibRequest.parse(request.body);
+        response.json(
+          await (await otherDeviceOf(request.params.phone)).send(query),
+        );
+      })
+      .post('/device', (request, response) => {
+        devices.change(deviceChange.parse(request.body), deviceOf(request));
+        response.json(devices.stateOf(deviceOf(request)));
+      })
+      .post('/server/:control', async (request, response) => {
+        const action = host.server[control.parse(request.params.control)];
+        const result: unknown = await Reflect.apply(
+          action,
+          undefined,
+          z.array(z.unknown()).parse(request.body),
+        );
+        response.json(result ?? null);
+      })
+      // Both lists stay empty: the app raises no alerts and calls no AI provider.
+      .get('/notifications', (_, response) => response.json([]))
+      .get('/ai', (_, response) => response.json({ key: aiKey, requests: [] }))
+      .use(explain)
+  );
+}

@@ -1,0 +1,42 @@
+// The simulated phones. Each browser profile is one, named by its cookie.
+import { EventEmitter } from 'node:events';
+import type { IncomingMessage } from 'node:http';
+import { parse } from 'cookie';
+import { z } from 'zod';
+import { DEVICE_COOKIE, type DeviceChange, type DeviceState } from '../routes';
+
+/** The id names a folder, so nothing but a UUID is accepted. */
+export const deviceOf = (request: IncomingMessage) =>
+  z.uuid().safeParse(parse(request.headers.cookie ?? '')[DEVICE_COOKIE]).data;
+
+const changed = (state: DeviceState, change: DeviceChange): DeviceState => ({
+  ...state,
+  ...change,
+  permissions: { ...state.permissions, ...change.permissions },
+});
+
+export class Devices extends EventEmitter<{ change: [] }> {
+  private readonly own = new Map<string, DeviceState>();
+  private common: DeviceState = {
+    locked: false,
+    online: true,
+    permissions: {
+      contacts: 'ask',
+      microphone: 'ask',
+      media: 'ask',
+      notifications: 'ask',
+    },
+  };
+
+  stateOf(device = '') {
+    return this.own.get(device) ?? this.common;
+  }
+
+  /** Without a device, changes all of them, later ones included. */
+  change(change: DeviceChange, device?: string) {
+    for (const id of device ? [device] : this.own.keys())
+      this.own.set(id, changed(this.stateOf(id), change));
+    if (!device) this.common = changed(this.common, change);
+    this.emit('change');
+  }
+}

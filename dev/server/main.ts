@@ -1,0 +1,78 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import express from 'express';
+import { createServer as createVite } from 'vite';
+import { startLoopbackHost, startTelegramHost } from '../../test/tdlib/host';
+import { webConfig } from '../viteConfig';
+import { seedWorld } from '../world/seedWorld';
+import { attachBridge } from './bridge';
+import { Devices } from './devices';
+import { devRoutes } from './devRoutes';
+import { isOwnRequest } from './guard';
+import { readSettings } from './settings';
+
+const inProject = (path: string) => join(__dirname, '../..', path);
+
+async function startDemo(app: express.Express, devices: Devices) {
+  const host = await startLoopbackHost();
+  app.use('/dev', devRoutes(host, await seedWorld(host.server), devices));
+  return host;
+}
+
+async function main() {
+  if (existsSync(inProject('.env'))) process.loadEnvFile(inProject('.env'));
+  const { port, network, credentials } = readSettings(process.env);
+
+  const app = express();
+  app.use((request, response, next) =>
+    isOwnRequest(request) ? next() : response.sendStatus(403),
+  );
+  const devices = new Devices();
+  const host = credentials
+    ? await startTelegramHost(credentials, inProject('.preview'))
+    : await startDemo(app, devices);
+
+  // Never listens: it only receives the hot-reload upgrades that pass the guard.
+  const hotReload = createServer();
+  const vite = await createVite({
+    ...webConfig(inProject('dev/web')),
+    appType: 'mpa',
+    define: { __NETWORK__: JSON.stringify(network) },
+    server: {
+      middlewareMode: true,
+      hmr: { server: hotReload },
+      fs: {
+        allow: ['App.tsx', 'package.json', 'dev', 'src', 'node_modules'].map(
+          inProject,
+        ),
+      },
+      headers: { 'Content-Security-Policy': "frame-ancestors 'none'" },
+    },
+  });
+  app.use(vite.middlewares);
+  await vite.warmupRequest('/main.tsx');
+  await vite.waitForRequestsIdle();
+
+  const server = createServer(app);
+  attachBridge(server, hotReload, host, devices);
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  console.log(
+    `Linnet preview, on the ${network} network: http://127.0.0.1:${port}`,
+  );
+
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, host.stop);
+  const [status] = await host.exited;
+  if (status !== 0) throw new Error('TDLib stopped unexpectedly.');
+  process.exit();
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    error.code === 'EADDRINUSE'
+      ? 'That port is in use. Set PORT to another.'
+      : error.message,
+  );
+  process.exit(1);
+});

@@ -1,0 +1,33 @@
+import { version } from '../../package.json';
+import type { SecretStore } from '../../src/services/device/SecretStore';
+import { createTdlibClient } from '../../src/services/network/tdlib';
+import type { Services } from '../../src/services/Services';
+import type { Network } from '../routes';
+import { bridgeTransport } from './bridge';
+import { simulatedDevice } from './simulatedDevice';
+
+/** Kept apart by network, so that leaving a demo account cannot erase a real one's key. */
+const secretsFor = (network: Network): SecretStore => ({
+  get: async name => localStorage.getItem(`${network}.${name}`) ?? undefined,
+  set: async (name, value) => localStorage.setItem(`${network}.${name}`, value),
+  remove: async name => localStorage.removeItem(`${network}.${name}`),
+});
+
+export const createBrowserServices = (network: Network): Services => ({
+  device: simulatedDevice,
+  preferences: {
+    getString: key => localStorage.getItem(key) ?? undefined,
+    set: (key, value) => localStorage.setItem(key, value),
+  },
+  network: createTdlibClient({
+    transport: bridgeTransport,
+    secrets: secretsFor(network),
+    // The bridge fills these in: the page never holds credentials or picks a path.
+    apiId: 0,
+    apiHash: '',
+    directory: '',
+    deviceModel: 'Linnet preview',
+    languageTag: simulatedDevice.locale.languageTag,
+    appVersion: version,
+  }),
+});

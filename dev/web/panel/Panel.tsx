@@ -1,0 +1,112 @@
+import { useEffect, useState } from 'react';
+import type { Account, DeviceChange, DeviceState } from '../../routes';
+import { watchSimulatedDevice } from '../simulatedDevice';
+
+const CODE_POLL_MS = 1000;
+
+const get = async <Reply,>(path: string): Promise<Reply> =>
+  (await fetch(`/dev/${path}`)).json();
+
+const changeDevice = (change: DeviceChange) =>
+  fetch('/dev/device', { method: 'POST', body: JSON.stringify(change) });
+
+function LatestCode({ phone }: { phone: string }) {
+  const [code, setCode] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = setInterval(() => {
+      get<{ code: string | null }>(
+        `code?${new URLSearchParams({ phone })}`,
+      ).then(
+        reply => setCode(reply.code),
+        () => setCode(null),
+      );
+    }, CODE_POLL_MS);
+    return () => clearInterval(timer);
+  }, [phone]);
+  return <code>{code}</code>;
+}
+
+function Accounts() {
+  const [accounts, setAccounts] = useState<Account[]>([]);
+  const [newNumber, setNewNumber] = useState('');
+  useEffect(() => {
+    get<Account[]>('accounts').then(setAccounts);
+  }, []);
+  return (
+    <ul>
+      {accounts.map(({ name, phone, password }) => (
+        <li key={phone}>
+          <span>
+            {name}
+            <small>{phone}</small>
+            {password && (
+              <small title="Two-step verification">{password}</small>
+            )}
+          </span>
+          <LatestCode phone={phone} />
+        </li>
+      ))}
+      <li>
+        <input
+          type="tel"
+          aria-label="Inbox of a new account"
+          placeholder="A new number, to register"
+          value={newNumber}
+          onChange={event => setNewNumber(event.target.value)}
+        />
+        <LatestCode phone={newNumber} />
+      </li>
+    </ul>
+  );
+}
+
+function Switches() {
+  const [device, setDevice] = useState<DeviceState>();
+  useEffect(() => watchSimulatedDevice(setDevice), []);
+  if (!device) return null;
+  return (
+    <>
+      <label>
+        Offline
+        <input
+          type="checkbox"
+          checked={!device.online}
+          onChange={() => changeDevice({ online: !device.online })}
+        />
+      </label>
+      <label>
+        Locked
+        <input
+          type="checkbox"
+          checked={device.locked}
+          onChange={() => changeDevice({ locked: !device.locked })}
+        />
+      </label>
+    </>
+  );
+}
+
+export function Panel() {
+  const otherHost =
+    location.hostname === 'localhost' ? '127.0.0.1' : 'localhost';
+  return (
+    <>
+      <h2>Demo accounts</h2>
+      <p>
+        These people are invented and live on a server on this computer. Enter a
+        number and its code appears here. To talk to yourself, open{' '}
+        <a
+          href={`//${otherHost}:${location.port}`}
+          target="_blank"
+          rel="noreferrer"
+        >
+          a second device
+        </a>
+        .
+      </p>
+      <Accounts />
+      <h2>This device</h2>
+      <Switches />
+    </>
+  );
+}

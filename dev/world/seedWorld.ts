@@ -1,0 +1,48 @@
+import { now } from '../../test/loopback/clock';
+import type { Profile } from '../../test/loopback/model';
+import type { LoopbackHost } from '../../test/tdlib/host';
+import type { Account } from '../routes';
+import { conversations } from './conversations';
+import { people, type Person } from './people';
+
+/** Fills the loopback server and returns the accounts that can sign in. */
+export async function seedWorld(server: LoopbackHost['server']) {
+  const ids: Record<string, number> = {};
+  const accounts: Account[] = [];
+  for (const [person, profile] of Object.entries<Profile>(people)) {
+    const userId = (ids[person] = await server.addUser(profile));
+    const { phone, firstName, lastName, password } = profile;
+    if (phone)
+      accounts.push({
+        phone,
+        name: `${firstName} ${lastName}`,
+        userId,
+        password,
+      });
+  }
+  await server.makeContacts(accounts.map(account => account.userId));
+
+  const idsOf = (group: Person[] = []) => group.map(person => ids[person]);
+  for (const {
+    lines,
+    members,
+    pinnedBy,
+    unread = [],
+    ...names
+  } of conversations) {
+    await server.addChat({
+      ...names,
+      members: idsOf(members),
+      pinnedBy: idsOf(pinnedBy),
+      unread: Object.fromEntries(
+        unread.map(([person, count]) => [ids[person], count]),
+      ),
+      messages: lines.map(([minutesAgo, person, content]) => ({
+        from: ids[person],
+        date: now() - minutesAgo * 60,
+        ...(typeof content === 'string' ? { text: content } : content),
+      })),
+    });
+  }
+  return accounts;
+}
