@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -16,6 +16,8 @@ interface Props {
   isOpen: boolean;
   label: string;
   onClose(): void;
+  /** Called once it has left the screen; until then nothing behind it can take the focus. */
+  onGone?(): void;
   /** Keeps the full height whatever the content, for a list that is filtered. */
   isTall?: boolean;
   children: ReactNode;
@@ -23,7 +25,14 @@ interface Props {
 
 const RISE = 64;
 
-export function Sheet({ isOpen, label, onClose, isTall, children }: Props) {
+export function Sheet({
+  isOpen,
+  label,
+  onClose,
+  onGone,
+  isTall,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -37,6 +46,8 @@ export function Sheet({ isOpen, label, onClose, isTall, children }: Props) {
       }),
     );
   }, [isOpen, presence]);
+  const reportGone = useEffectEvent(() => onGone?.());
+  useEffect(() => (isShown ? () => reportGone() : undefined), [isShown]);
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
   const rise = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - presence.get()) * RISE }],

@@ -8,7 +8,7 @@ export function useCountdown(time = 0) {
   const isRunning = seconds > 0;
   useEffect(() => {
     if (!isRunning) return undefined;
-    const timer = setTimeout(tick, (time - Date.now()) % 1000);
+    const timer = setTimeout(tick, (time - Date.now()) % 1000 || 1000);
     return () => clearTimeout(timer);
   }, [time, ticks, isRunning]);
   return seconds;

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import { DRAFT_SAVE_DELAY_MS } from '../config/limits';
 import { selectChat } from '../redux/features/chats/chatsSelectors';
 import { saveDraft, sendText } from '../redux/features/history/messageThunks';
@@ -12,34 +13,34 @@ export function useDraft(chatId: number) {
   const text = useStoreSelector(
     state => typed ?? selectChat(state, chatId)?.draftText ?? '',
   );
-  const unsaved = useRef<string>(undefined);
-
-  const save = useCallback(() => {
-    if (unsaved.current !== undefined)
-      dispatch(saveDraft(chatId, unsaved.current));
-    unsaved.current = undefined;
-  }, [dispatch, chatId]);
-
-  useEffect(() => {
-    unsaved.current = typed;
-    const timer = setTimeout(save, DRAFT_SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [typed, save]);
+  // Outlives the composer, for a refusal that comes after the chat was left.
+  const lastTyped = useRef('');
+  const save = useDebouncedCallback(
+    () => dispatch(saveDraft(chatId, lastTyped.current)),
+    DRAFT_SAVE_DELAY_MS,
+  );
 
   // Leaving the chat or the app does not wait for the timer.
-  useEffect(() => save, [save, isForeground]);
+  useEffect(() => () => save.flush(), [save, isForeground]);
+
+  function setText(next: string) {
+    lastTyped.current = next;
+    setTyped(next);
+    save();
+  }
 
   /** Clears at once, and puts the text back before any newer typing if the send is refused. */
   async function send() {
-    unsaved.current = undefined;
-    setTyped('');
+    setText('');
+    // The send clears the stored draft itself.
+    save.cancel();
     const failure = await dispatch(sendText(chatId, text));
     if (failure) {
-      setTyped(since => (since ? `${text}\n${since}` : text));
-      dispatch(saveDraft(chatId, text));
+      setText([text, lastTyped.current].filter(Boolean).join('\n'));
+      save.flush();
     }
     return failure;
   }
 
-  return { text, setText: setTyped, send };
+  return { text, setText, send };
 }

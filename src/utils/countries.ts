@@ -1,4 +1,4 @@
-import metadata from 'libphonenumber-js/min/metadata';
+import metadata from 'libphonenumber-js/mobile/metadata';
 import type { Country } from '../types/auth';
 import type { ReadNumber } from './phoneNumber';
 
@@ -20,6 +20,13 @@ const fold = (text: string) =>
     .replace(/[^\p{L}\p{N}]/gu, '')
     .toLowerCase();
 
+/** What people type for countries that Telegram names otherwise. */
+const OTHER_NAMES: Partial<Record<string, string>> = {
+  AE: 'uae',
+  GB: 'uk',
+  US: 'unitedstatesofamerica',
+};
+
 /** By name, ISO code or calling code, with names that start with the query first. */
 export function searchCountries(countries: Country[], query: string) {
   const wanted = fold(query).replace(/^00/, '');
@@ -27,7 +34,9 @@ export function searchCountries(countries: Country[], query: string) {
     const name = fold(country.name);
     return [
       country.callingCode === wanted,
-      name.startsWith(wanted) || fold(country.code) === wanted,
+      name.startsWith(wanted) ||
+        OTHER_NAMES[country.code]?.startsWith(wanted) ||
+        fold(country.code) === wanted,
       name.includes(wanted) || country.callingCode.startsWith(wanted),
     ].indexOf(true);
   };

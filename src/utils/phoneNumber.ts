@@ -3,7 +3,7 @@ import {
   isSupportedCountry,
   parseDigits,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
+} from 'libphonenumber-js/mobile';
 import type { Country } from '../types/auth';
 
 export interface ReadNumber {
@@ -31,6 +31,7 @@ export function readPhoneNumber(
     hasPlus ? undefined : parsePhoneNumberFromString(typed, region),
     parsePhoneNumberFromString(`+${bare}`),
   ];
+  // Valid means a mobile number here, which settles most texts that read both ways.
   const best =
     readings.find(each => each?.isValid()) ??
     readings.find(each => each?.isPossible());

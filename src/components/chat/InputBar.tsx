@@ -1,6 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import {
+  ActivityIndicator,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { MESSAGE_MAX_LENGTH } from '../../config/limits';
 import { describeFailure } from '../../i18n/describe';
 import { MIN_TOUCH_SIZE, radius, type } from '../../theme/tokens';
@@ -11,6 +22,8 @@ import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
 import { SendHorizontal } from '../icons';
 
+export type InputHandle = ComponentRef<typeof TextInput>;
+
 interface Props {
   text: string;
   onChange(text: string): void;
@@ -18,7 +31,7 @@ interface Props {
   /** Shown when blank text is submitted. Without it, Send is off while the text is blank. */
   blankError?: string;
   isBusy?: boolean;
-  autoFocus?: boolean;
+  inputRef?: Ref<InputHandle>;
   children?: ReactNode;
 }
 
@@ -28,13 +41,19 @@ export function InputBar({
   onSubmit,
   blankError,
   isBusy,
-  autoFocus,
+  inputRef,
   children,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const [error, setError] = useState<string>();
+  // The caret starts after any text that is already there, and is then the user's.
+  const [caret, setCaret] = useState<TextInputProps['selection']>({
+    start: text.length,
+    end: text.length,
+  });
+  useEffect(() => setCaret(undefined), []);
   const isBlank = text.trim() === '';
 
   async function submit() {
@@ -59,9 +78,10 @@ export function InputBar({
           placeholder={t('composer.label')}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
-          autoFocus={autoFocus}
+          ref={inputRef}
           readOnly={isBusy}
           value={text}
+          selection={caret}
           onChangeText={next => {
             setError(undefined);
             onChange(next);

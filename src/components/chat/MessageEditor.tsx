@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
@@ -17,13 +17,14 @@ import { Confirmation } from '../Confirmation';
 import { IconButton } from '../IconButton';
 import { X } from '../icons';
 import { Sheet } from '../Sheet';
-import { InputBar } from './InputBar';
+import { InputBar, type InputHandle } from './InputBar';
 
-export function MessageEditor({
-  chatId,
-  id,
-  onDone,
-}: MessageRef & { onDone(): void }) {
+interface Props extends MessageRef {
+  inputRef: Ref<InputHandle>;
+  onDone(): void;
+}
+
+export function MessageEditor({ chatId, id, inputRef, onDone }: Props) {
   const { t } = useTranslation('translation', { keyPrefix: 'composer' });
   const styles = useStyles();
   const { colors } = useTheme();
@@ -52,7 +53,7 @@ export function MessageEditor({
 
   return (
     <InputBar
-      autoFocus
+      inputRef={inputRef}
       text={text}
       onChange={setText}
       onSubmit={save}

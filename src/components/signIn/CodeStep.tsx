@@ -1,4 +1,4 @@
-import { parseDigits } from 'libphonenumber-js/min';
+import { parseDigits } from 'libphonenumber-js/mobile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -69,11 +69,8 @@ export function Field({
         />
         {accessory}
       </View>
-      {error ? (
-        <ErrorText>{error}</ErrorText>
-      ) : hint ? (
-        <Text style={styles.hint}>{hint}</Text>
-      ) : null}
+      {hasError && <ErrorText>{error}</ErrorText>}
+      {hint ? <Text style={styles.hint}>{hint}</Text> : null}
     </View>
   );
 }

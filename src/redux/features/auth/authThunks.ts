@@ -5,6 +5,7 @@ import { attempt, withPatience } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import { eventsArrived } from '../../networkEvents';
 import type { AppThunk } from '../../types';
+import { toastShown } from '../toasts/toastsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { selectWaitEnd, waitKey } from './authSelectors';
 import { countriesLoaded, phoneSubmitted, waitImposed } from './authSlice';
@@ -45,7 +46,14 @@ export const loadCountries =
     }, ignore);
   };
 
-export const signOut = () => toastOnFailure(({ network }) => network.signOut());
+export const signOut =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { network }) => {
+    const failure = await attempt(network.signOut());
+    // Erasing the account cuts a waiting sign-out short, which is no failure.
+    if (failure && getState().auth.step.name === 'ready')
+      dispatch(toastShown({ failure }));
+  };
 
 export const eraseLocally = () =>
   toastOnFailure(({ network }) => network.eraseLocally());

@@ -19,7 +19,9 @@ export function selectDelivery(
 ): Delivery | undefined {
   if (!message?.isOutgoing || message.content.type === 'service')
     return undefined;
-  const readUpTo = selectChat(state, message.chatId)?.readByPeerUpTo ?? 0;
+  const chat = selectChat(state, message.chatId);
+  // TDLib calls every channel post read, seen or not.
+  const readUpTo = chat && chat.type !== 'channel' ? chat.readByPeerUpTo : 0;
   return message.sendState === 'sent' && message.id <= readUpTo
     ? 'read'
     : message.sendState;
