@@ -100,11 +100,13 @@ module.exports = [
   { files: ['test/loopback/mtproto/**'], rules: { 'no-bitwise': 'off' } },
   {
     files: ['test/**/*.js', 'scripts/**'],
-    languageOptions: { globals: { ...globals.node, document: 'readonly' } },
+    languageOptions: {
+      globals: { ...globals.node, ...globals.jest, document: 'readonly' },
+    },
     rules: {
       'jest/expect-expect': [
         'error',
-        { assertFunctionNames: ['expect', 'expect*'] },
+        { assertFunctionNames: ['expect', 'expect*', '**.expect*'] },
       ],
     },
   },

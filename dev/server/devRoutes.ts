@@ -31,12 +31,9 @@ const explain: ErrorRequestHandler = (
   response,
   _next,
 ) => {
-  response
-    .status(400)
-    .json({
-      error:
-        error instanceof z.ZodError ? z.prettifyError(error) : error.message,
-    });
+  response.status(400).json({
+    error: error instanceof z.ZodError ? z.prettifyError(error) : error.message,
+  });
 };
 
 function otherDevices(host: LoopbackHost) {

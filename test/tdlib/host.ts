@@ -9,7 +9,7 @@ import type { ClientEvents } from './child/clients';
 import type { Credentials } from './child/routes';
 
 /** Runs a command with no network but loopback. Empty where that is not allowed. */
-function namespaceCommand() {
+export function namespaceCommand() {
   const flags = process.getuid?.() === 0 ? '-n' : '-rn';
   return spawnSync('unshare', [flags, 'true']).status === 0
     ? ['unshare', flags]
@@ -42,9 +42,8 @@ async function startChild(settings: ChildSettings, wrapper: string[]) {
     },
   };
   const remote = createBirpc<LoopbackChild, ClientEvents>(events, {
-    post: message => child.connected && child.send(message),
+    post: message => child.send(message, () => {}),
     on: listener => child.on('message', listener),
-    eventNames: ['send'],
     timeout: -1,
   });
 
@@ -56,7 +55,7 @@ async function startChild(settings: ChildSettings, wrapper: string[]) {
       await remote.open(id, device);
       return {
         send(json: string) {
-          remote.send(id, json);
+          remote.send(id, json).catch(() => remote.close(id));
         },
         close: () => remote.close(id),
       };

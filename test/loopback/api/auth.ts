@@ -142,9 +142,12 @@ export const auth: Handlers<GuestCall> = {
     );
   },
 
-  'account.sendVerifyEmailCode'({ purpose, email }, { world }) {
+  'account.sendVerifyEmailCode'({ purpose, email: given }, { world }) {
     if (purpose._ !== 'emailVerifyPurposeLoginSetup')
       refuse(400, 'EMAIL_NOT_SETUP');
+    // To resend to an address that the account already has, TDLib gives none.
+    const email =
+      given || (world.userByPhone(purpose.phoneNumber)?.loginEmail ?? '');
     if (!/^\S+@\S+\.\S+$/.test(email)) refuse(400, 'EMAIL_INVALID');
     const login = Object.assign(findLogin(world, purpose), { email });
     const length = issueCode(login, EMAIL_CODE_LENGTH);
@@ -168,8 +171,12 @@ export const auth: Handlers<GuestCall> = {
       _: 'account.emailVerifiedLogin',
       email: login.email,
       sentCode: {
-        _: 'auth.sentCodeSuccess',
-        authorization: authorize(call, user),
+        _: 'auth.sentCode',
+        phoneCodeHash: login.hash,
+        type: {
+          _: 'auth.sentCodeTypeSms',
+          length: issueCode(login, CODE_LENGTH),
+        },
       },
     };
   },

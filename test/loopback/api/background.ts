@@ -79,9 +79,9 @@ export const background: Handlers = {
   }),
   'messages.getSavedGifs': () => ({ _: 'messages.savedGifsNotModified' }),
   'messages.getTopReactions': noReactions,
-  'payments.getStarsTransactions': () => ({
+  'payments.getStarsTransactions': ({ ton }) => ({
     _: 'payments.starsStatus',
-    balance: { _: 'starsTonAmount' },
+    balance: { _: ton ? 'starsTonAmount' : 'starsAmount' },
   }),
   'stories.getAllReadPeerStories': noUpdates,
   'stories.getAllStories': () => ({

@@ -106,6 +106,33 @@ export const groups: Handlers = {
     return { _: 'messages.chatInviteJoinResultOk', updates };
   },
 
+  'channels.getParticipants'(
+    { channel, filter, offset, limit },
+    { world, me },
+  ) {
+    const chat = world.chat(channel, me);
+    const found = [...chat.members].filter(user => {
+      if (filter._ === 'channelParticipantsAdmins')
+        return user === chat.creator;
+      return filter._ !== 'channelParticipantsBots' || user.botCommands;
+    });
+    const page = found.slice(offset, offset + limit);
+    return {
+      _: 'channels.channelParticipants',
+      count: found.length,
+      users: page.map(user => userView(user, me)),
+      participants: page.map(user =>
+        user === chat.creator
+          ? {
+              _: 'channelParticipantCreator',
+              userId: user.id,
+              adminRights: { _: 'chatAdminRights' },
+            }
+          : { _: 'channelParticipant', userId: user.id, date: chat.date },
+      ),
+    };
+  },
+
   'channels.getParticipant'({ channel }, { world, me }) {
     const chat = world.chat(channel, me);
     if (!chat.members.has(me)) refuse(400, 'USER_NOT_PARTICIPANT');

@@ -37,6 +37,7 @@ async function withLoopback(isInNamespace: boolean, events: ClientEvents) {
   await server.up();
 
   const logPath = join(directory, 'tdlib.log');
+  let logRead = 0;
   const library = loadLibrary(copyLibraryWithKey(directory, server.publicKey));
   library.execute({
     '@type': 'setLogVerbosityLevel',
@@ -55,21 +56,25 @@ async function withLoopback(isInNamespace: boolean, events: ClientEvents) {
     ...createControls(server),
     surroundings: () => ({
       directory,
-      isInNamespace,
       interfaces: Object.keys(networkInterfaces()),
     }),
-    /** Calls the server could not answer, and errors that TDLib logged. */
-    problems: () => [
-      ...server.bugs,
-      ...readFileSync(logPath, 'utf8').split('\n').filter(Boolean),
-    ],
+    /** Calls the server could not answer and errors TDLib logged, since last asked. */
+    problems() {
+      const log = readFileSync(logPath, 'utf8');
+      const fresh = [...server.bugs, ...log.slice(logRead).split('\n')];
+      server.bugs.clear();
+      logRead = log.length;
+      // Closing a client aborts its open requests, which is nobody's fault.
+      return fresh.filter(line => line && !line.includes('Request aborted'));
+    },
   };
 }
 
 process.once('message', async (settings: ChildSettings) => {
   const offered = {};
   const parent = createBirpc<ClientEvents>(offered, {
-    post: message => process.connected && process.send?.(message),
+    // The callback absorbs the error of writing to a parent that has gone.
+    post: message => process.send?.(message, undefined, {}, () => {}),
     on: listener => process.on('message', listener),
     eventNames: ['onBatch', 'onLost'],
   });

@@ -1,0 +1,118 @@
+import { act, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { reportVisible } from '../../src/redux/features/history/historyThunks';
+import {
+  FRIEND,
+  formatted,
+  message,
+  newChat,
+  page,
+  position,
+  range,
+  textContent,
+} from '../support/factories';
+import { renderApp, renderChat } from '../support/renderApp';
+import { membersOf, td } from '../support/schema';
+import { startSignedIn } from '../support/scriptedApp';
+
+// Each row draws one of these whenever it renders. They are watched, not replaced.
+const bubbles = jest.spyOn(
+  require('../../src/components/chat/Bubble'),
+  'Bubble',
+);
+const previews = jest.spyOn(
+  require('../../src/components/chatList/ChatPreview'),
+  'ChatPreview',
+);
+
+async function rowsDrawnBy(action) {
+  bubbles.mockClear();
+  previews.mockClear();
+  await action();
+  return {
+    messages: bubbles.mock.calls.map(([props]) => props.message.id),
+    chats: previews.mock.calls.map(([props]) => props.chat.id),
+  };
+}
+
+test('a keystroke draws no row, an edit one, and a new message one', async () => {
+  const app = await renderChat();
+  expect(await rowsDrawnBy(() => app.type('Message', 'a'))).toEqual({
+    messages: [],
+    chats: [],
+  });
+  const target = { chat_id: FRIEND, message_id: 90 };
+  const edit = [
+    td('updateMessageContent', { ...target, new_content: textContent('x') }),
+    td('updateMessageEdited', { ...target, edit_date: 1 }),
+  ];
+  expect((await rowsDrawnBy(() => app.feed(...edit))).messages).toEqual([90]);
+  expect(
+    (
+      await rowsDrawnBy(() =>
+        app.feed(td('updateNewMessage', { message: message(101) })),
+      )
+    ).messages,
+  ).toEqual([101]);
+});
+
+test('a chat that moves to the top draws one row', async () => {
+  const app = await renderApp(await startSignedIn());
+  await app.feed(...range(1, 8).map(id => newChat(id, String(10 + id))));
+  const update = td('updateChatLastMessage', {
+    chat_id: 3,
+    last_message: message(1, { chat_id: 3 }),
+    positions: [position('99')],
+  });
+  expect((await rowsDrawnBy(() => app.feed(update))).chats).toEqual([3]);
+});
+
+test('R11: an older page remounts no row and issues no scroll', async () => {
+  const app = await renderChat();
+  const before = screen.getByText('message 65');
+  await act(() =>
+    app.dispatch(reportVisible(FRIEND, { oldest: 62, newest: 70 })),
+  );
+  const drawn = await rowsDrawnBy(() =>
+    app.answer('getChatHistory', page(21, 60)),
+  );
+  // 61 is drawn again because it no longer starts the day.
+  expect(drawn.messages.sort()).toEqual(range(21, 61));
+  expect(screen.getByText('message 65')).toBe(before);
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+test('every kind of content in the schema is put into words', async () => {
+  const kinds = membersOf('MessageContent').filter(
+    kind => !['messageText', 'messageAnimatedEmoji'].includes(kind),
+  );
+  await renderChat(
+    td('messages', {
+      messages: kinds.map((kind, index) =>
+        message(index + 1, { content: td(kind) }),
+      ),
+    }),
+  );
+  const fallbacks = screen.getAllByText('Open it in another Telegram app');
+  const serviceLines = screen.getAllByText(/^Robin \w+/);
+  expect(fallbacks.length + serviceLines.length).toBe(kinds.length);
+});
+
+test('a fallback keeps its caption, and restricted content shows only the reason', async () => {
+  const messages = [
+    message(1, {
+      content: td('messagePhoto', { caption: formatted('the view') }),
+    }),
+    message(2, {
+      restriction_info: td('restrictionInfo', {
+        restriction_reason: 'Not available here',
+      }),
+    }),
+  ];
+  await renderChat(td('messages', { messages }));
+  expect(
+    screen.getByRole('button', { name: /Photo.*the view/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Not available here')).toBeOnTheScreen();
+  expect(screen.queryByText('message 2')).toBeNull();
+});

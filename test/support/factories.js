@@ -1,0 +1,58 @@
+import { td } from './schema';
+
+export const ME = 5_000_000_001;
+export const FRIEND = 5_000_000_002;
+
+export const formatted = text => td('formattedText', { text });
+export const textContent = text => td('messageText', { text: formatted(text) });
+
+export const message = (id, fields) =>
+  td('message', {
+    id,
+    chat_id: FRIEND,
+    sender_id: td('messageSenderUser', { user_id: FRIEND }),
+    date: 1_790_000_000 + id,
+    content: textContent(`message ${id}`),
+    ...fields,
+  });
+
+export const position = (order, fields) =>
+  td('chatPosition', { list: td('chatListMain'), order, ...fields });
+
+export const newChat = (id, order, fields) =>
+  td('updateNewChat', {
+    chat: td('chat', {
+      id,
+      title: `chat ${id}`,
+      type: td('chatTypePrivate', { user_id: id }),
+      positions: [position(order)],
+      ...fields,
+    }),
+  });
+
+export const authState = (name, fields) =>
+  td('updateAuthorizationState', {
+    authorization_state: td(`authorizationState${name}`, fields),
+  });
+
+export const draftUpdate = (chat_id, text, order = '1') =>
+  td('updateChatDraftMessage', {
+    chat_id,
+    positions: [position(order)],
+    draft_message: text
+      ? td('draftMessage', {
+          content: td('draftMessageContentText', { text: formatted(text) }),
+        })
+      : undefined,
+  });
+
+/** Messages `from` to `to` as a page of history, newest first. */
+export const page = (from, to) =>
+  td('messages', {
+    messages: range(from, to)
+      .reverse()
+      .map(id => message(id)),
+  });
+
+export const range = (from, to) =>
+  Array.from({ length: to - from + 1 }, (_, index) => from + index);

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { submitAnswer } from '../../src/redux/features/auth/authThunks';
+import { moreChatsWanted } from '../../src/redux/features/chats/chatsSlice';
+import { selectWindow } from '../../src/redux/features/history/historySelectors';
+import { startLoopbackHost } from '../tdlib/host';
+import { nextPhone } from './phones';
+import { readRequest } from './schema';
+import { startTestApp } from './testApp';
+
+/** Repeats an assertion until it holds. */
+export async function eventually(assertion) {
+  for (const deadline = Date.now() + 25_000; ; await sleep(10)) {
+    try {
+      return await assertion();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+    }
+  }
+}
+
+/** Gives a test file the real TDLib, and fails any test that upsets it or the server. */
+export function withRealNetwork() {
+  const badRequests = [];
+  const network = {
+    async addUser(profile) {
+      const phone = nextPhone();
+      return {
+        phone,
+        id: await network.server.addUser({
+          firstName: 'Sam',
+          phone,
+          ...profile,
+        }),
+      };
+    },
+
+    /** Pass an earlier app to start again on its device. */
+    launch({ deviceId = randomUUID(), ...stored } = {}) {
+      const app = startTestApp(async listener => {
+        const channel = await network.host.connect(deviceId, listener);
+        return {
+          send(json) {
+            try {
+              readRequest(json);
+            } catch (error) {
+              badRequests.push(error.message);
+            }
+            channel.send(json);
+          },
+        };
+      }, stored);
+      const messages = chatId => {
+        const { ids, byId } = selectWindow(app.state(), chatId);
+        return ids.map(id => byId[id]);
+      };
+      return {
+        ...app,
+        deviceId,
+        messages,
+        texts: chatId => messages(chatId).map(message => message.content.text),
+        submit: answer => app.dispatch(submitAnswer(answer)),
+        expectStep: step =>
+          eventually(() => expect(app.state().auth.step).toMatchObject(step)),
+      };
+    },
+
+    async enterCode(app, { phone }) {
+      await app.expectStep({ name: 'code' });
+      return app.submit({
+        to: 'code',
+        code: await network.server.latestCode(phone),
+      });
+    },
+
+    async signIn(user, app = network.launch()) {
+      await app.expectStep({ name: 'phone' });
+      await app.submit({ to: 'phone', phone: user.phone });
+      await network.enterCode(app, user);
+      await app.expectStep({ name: 'ready' });
+      app.dispatch(moreChatsWanted());
+      await eventually(() =>
+        expect(app.state().chats.paging.status).not.toBe('loading'),
+      );
+      return app;
+    },
+  };
+
+  beforeAll(async () => {
+    network.host = await startLoopbackHost();
+    network.server = network.host.server;
+  });
+  afterEach(async () =>
+    expect([...badRequests, ...(await network.server.problems())]).toEqual([]),
+  );
+  afterAll(() => network.host.stop());
+  return network;
+}

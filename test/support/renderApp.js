@@ -1,0 +1,38 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import App from '../../App';
+import { page } from './factories';
+import { startSignedIn } from './scriptedApp';
+
+/** Mounts the whole app on a scripted TDLib, as a phone would draw it. */
+export async function renderApp(app) {
+  await render(<App store={app.store} />);
+  const settle = () => act(app.settle);
+  return {
+    ...app,
+    feed: (...batch) => act(() => app.feed(...batch)),
+    answer: (type, result) => act(() => app.answer(type, result)),
+    async wait(ms) {
+      await act(() => jest.advanceTimersByTime(ms));
+      await settle();
+    },
+    type: (label, text) =>
+      fireEvent.changeText(screen.getByLabelText(label), text),
+    async press(name) {
+      await userEvent.press(screen.getByRole('button', { name }));
+      await settle();
+    },
+  };
+}
+
+export async function renderChat(history = page(61, 100)) {
+  const app = await renderApp(await startSignedIn());
+  await app.press(/Robin/);
+  await app.answer('getChatHistory', history);
+  return app;
+}

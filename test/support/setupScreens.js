@@ -1,0 +1,14 @@
+// Each library's own stand-in for its native half.
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+require('react-native-reanimated').setUpTests();
+
+// The preset's views lack this method of real ones. Nothing has a size here.
+require('react-native').View.prototype.getBoundingClientRect = () => ({
+  height: 0,
+});

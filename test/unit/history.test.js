@@ -1,0 +1,187 @@
+import {
+  selectMessage,
+  selectMessageIds,
+  selectWindow,
+} from '../../src/redux/features/history/historySelectors';
+import {
+  closeChat,
+  openChat,
+  reportVisible,
+  retryHistory,
+} from '../../src/redux/features/history/historyThunks';
+import { sendText } from '../../src/redux/features/history/messageThunks';
+import {
+  FRIEND,
+  message,
+  page,
+  range,
+  textContent,
+} from '../support/factories';
+import { td } from '../support/schema';
+import { startSignedIn } from '../support/scriptedApp';
+
+let app;
+const ids = () => selectMessageIds(app.state(), FRIEND);
+const window = () => selectWindow(app.state(), FRIEND);
+const arrival = (id, fields) =>
+  td('updateNewMessage', { message: message(id, fields) });
+const deletion = (message_ids, fields) =>
+  td('updateDeleteMessages', { chat_id: FRIEND, message_ids, ...fields });
+
+async function lookAt(id) {
+  app.dispatch(reportVisible(FRIEND, { oldest: id, newest: id }));
+  await app.settle();
+}
+
+beforeEach(async () => {
+  app = await startSignedIn();
+  app.dispatch(openChat(FRIEND));
+  await app.settle();
+});
+
+test('R8: a new message is not placed beside an old window, and paging down closes the gap', async () => {
+  for (let newest = 500; newest > 100; newest -= 40) {
+    await app.answer('getChatHistory', page(newest - 39, newest));
+    await lookAt(Math.max(newest - 39, 140));
+  }
+  await app.feed(arrival(501));
+  expect(ids()).toEqual(range(101, 300));
+
+  const seen = ids().slice();
+  while (window().hasNewer) {
+    const newest = ids().at(-1);
+    await lookAt(newest);
+    expect(app.requests('getChatHistory').at(-1)).toMatchObject({
+      from_message_id: newest,
+      offset: -40,
+      limit: 40,
+    });
+    await app.answer(
+      'getChatHistory',
+      page(newest, Math.min(newest + 39, 501)),
+    );
+    seen.push(...ids().filter(id => id > newest));
+  }
+  expect(seen).toEqual(range(101, 501));
+});
+
+test('R9: a short page is not the end; an empty one is', async () => {
+  await app.answer('getChatHistory', page(80, 80));
+  await app.answer('getChatHistory', page(40, 79));
+  expect(
+    app.requests('getChatHistory').map(request => request.from_message_id),
+  ).toEqual([undefined, 80]);
+  await lookAt(40);
+  await app.answer('getChatHistory', page(1, 39));
+  expect(window().hasOlder).toBe(true);
+  await lookAt(1);
+  await app.answer('getChatHistory', td('messages'));
+  expect(window()).toMatchObject({
+    ids: range(1, 80),
+    hasOlder: false,
+    isLoading: false,
+  });
+});
+
+test('R10: messages that TDLib only unloads stay; others go even when not permanent', async () => {
+  await app.answer('getChatHistory', page(1, 3));
+  await app.feed(deletion([1, 2], { from_cache: true }));
+  expect(ids()).toEqual([1, 2, 3]);
+  await app.feed(deletion([2], { is_permanent: false }));
+  expect(ids()).toEqual([1, 3]);
+});
+
+test('R13: what is on screen is reported as viewed, but only once the app is in front', async () => {
+  const viewed = () =>
+    app.requests('viewMessages').flatMap(request => request.message_ids);
+  await app.answer('getChatHistory', page(1, 40));
+  await lookAt(40);
+  app.device.setForeground(false);
+  await app.feed(arrival(41));
+  await lookAt(41);
+  expect(viewed()).toEqual([40]);
+  app.device.setForeground(true);
+  await app.settle();
+  expect(viewed()).toEqual([40, 41]);
+});
+
+describe('R14: one send is one bubble', () => {
+  const pending = {
+    is_outgoing: true,
+    sending_state: td('messageSendingStatePending'),
+  };
+  const success = td('updateMessageSendSucceeded', {
+    old_message_id: 11,
+    message: message(12),
+  });
+
+  test('when the reply is handled last', async () => {
+    await app.answer('getChatHistory', page(10, 10));
+    app.dispatch(sendText(FRIEND, 'hi'));
+    await app.feed(arrival(11, pending), success);
+    await app.answer('sendMessage', message(11, pending));
+    expect(ids()).toEqual([10, 12]);
+  });
+
+  test('when a page already holds the final id', async () => {
+    await app.feed(arrival(11, pending));
+    await app.answer(
+      'getChatHistory',
+      td('messages', { messages: [message(12), message(10)] }),
+    );
+    await app.feed(success);
+    expect(ids()).toEqual([10, 12]);
+  });
+});
+
+test('an edit, deletion and arrival that share a batch with their page are not undone by it', async () => {
+  await app.feed(
+    app.replyTo('getChatHistory', page(1, 3)),
+    td('updateMessageContent', {
+      chat_id: FRIEND,
+      message_id: 3,
+      new_content: textContent('changed'),
+    }),
+    deletion([2]),
+    arrival(4),
+  );
+  expect(ids()).toEqual([1, 3, 4]);
+  expect(selectMessage(app.state(), FRIEND, 3).content.text).toBe('changed');
+});
+
+test('when TDLib skips ahead unannounced, the missing messages are fetched', async () => {
+  await app.answer('getChatHistory', page(1, 40));
+  await app.feed(td('updateChatLastMessage', { chat_id: FRIEND }), arrival(45));
+  expect(ids().at(-1)).toBe(40);
+  await app.answer('getChatHistory', page(40, 45));
+  expect(ids()).toEqual(range(1, 45));
+});
+
+test('a scheduled message is not shown as sent', async () => {
+  await app.feed(
+    arrival(1),
+    arrival(99, {
+      scheduling_state: td('messageSchedulingStateSendWhenOnline'),
+    }),
+  );
+  expect(ids()).toEqual([1]);
+});
+
+test('a failed page is asked for again only on request', async () => {
+  await app.answer(
+    'getChatHistory',
+    td('error', { code: 400, message: 'Chat not found' }),
+  );
+  expect(window().failure.detail).toBe('Chat not found');
+  expect(app.requests('getChatHistory')).toHaveLength(1);
+  app.dispatch(retryHistory(FRIEND));
+  await app.answer('getChatHistory', page(1, 2));
+  expect(ids()).toEqual([1, 2]);
+});
+
+test('a page for a chat that has closed is dropped', async () => {
+  app.dispatch(closeChat(FRIEND));
+  await app.answer('getChatHistory', page(1, 2));
+  expect(app.state().history).toEqual({});
+  expect(app.requests('closeChat')).toHaveLength(1);
+});

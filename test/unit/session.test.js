@@ -1,0 +1,69 @@
+import { startNetwork } from '../../src/redux/features/auth/authThunks';
+import { sendText } from '../../src/redux/features/history/messageThunks';
+import { FRIEND, authState } from '../support/factories';
+import { membersOf, td } from '../support/schema';
+import { startScriptedApp, startSignedIn } from '../support/scriptedApp';
+
+const keysSent = app =>
+  app
+    .requests('setTdlibParameters')
+    .map(request => request.database_encryption_key);
+
+test('each device gets its own 32-byte database key', async () => {
+  const apps = [startScriptedApp(), startScriptedApp()];
+  await apps[0].settle();
+  const [first, second] = apps.flatMap(keysSent);
+  expect(Buffer.from(first, 'base64')).toHaveLength(32);
+  expect(first).toBe(apps[0].secrets.get('databaseKey'));
+  expect(first).not.toBe(second);
+});
+
+test('what storage format 1 holds is opened as it is', async () => {
+  const app = startScriptedApp({
+    secrets: new Map([['databaseKey', 'c3RvcmVk']]),
+    preferences: new Map([['v1.appearance', 'dark']]),
+  });
+  expect(app.state().settings.appearance).toBe('dark');
+  await app.settle();
+  expect(keysSent(app)).toEqual(['c3RvcmVk']);
+});
+
+test('a keychain that cannot be read stops the start and replaces no key', async () => {
+  const secrets = new Map([['databaseKey', 'c3RvcmVk']]);
+  jest
+    .spyOn(secrets, 'get')
+    .mockRejectedValueOnce(new Error('Keychain is locked'));
+  const app = startScriptedApp({ secrets });
+  await app.settle();
+  expect(app.state().auth.step).toMatchObject({
+    name: 'stopped',
+    failure: { detail: 'Keychain is locked' },
+  });
+  app.dispatch(startNetwork());
+  await app.settle();
+  expect(keysSent(app)).toEqual(['c3RvcmVk']);
+});
+
+test('a client that closes without signing out is reopened with the same key', async () => {
+  const app = await startSignedIn();
+  await app.feed(authState('Closing'), authState('Closed'));
+  expect(keysSent(app)).toEqual(Array(2).fill(app.secrets.get('databaseKey')));
+});
+
+test('losing TDLib fails what was waiting and offers a fresh start', async () => {
+  const app = await startSignedIn();
+  const sending = app.dispatch(sendText(FRIEND, 'hi'));
+  app.listeners[0].onLost();
+  expect(await sending).toEqual({ reason: 'libraryStopped' });
+  expect(app.state().auth.step.name).toBe('stopped');
+  app.dispatch(startNetwork());
+  await app.feed(authState('Ready'));
+  expect(app.state().auth.step.name).toBe('ready');
+});
+
+test('no update in the schema disturbs a signed-in account', async () => {
+  const app = await startSignedIn();
+  await app.feed(...membersOf('Update').map(name => td(name)));
+  expect(app.state().auth.step.name).toBe('ready');
+  expect(app.state().chats.listed).toContain(FRIEND);
+});
