@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -16,8 +16,6 @@ interface Props {
   isOpen: boolean;
   label: string;
   onClose(): void;
-  /** Called once it has left the screen; until then nothing behind it can take the focus. */
-  onGone?(): void;
   /** Keeps the full height whatever the content, for a list that is filtered. */
   isTall?: boolean;
   children: ReactNode;
@@ -25,14 +23,7 @@ interface Props {
 
 const RISE = 64;
 
-export function Sheet({
-  isOpen,
-  label,
-  onClose,
-  onGone,
-  isTall,
-  children,
-}: Props) {
+export function Sheet({ isOpen, label, onClose, isTall, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -46,8 +37,6 @@ export function Sheet({
       }),
     );
   }, [isOpen, presence]);
-  const reportGone = useEffectEvent(() => onGone?.());
-  useEffect(() => (isShown ? () => reportGone() : undefined), [isShown]);
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
   const rise = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - presence.get()) * RISE }],
@@ -92,6 +81,8 @@ const useStyles = themedStyles(colors => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
+    // On true black the scrim alone leaves no edge.
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
   tall: { height: '82%' },
   handle: {

@@ -145,6 +145,7 @@ export const en = {
     today: 'Today',
     yesterday: 'Yesterday',
     empty: 'No messages yet',
+    emptyHint: 'Write the first one below.',
     failed: 'Messages didn’t load',
     toLatest: 'Go to latest',
     edited: 'edited',

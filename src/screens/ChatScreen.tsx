@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatHeader } from '../components/chat/ChatHeader';
 import { Composer } from '../components/chat/Composer';
 import { History, type HistoryHandle } from '../components/chat/History';
-import type { InputHandle } from '../components/chat/InputBar';
 import { MessageEditor } from '../components/chat/MessageEditor';
 import { MessageMenu } from '../components/chat/MessageMenu';
 import { ConnectionBanner } from '../components/ConnectionBanner';
@@ -24,7 +23,6 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const dispatch = useStoreDispatch();
   const { bottom, left, right } = useSafeAreaInsets();
   const history = useRef<HistoryHandle>(null);
-  const editorInput = useRef<InputHandle>(null);
   const menu = useMessageMenu(chatId);
   const [editedId, setEditedId] = useState<number>();
 
@@ -54,16 +52,17 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
             key={editedId}
             chatId={chatId}
             id={editedId}
-            inputRef={editorInput}
+
             onDone={() => setEditedId(undefined)}
           />
         )}
       </View>
       <Sheet
+        // Goes at once for an edit: while it fades, nothing behind it can take the focus.
+        key={editedId}
         isOpen={menu.isOpen}
         label={t('menu.title')}
         onClose={menu.close}
-        onGone={() => editorInput.current?.focus()}
       >
         {menu.subject && (
           <MessageMenu

@@ -6,6 +6,7 @@ import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { useLasting } from '../../hooks/useLasting';
 import { describeFailure } from '../../i18n/describe';
+import { selectWriteBarrier } from '../../redux/features/chats/chatsSelectors';
 import { selectWindow } from '../../redux/features/history/historySelectors';
 import { retryHistory } from '../../redux/features/history/historyThunks';
 import { useTheme } from '../../theme/useTheme';
@@ -28,6 +29,7 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
   const isEmpty = useStoreSelector(
     state => selectWindow(state, chatId)?.ids.length === 0,
   );
+  const barrier = useStoreSelector(state => selectWriteBarrier(state, chatId));
   const isSlow = useLasting(hasOlder, SPINNER_DELAY_MS);
 
   if (failure) {
@@ -53,8 +55,8 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
     isEmpty && (
       <Explanation
         picture={<Avatar {...identity} size={88} />}
-        title={identity.name}
-        text={t('chat.empty')}
+        title={t('chat.empty')}
+        text={barrier ? undefined : t('chat.emptyHint')}
       />
     )
   );

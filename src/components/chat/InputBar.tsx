@@ -1,9 +1,9 @@
 import {
   useEffect,
+  useRef,
   useState,
   type ComponentRef,
   type ReactNode,
-  type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -22,8 +22,6 @@ import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
 import { SendHorizontal } from '../icons';
 
-export type InputHandle = ComponentRef<typeof TextInput>;
-
 interface Props {
   text: string;
   onChange(text: string): void;
@@ -31,7 +29,7 @@ interface Props {
   /** Shown when blank text is submitted. Without it, Send is off while the text is blank. */
   blankError?: string;
   isBusy?: boolean;
-  inputRef?: Ref<InputHandle>;
+  takesFocus?: boolean;
   children?: ReactNode;
 }
 
@@ -41,7 +39,7 @@ export function InputBar({
   onSubmit,
   blankError,
   isBusy,
-  inputRef,
+  takesFocus,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -54,6 +52,11 @@ export function InputBar({
     end: text.length,
   });
   useEffect(() => setCaret(undefined), []);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  // Later than autoFocus, which a closing sheet would undo.
+  useEffect(() => {
+    if (takesFocus) input.current?.focus();
+  }, [takesFocus]);
   const isBlank = text.trim() === '';
 
   async function submit() {
@@ -78,7 +81,7 @@ export function InputBar({
           placeholder={t('composer.label')}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
-          ref={inputRef}
+          ref={input}
           readOnly={isBusy}
           value={text}
           selection={caret}

@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState, type Ref } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
@@ -17,14 +17,13 @@ import { Confirmation } from '../Confirmation';
 import { IconButton } from '../IconButton';
 import { X } from '../icons';
 import { Sheet } from '../Sheet';
-import { InputBar, type InputHandle } from './InputBar';
+import { InputBar } from './InputBar';
 
 interface Props extends MessageRef {
-  inputRef: Ref<InputHandle>;
   onDone(): void;
 }
 
-export function MessageEditor({ chatId, id, inputRef, onDone }: Props) {
+export function MessageEditor({ chatId, id, onDone }: Props) {
   const { t } = useTranslation('translation', { keyPrefix: 'composer' });
   const styles = useStyles();
   const { colors } = useTheme();
@@ -53,7 +52,7 @@ export function MessageEditor({ chatId, id, inputRef, onDone }: Props) {
 
   return (
     <InputBar
-      inputRef={inputRef}
+      takesFocus
       text={text}
       onChange={setText}
       onSubmit={save}

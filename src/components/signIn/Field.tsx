@@ -47,8 +47,7 @@ export function Field({
       <View
         style={[
           styles.box,
-          isFocused && styles.focused,
-          hasError && styles.refused,
+          hasError ? styles.refused : isFocused && styles.focused,
         ]}
       >
         <TextInput
@@ -87,7 +86,11 @@ export const useFieldStyles = themedStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.background,
   },
-  focused: { borderColor: colors.primary },
+  // The halo keeps a pink border from reading as an error.
+  focused: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 3px ${colors.tint}`,
+  },
   refused: { borderColor: colors.danger },
   value: {
     ...type.field,
