@@ -8,10 +8,7 @@ export type Line = [
   content: string | Omit<MessageSeed, 'from'>,
 ];
 
-export interface Conversation extends Pick<
-  ChatSeed,
-  'kind' | 'title' | 'username'
-> {
+interface Conversation extends Pick<ChatSeed, 'kind' | 'title' | 'username'> {
   members: Person[];
   lines: Line[];
   pinnedBy?: Person[];

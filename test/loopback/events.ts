@@ -18,7 +18,7 @@ import { messageView } from './views/messages';
 import { peersView } from './views/peers';
 
 /** Who did it. Their own device learns from the reply, not from a push. */
-export interface Actor {
+interface Actor {
   me: User;
   device?: Device;
 }

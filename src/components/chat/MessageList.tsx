@@ -24,7 +24,7 @@ export interface MessageListHandle {
   scrollToNewest(): void;
 }
 
-export interface MessageListProps {
+interface MessageListProps {
   ref?: Ref<MessageListHandle>;
   /** Oldest first. */
   ids: number[];

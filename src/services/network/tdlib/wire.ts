@@ -3,7 +3,7 @@
 import type * as Td from 'tdlib-types';
 
 export type Reply = { _: string; '@extra': number };
-export type Incoming = Td.Update | Reply;
+type Incoming = Td.Update | Reply;
 
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
