@@ -30,7 +30,6 @@ export const type = {
 };
 
 export const radius = {
-  small: 8,
   medium: 12,
   field: 14,
   large: 16,

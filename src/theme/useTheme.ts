@@ -24,8 +24,11 @@ export function themedStyles<
   const sheets = new WeakMap<Theme, Styles>();
   return function useStyles(): Styles {
     const theme = useTheme();
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme.colors));
-    sheets.set(theme, sheet);
+    let sheet = sheets.get(theme);
+    if (!sheet) {
+      sheet = StyleSheet.create(build(theme.colors));
+      sheets.set(theme, sheet);
+    }
     return sheet;
   };
 }

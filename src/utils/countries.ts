@@ -40,8 +40,9 @@ export function searchCountries(countries: Country[], query: string) {
       name.includes(wanted) || country.callingCode.startsWith(wanted),
     ].indexOf(true);
   };
+  const ranks = countries.map(rank);
   return [0, 1, 2].flatMap(place =>
-    countries.filter(country => rank(country) === place),
+    countries.filter((_, index) => ranks[index] === place),
   );
 }
 

@@ -87,6 +87,14 @@ export const test = base.extend({
     await provide(await newDevice());
   },
 
+  async deviceOf({ newDevice }, provide) {
+    await provide(async user => {
+      const device = await newDevice();
+      await device.signIn(user);
+      return device;
+    });
+  },
+
   /** Signs `device` in as Ann and opens her chat with Ben, who wrote `texts`. */
   async openChatWithBen({ server, newUser, device }, provide) {
     await provide(async (texts = ['hi']) => {

@@ -2,12 +2,11 @@ import { expect, test } from './fixtures';
 
 test('acceptance 2: "hello" is edited to "hello!" in place, on both devices', async ({
   device,
-  newDevice,
+  deviceOf,
   openChatWithBen,
 }) => {
   const { ben } = await openChatWithBen();
-  const other = await newDevice();
-  await other.signIn(ben);
+  const other = await deviceOf(ben);
   await device.send('hello');
   await expect(device.mark('Sent')).toBeVisible();
   await expect(other.mark('1 unread')).toBeVisible();
@@ -33,13 +32,12 @@ test('acceptance 2: "hello" is edited to "hello!" in place, on both devices', as
 
 test('a message sent during an outage waits, survives a reload and arrives once', async ({
   device,
-  newDevice,
+  deviceOf,
   server,
   openChatWithBen,
 }) => {
   const { ben, chatId } = await openChatWithBen();
-  const other = await newDevice();
-  await other.signIn(ben);
+  const other = await deviceOf(ben);
   await other.openChat('Ann');
 
   await server('setOutage', true);
@@ -80,12 +78,11 @@ test('a device that was offline sends what it held and catches up', async ({
 
 test('R13: an arrival is read without scrolling, but not while the device is locked', async ({
   device,
-  newDevice,
+  deviceOf,
   openChatWithBen,
 }) => {
   const { ben } = await openChatWithBen();
-  const other = await newDevice();
-  await other.signIn(ben);
+  const other = await deviceOf(ben);
   await other.openChat('Ann');
   await other.send('one');
   await expect(other.mark('Read')).toHaveCount(2);
