@@ -14,6 +14,14 @@
   font-family: Inter-Bold;
   src: url('../../src/assets/fonts/Inter-Bold.ttf');
 }
+@font-face {
+  font-family: Inter-Italic;
+  src: url('../../src/assets/fonts/Inter-Italic.ttf');
+}
+@font-face {
+  font-family: Inter-BoldItalic;
+  src: url('../../src/assets/fonts/Inter-BoldItalic.ttf');
+}
 
 body {
   margin: 0;

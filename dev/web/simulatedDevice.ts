@@ -29,6 +29,9 @@ export const simulatedDevice: Device = {
     uses24HourClock: !hour12,
   },
   copyText: text => navigator.clipboard.writeText(text),
+  async openLink(href) {
+    open(href, '_blank', 'noreferrer');
+  },
   watchConnectivity: listener =>
     watchSimulatedDevice(({ online }) => listener(online ? 'wifi' : 'none')),
   watchForeground(listener) {

@@ -3,7 +3,7 @@ import { MIN_TOUCH_SIZE, opacity, radius, type } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Touchable } from './Touchable';
 
-interface Props {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   kind?: 'primary' | 'danger' | 'link';
@@ -17,7 +17,7 @@ export function Button({
   kind = 'primary',
   isBusy,
   isDisabled,
-}: Props) {
+}: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const inks = {

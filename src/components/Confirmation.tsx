@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, Text } from 'react-native';
 import { gutter, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
+import { Sheet } from './Sheet';
 
 interface Props {
   title: string;
   warning: string;
-  choices: { label: string; onPress(): void }[];
+  choices: ButtonProps[];
   onCancel(): void;
 }
 
-/** The content of a sheet that asks before something is lost. */
+/** The content of a sheet that asks before going on. */
 export function Confirmation({ title, warning, choices, onCancel }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -26,6 +27,17 @@ export function Confirmation({ title, warning, choices, onCancel }: Props) {
       ))}
       <Button kind="link" label={t('common.cancel')} onPress={onCancel} />
     </ScrollView>
+  );
+}
+
+export function ConfirmationSheet({
+  isOpen,
+  ...content
+}: Props & { isOpen: boolean }) {
+  return (
+    <Sheet isOpen={isOpen} label={content.title} onClose={content.onCancel}>
+      <Confirmation {...content} />
+    </Sheet>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Failure } from '../types/failure';
 import type { Message } from '../types/message';
+import { withSpoilersMasked } from '../utils/runs';
 import { formatWait, secondsUntil } from '../utils/time';
 
 export function describeFailure(
@@ -15,7 +16,7 @@ export function describeFailure(
     : t('failure.floodWaitOver');
 }
 
-/** Any message as plain words. */
+/** Any message as plain words, for a preview. */
 export function describeMessage(
   t: TFunction,
   { content, isOutgoing, senderId, chatId }: Message,
@@ -23,11 +24,11 @@ export function describeMessage(
 ) {
   switch (content.type) {
     case 'text':
-      return content.text;
+      return withSpoilersMasked(content);
     case 'restricted':
       return content.reason;
     case 'attachment':
-      return [t(`attachment.${content.kind}`), content.text]
+      return [t(`attachment.${content.kind}`), withSpoilersMasked(content)]
         .filter(Boolean)
         .join(' · ');
     case 'service':

@@ -4,13 +4,15 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatHeader } from '../components/chat/ChatHeader';
-import { Composer } from '../components/chat/Composer';
+import { Composer, type ComposerHandle } from '../components/chat/Composer';
 import { History, type HistoryHandle } from '../components/chat/History';
 import { MessageEditor } from '../components/chat/MessageEditor';
 import { MessageMenu } from '../components/chat/MessageMenu';
 import { ConnectionBanner } from '../components/ConnectionBanner';
+import { LinkPrompt } from '../components/LinkPrompt';
 import { Sheet } from '../components/Sheet';
 import { useStoreDispatch } from '../hooks/store';
+import { useLinks } from '../hooks/useLinks';
 import { useMessageMenu } from '../hooks/useMessageMenu';
 import { closeChat, openChat } from '../redux/features/history/historyThunks';
 import { themedStyles } from '../theme/useTheme';
@@ -23,6 +25,8 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const dispatch = useStoreDispatch();
   const { bottom, left, right } = useSafeAreaInsets();
   const history = useRef<HistoryHandle>(null);
+  const composer = useRef<ComposerHandle>(null);
+  const links = useLinks();
   const menu = useMessageMenu(chatId);
   const [editedId, setEditedId] = useState<number>();
 
@@ -40,10 +44,16 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
     >
       <ChatHeader chatId={chatId} onBack={navigation.goBack} />
       <ConnectionBanner />
-      <History ref={history} chatId={chatId} onMenu={menu.open} />
+      <History
+        ref={history}
+        chatId={chatId}
+        onMenu={menu.open}
+        onLink={links.follow}
+      />
       <View style={[styles.footer, { paddingBottom: bottom }]}>
         {editedId === undefined ? (
           <Composer
+            ref={composer}
             chatId={chatId}
             onSend={() => history.current?.goToLatest()}
           />
@@ -52,7 +62,6 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
             key={editedId}
             chatId={chatId}
             id={editedId}
-
             onDone={() => setEditedId(undefined)}
           />
         )}
@@ -72,6 +81,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
           />
         )}
       </Sheet>
+      <LinkPrompt links={links} />
     </KeyboardAvoidingView>
   );
 }

@@ -37,12 +37,14 @@ export function buildTheme(palette: Palette) {
   const isDark = (ground: string) =>
     getContrast(WHITE, ground) > getContrast(BLACK, ground);
 
+  const onBubbleOut = inkOn(bubbleOut);
+
   return {
     isDark: isDark(background),
     isPrimaryDark: !isDark(onPrimary),
     colors: {
       ...palette,
-      onBubbleOut: inkOn(bubbleOut),
+      onBubbleOut,
       onBubbleIn: inkOn(bubbleIn),
       muted: legible(surface, 70),
       danger: legible(RED),
@@ -50,6 +52,8 @@ export function buildTheme(palette: Palette) {
       divider: blend(surface, text, 12),
       outline: blend(surface, text, 50),
       tint: blend(surface, primary, 12),
+      quoteOut: blend(bubbleOut, isDark(onBubbleOut) ? WHITE : BLACK, 18),
+      veil: transparentize(text, 0.82),
       scrim: transparentize(BLACK, 0.5),
       shadow: transparentize(BLACK, 0.82),
       toast: '#26262B',

@@ -1,9 +1,11 @@
-// One file per weight, named the same on Android, iOS and the web.
+// One file per face, named the same on Android, iOS and the web.
 export const font = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
+  italic: 'Inter-Italic',
+  boldItalic: 'Inter-BoldItalic',
 };
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({

@@ -3,6 +3,11 @@ import type { Message } from './message';
 export type ChatType =
   'private' | 'group' | 'supergroup' | 'channel' | 'secret';
 
+export interface Draft {
+  text: string;
+  replyToId?: number;
+}
+
 export interface Chat {
   id: number;
   type: ChatType;
@@ -17,7 +22,7 @@ export interface Chat {
   isMarkedUnread: boolean;
   /** Our messages up to this id have been read. */
   readByPeerUpTo: number;
-  draftText: string;
+  draft?: Draft;
   membersMayWrite: boolean;
 }
 

@@ -1,4 +1,5 @@
 import type { Failure } from './failure';
+import type { FormattedText } from './text';
 
 export type AttachmentKind =
   | 'photo'
@@ -25,9 +26,9 @@ export type ServiceNotice =
   | 'registered';
 
 export type MessageContent =
-  | { type: 'text'; text: string }
+  | ({ type: 'text' } & FormattedText)
   /** Content that Linnet names but does not draw. `text` is its caption. */
-  | { type: 'attachment'; kind: AttachmentKind; text: string }
+  | ({ type: 'attachment'; kind: AttachmentKind } & FormattedText)
   | { type: 'service'; notice: ServiceNotice }
   | { type: 'restricted'; reason: string };
 
@@ -42,6 +43,8 @@ export interface Message {
   isEdited: boolean;
   isOutgoing: boolean;
   content: MessageContent;
+  /** The message of this chat that it answers. */
+  replyToId?: number;
   sendState: 'pending' | 'sent' | 'failed';
   sendFailure?: Failure & { canRetry: boolean };
 }

@@ -205,16 +205,16 @@ test('a message and a draft written in an outage survive a restart', async () =>
   await network.server.setOutage(true);
   await ann.dispatch(sendText(ann.chatId, 'while down'));
   await ann.expectLast({ sendState: 'pending' });
-  ann.dispatch(saveDraft(ann.chatId, 'unfinished'));
+  ann.dispatch(saveDraft(ann.chatId, { text: 'unfinished' }));
   await eventually(() =>
-    expect(selectChat(ann.state(), ann.chatId).draftText).toBe('unfinished'),
+    expect(selectChat(ann.state(), ann.chatId).draft.text).toBe('unfinished'),
   );
 
   const restarted = network.launch(ann);
   await restarted.expectStep({ name: 'ready' });
   restarted.dispatch(moreChatsWanted());
   await eventually(() =>
-    expect(selectChat(restarted.state(), ann.chatId).draftText).toBe(
+    expect(selectChat(restarted.state(), ann.chatId).draft.text).toBe(
       'unfinished',
     ),
   );

@@ -3,8 +3,25 @@ import { td } from './schema';
 export const ME = 5_000_000_001;
 export const FRIEND = 5_000_000_002;
 
-export const formatted = text => td('formattedText', { text });
-export const textContent = text => td('messageText', { text: formatted(text) });
+/** Each part is plain text, or `[text, entity type, its fields]`. */
+export function formatted(...parts) {
+  const whole = { text: '', entities: [] };
+  for (const [text, kind, fields] of parts.map(part => [part].flat())) {
+    if (kind)
+      whole.entities.push(
+        td('textEntity', {
+          offset: whole.text.length,
+          length: text.length,
+          type: td(`textEntityType${kind}`, fields),
+        }),
+      );
+    whole.text += text;
+  }
+  return td('formattedText', whole);
+}
+
+export const textContent = (...parts) =>
+  td('messageText', { text: formatted(...parts) });
 
 export const message = (id, fields) =>
   td('message', {

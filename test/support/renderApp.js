@@ -6,7 +6,8 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import App from '../../App';
-import { page } from './factories';
+import { message, page, textContent } from './factories';
+import { td } from './schema';
 import { startSignedIn } from './scriptedApp';
 
 /** Mounts the whole app on a scripted TDLib, as a phone would draw it. */
@@ -29,6 +30,12 @@ export async function renderApp(app) {
     },
   };
 }
+
+/** A history of one message. */
+export const saying = (parts, fields) =>
+  td('messages', {
+    messages: [message(1, { content: textContent(...parts), ...fields })],
+  });
 
 export async function renderChat(history = page(61, 100)) {
   const app = await renderApp(await startSignedIn());

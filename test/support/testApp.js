@@ -6,7 +6,7 @@ export function startTestApp(
   transport,
   { secrets = new Map(), preferences = new Map() } = {},
 ) {
-  const device = { copied: [] };
+  const device = { copied: [], opened: [] };
   const store = startApp({
     preferences: {
       getString: key => preferences.get(key),
@@ -15,6 +15,7 @@ export function startTestApp(
     device: {
       locale: { languageTag: 'en-GB', country: 'GB', uses24HourClock: true },
       copyText: async text => device.copied.push(text),
+      openLink: async href => device.opened.push(href),
       watchConnectivity: listener =>
         (device.setConnectivity = listener)('wifi'),
       watchForeground: listener => (device.setForeground = listener)(true),

@@ -4,8 +4,11 @@ import { describeMessage } from '../../i18n/describe';
 import { radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { AttachmentKind, Message } from '../../types/message';
+import type { TextFormat } from '../../types/text';
 import * as icons from '../icons';
+import { RichText } from '../RichText';
 import { Touchable } from '../Touchable';
+import { ReplyQuote } from './ReplyQuote';
 
 const GLYPHS: Record<AttachmentKind, icons.Icon> = {
   photo: icons.Picture,
@@ -48,17 +51,20 @@ function Fallback({
   );
 }
 
-export function Bubble({
-  message,
-  onMenu,
-}: {
+interface Props {
   message: Message;
   onMenu(): void;
-}) {
+  onLink(link: TextFormat): void;
+}
+
+export function Bubble({ message, onMenu, onLink }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { content, isOutgoing } = message;
-  const text = 'text' in content ? content.text : describeMessage(t, message);
+  const { colors } = useTheme();
+  const { chatId, content, isOutgoing, replyToId } = message;
+  const { text, runs } =
+    'text' in content ? content : { text: describeMessage(t, message) };
+  const textStyle = isOutgoing ? styles.outgoingText : styles.incomingText;
   return (
     <Touchable
       accessibilityHint={t('menu.hint')}
@@ -67,13 +73,22 @@ export function Bubble({
       onLongPress={onMenu}
       style={isOutgoing ? styles.outgoing : styles.incoming}
     >
+      {replyToId !== undefined && (
+        <ReplyQuote chatId={chatId} id={replyToId} isOutgoing={isOutgoing} />
+      )}
       {content.type === 'attachment' && (
         <Fallback kind={content.kind} isOutgoing={isOutgoing} />
       )}
-      {text !== '' && (
-        <Text style={isOutgoing ? styles.outgoingText : styles.incomingText}>
-          {text}
-        </Text>
+      {runs ? (
+        <RichText
+          runs={runs}
+          style={textStyle}
+          accent={isOutgoing ? colors.onBubbleOut : colors.accent}
+          onLink={onLink}
+          onLongPress={onMenu}
+        />
+      ) : (
+        text !== '' && <Text style={textStyle}>{text}</Text>
       )}
     </Touchable>
   );

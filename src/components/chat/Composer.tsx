@@ -1,23 +1,47 @@
+import { useImperativeHandle, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
 import { useDraft } from '../../hooks/useDraft';
+import { useQuote } from '../../hooks/useQuote';
 import { selectWriteBarrier } from '../../redux/features/chats/chatsSelectors';
 import { type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
+import type { MessageRef } from '../../types/message';
 import { InputBar } from './InputBar';
+import { QuoteBar } from './QuoteBar';
 
-export function Composer({
-  chatId,
-  onSend,
-}: {
+export interface ComposerHandle {
+  /** Adds `text` after what is typed, as a reply. Nothing is sent. */
+  addReply(replyToId: number, text: string): void;
+}
+
+interface Props {
+  ref: Ref<ComposerHandle>;
   chatId: number;
   onSend(): void;
-}) {
+}
+
+function ReplyBar({
+  onCancel,
+  ...original
+}: MessageRef & { onCancel(): void }) {
+  const { t } = useTranslation();
+  return (
+    <QuoteBar
+      {...useQuote(original)}
+      cancelLabel={t('composer.cancelReply')}
+      onCancel={onCancel}
+    />
+  );
+}
+
+export function Composer({ ref, chatId, onSend }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const draft = useDraft(chatId);
   const barrier = useStoreSelector(state => selectWriteBarrier(state, chatId));
+  useImperativeHandle(ref, () => ({ addReply: draft.addReply }));
   return (
     <>
       {barrier && (
@@ -32,7 +56,15 @@ export function Composer({
             onSend();
             return draft.send();
           }}
-        />
+        >
+          {draft.replyToId !== undefined && (
+            <ReplyBar
+              chatId={chatId}
+              id={draft.replyToId}
+              onCancel={draft.cancelReply}
+            />
+          )}
+        </InputBar>
       )}
     </>
   );

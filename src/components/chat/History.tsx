@@ -19,6 +19,7 @@ import {
 } from '../../redux/features/history/historyThunks';
 import { gutter } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { TextFormat } from '../../types/text';
 import { IconButton } from '../IconButton';
 import { ChevronDown } from '../icons';
 import { HistoryStatus } from './HistoryStatus';
@@ -33,6 +34,7 @@ interface Props {
   ref: Ref<HistoryHandle>;
   chatId: number;
   onMenu(id: number): void;
+  onLink(link: TextFormat): void;
 }
 
 const LatestButton = memo(
@@ -59,7 +61,7 @@ const LatestButton = memo(
   },
 );
 
-export const History = memo(({ ref, chatId, onMenu }: Props) => {
+export const History = memo(({ ref, chatId, onMenu, onLink }: Props) => {
   const styles = useStyles();
   const dispatch = useStoreDispatch();
   const list = useRef<MessageListHandle>(null);
@@ -81,9 +83,10 @@ export const History = memo(({ ref, chatId, onMenu }: Props) => {
         id={id}
         previousId={previousId}
         onMenu={onMenu}
+        onLink={onLink}
       />
     ),
-    [chatId, onMenu],
+    [chatId, onMenu, onLink],
   );
 
   return (

@@ -1,23 +1,13 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { selectMessage } from '../../redux/features/history/historySelectors';
 import { editText } from '../../redux/features/history/messageThunks';
-import { font, type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { MessageRef } from '../../types/message';
 import { oneLine } from '../../utils/text';
-import { Confirmation } from '../Confirmation';
-import { IconButton } from '../IconButton';
-import { X } from '../icons';
-import { Sheet } from '../Sheet';
+import { DiscardPrompt } from '../DiscardPrompt';
 import { InputBar } from './InputBar';
+import { QuoteBar } from './QuoteBar';
 
 interface Props extends MessageRef {
   onDone(): void;
@@ -25,19 +15,13 @@ interface Props extends MessageRef {
 
 export function MessageEditor({ chatId, id, onDone }: Props) {
   const { t } = useTranslation('translation', { keyPrefix: 'composer' });
-  const styles = useStyles();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
-  const navigation = useNavigation();
   const original = useStoreSelector(state => {
     const content = selectMessage(state, chatId, id)?.content;
     return content?.type === 'text' ? content.text : '';
   });
   const [text, setText] = useState(original);
   const [isSaving, setIsSaving] = useState(false);
-  const [heldExit, setHeldExit] = useState<NavigationAction>();
-  const stay = () => setHeldExit(undefined);
-  usePreventRemove(text !== original, ({ data }) => setHeldExit(data.action));
 
   async function save() {
     setIsSaving(true);
@@ -51,66 +35,26 @@ export function MessageEditor({ chatId, id, onDone }: Props) {
   }
 
   return (
-    <InputBar
-      takesFocus
-      text={text}
-      onChange={setText}
-      onSubmit={save}
-      blankError={t('emptyEdit')}
-      isBusy={isSaving}
-    >
-      <View style={styles.quote}>
-        <View style={styles.words}>
-          <Text style={styles.title}>{t('editing')}</Text>
-          <Text numberOfLines={1} style={styles.original}>
-            {oneLine(original)}
-          </Text>
-        </View>
-        <IconButton
-          icon={X}
-          label={t('cancelEdit')}
-          color={colors.muted}
-          size={16}
-          onPress={onDone}
+    <>
+      <InputBar
+        takesFocus
+        text={text}
+        onChange={setText}
+        onSubmit={save}
+        blankError={t('emptyEdit')}
+        isBusy={isSaving}
+      >
+        <QuoteBar
+          title={t('editing')}
+          line={oneLine(original)}
+          cancelLabel={t('cancelEdit')}
+          onCancel={onDone}
         />
-        <Sheet
-          isOpen={heldExit !== undefined}
-          label={t('confirmDiscard')}
-          onClose={stay}
-        >
-          <Confirmation
-            title={t('confirmDiscard')}
-            warning={t('discardWarning')}
-            choices={[
-              {
-                label: t('discard'),
-                onPress: () => heldExit && navigation.dispatch(heldExit),
-              },
-            ]}
-            onCancel={stay}
-          />
-        </Sheet>
-      </View>
-    </InputBar>
+      </InputBar>
+      <DiscardPrompt
+        hasChanges={text !== original}
+        warning={t('discardWarning')}
+      />
+    </>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  quote: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: 10,
-    overflow: 'hidden',
-    backgroundColor: colors.background,
-  },
-  words: {
-    flex: 1,
-    alignSelf: 'stretch',
-    paddingLeft: 10,
-    paddingVertical: 6,
-    borderLeftWidth: 3,
-    borderColor: colors.primary,
-  },
-  title: { ...type.caption, fontFamily: font.bold, color: colors.accent },
-  original: { ...type.caption, color: colors.muted },
-}));

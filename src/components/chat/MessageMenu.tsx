@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import { useStoreDispatch } from '../../hooks/store';
 import { describeMessage } from '../../i18n/describe';
-import {
-  copyText,
-  deleteMessage,
-} from '../../redux/features/history/messageThunks';
+import { copyText } from '../../redux/features/device/deviceThunks';
+import { deleteMessage } from '../../redux/features/history/messageThunks';
 import { font, gutter, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { Message, MessageAbilities } from '../../types/message';

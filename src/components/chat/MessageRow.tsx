@@ -11,6 +11,7 @@ import { selectSenderName } from '../../redux/features/peers/peersSelectors';
 import { gutter, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { Message } from '../../types/message';
+import type { TextFormat } from '../../types/text';
 import { formatDay } from '../../utils/time';
 import { Avatar } from '../Avatar';
 import { Bubble } from './Bubble';
@@ -22,6 +23,7 @@ interface Props {
   /** The message above, which decides whether the day and sender are named. */
   previousId?: number;
   onMenu(id: number): void;
+  onLink(link: TextFormat): void;
 }
 
 function DaySeparator({ date }: { date: number }) {
@@ -63,7 +65,8 @@ function ServiceLine({ message }: { message: Message }) {
   );
 }
 
-export const MessageRow = memo(({ chatId, id, previousId, onMenu }: Props) => {
+export const MessageRow = memo((props: Props) => {
+  const { chatId, id, previousId, onMenu, onLink } = props;
   const styles = useStyles();
   const message = useStoreSelector(state => selectMessage(state, chatId, id));
   const previousDate = useStoreSelector(
@@ -94,7 +97,7 @@ export const MessageRow = memo(({ chatId, id, previousId, onMenu }: Props) => {
       ) : (
         <>
           {namesSender && <Sender senderId={message.senderId} />}
-          <Bubble message={message} onMenu={() => onMenu(id)} />
+          <Bubble message={message} onMenu={() => onMenu(id)} onLink={onLink} />
           <MessageFooter message={message} />
         </>
       )}

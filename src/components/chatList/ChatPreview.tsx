@@ -12,7 +12,8 @@ import { oneLine } from '../../utils/text';
 export function ChatPreview({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { lastMessage: last, draftText } = chat;
+  const last = chat.lastMessage;
+  const draftText = chat.draft?.text;
   const sender = useStoreSelector(
     state => last && selectSenderName(state, last.senderId, 'firstName'),
   );

@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import type { Connectivity } from '../../types/device';
 import type { Device } from './Device';
@@ -20,6 +20,7 @@ export const phone: Device = {
   async copyText(text) {
     Clipboard.setString(text);
   },
+  openLink: href => Linking.openURL(href),
   watchConnectivity(listener) {
     // By default netinfo polls a Google address to test the connection.
     NetInfo.configure({ reachabilityShouldRun: () => false });

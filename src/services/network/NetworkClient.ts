@@ -1,4 +1,5 @@
 import type { Country, SignInAnswer } from '../../types/auth';
+import type { Draft } from '../../types/chat';
 import type { Connectivity } from '../../types/device';
 import type {
   HistoryRequest,
@@ -28,13 +29,13 @@ export interface ChatsClient {
   loadChats(limit: number): Promise<{ hasMore: boolean }>;
   openChat(chatId: number): Promise<void>;
   closeChat(chatId: number): Promise<void>;
-  setDraft(chatId: number, text: string): Promise<void>;
+  setDraft(chatId: number, draft: Draft): Promise<void>;
 }
 
 export interface MessagesClient {
   /** The page arrives as an event, so it keeps its place among edits and deletions. */
   getHistory(request: HistoryRequest, limit: number): Promise<void>;
-  sendMessage(chatId: number, text: string): Promise<void>;
+  sendMessage(chatId: number, text: string, replyToId?: number): Promise<void>;
   resendMessage(message: MessageRef): Promise<void>;
   editMessage(message: MessageRef, text: string): Promise<void>;
   deleteMessage(message: MessageRef, forEveryone: boolean): Promise<void>;

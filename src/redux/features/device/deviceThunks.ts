@@ -1,9 +1,16 @@
 import { startOfToday } from 'date-fns/startOfToday';
 import type { AppThunk } from '../../types';
+import { toastOnFailure } from '../toasts/toastsThunks';
 import { deviceChanged } from './deviceSlice';
 
 export const refreshToday = () =>
   deviceChanged({ today: startOfToday().getTime() });
+
+export const copyText = (text: string) =>
+  toastOnFailure(({ device }) => device.copyText(text), 'copied');
+
+export const openLink = (href: string) =>
+  toastOnFailure(({ device }) => device.openLink(href));
 
 export const watchDevice =
   (): AppThunk =>

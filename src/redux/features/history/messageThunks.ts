@@ -1,19 +1,19 @@
 import { ANSWER_PATIENCE_MS } from '../../../config/limits';
+import type { Draft } from '../../../types/chat';
 import type { Failure } from '../../../types/failure';
 import type { MessageAbilities, MessageRef } from '../../../types/message';
 import { attempt, withPatience } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import type { AppThunk } from '../../types';
-import { toastShown } from '../toasts/toastsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
 
 type Attempt = AppThunk<Promise<Failure | undefined>>;
 
 /** Fails only when no bubble was made; a later failure shows on the bubble. */
 export const sendText =
-  (chatId: number, text: string): Attempt =>
+  (chatId: number, text: string, replyToId?: number): Attempt =>
   (_dispatch, _, { network }) =>
-    attempt(network.sendMessage(chatId, text));
+    attempt(network.sendMessage(chatId, text, replyToId));
 
 export const editText =
   (message: MessageRef, text: string): Attempt =>
@@ -23,10 +23,10 @@ export const editText =
     );
 
 export const saveDraft =
-  (chatId: number, text: string): AppThunk =>
+  (chatId: number, draft: Draft): AppThunk =>
   (_dispatch, _, { network }) => {
     // Refused only where the user can no longer write, or has signed out.
-    network.setDraft(chatId, text).catch(ignore);
+    network.setDraft(chatId, draft).catch(ignore);
   };
 
 export const retrySend = (message: MessageRef) =>
@@ -34,15 +34,6 @@ export const retrySend = (message: MessageRef) =>
 
 export const deleteMessage = (message: MessageRef, forEveryone: boolean) =>
   toastOnFailure(({ network }) => network.deleteMessage(message, forEveryone));
-
-export const copyText =
-  (text: string): AppThunk<Promise<void>> =>
-  async dispatch => {
-    const isCopied = await dispatch(
-      toastOnFailure(({ device }) => device.copyText(text)),
-    );
-    if (isCopied) dispatch(toastShown({ success: 'copied' }));
-  };
 
 /** Asked afresh each time, as rights lapse with no update. Nothing if the message is gone. */
 export const fetchAbilities =

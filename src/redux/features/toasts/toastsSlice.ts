@@ -2,7 +2,8 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { TOASTS_MAX } from '../../../config/limits';
 import type { Failure } from '../../../types/failure';
 
-type News = { success: 'copied' } | { failure: Failure };
+export type Success = 'copied';
+type News = { success: Success } | { failure: Failure };
 export type Toast = News & { id: string };
 
 export const toastsSlice = createSlice({

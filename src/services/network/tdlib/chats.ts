@@ -1,6 +1,7 @@
 import type { ChatsClient } from '../NetworkClient';
 import type { Request } from './connection';
 import { TdError } from './errors';
+import { asReplyTo } from './messages';
 
 const ALL_LOADED = 404;
 
@@ -25,7 +26,8 @@ export const createChatsClient = (request: Request): ChatsClient => ({
   async closeChat(chat_id) {
     await request({ _: 'closeChat', chat_id });
   },
-  async setDraft(chat_id, text) {
+  async setDraft(chat_id, { text, replyToId }) {
+    const reply_to = asReplyTo(replyToId);
     const content = {
       _: 'draftMessageContentText',
       text: { _: 'formattedText', text },
@@ -33,7 +35,8 @@ export const createChatsClient = (request: Request): ChatsClient => ({
     await request({
       _: 'setChatDraftMessage',
       chat_id,
-      draft_message: text ? { _: 'draftMessage', content } : undefined,
+      draft_message:
+        text || reply_to ? { _: 'draftMessage', reply_to, content } : undefined,
     });
   },
 });

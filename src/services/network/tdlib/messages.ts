@@ -3,6 +3,11 @@ import type { MessagesClient } from '../NetworkClient';
 import type { Request } from './connection';
 import { toMessage } from './toMessage';
 
+export const asReplyTo = (message_id?: number) =>
+  message_id
+    ? ({ _: 'inputMessageReplyToMessage', message_id } as const)
+    : undefined;
+
 export const createMessagesClient = (request: Request): MessagesClient => ({
   async getHistory(page, limit) {
     await request(
@@ -22,10 +27,11 @@ export const createMessagesClient = (request: Request): MessagesClient => ({
       }),
     );
   },
-  async sendMessage(chat_id, text) {
+  async sendMessage(chat_id, text, replyToId) {
     await request({
       _: 'sendMessage',
       chat_id,
+      reply_to: asReplyTo(replyToId),
       input_message_content: {
         _: 'inputMessageText',
         text: { _: 'formattedText', text },

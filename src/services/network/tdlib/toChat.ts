@@ -1,5 +1,5 @@
 import type * as Td from 'tdlib-types';
-import type { Chat } from '../../../types/chat';
+import type { Chat, Draft } from '../../../types/chat';
 import { toMessage } from './toMessage';
 
 export const isMainList = (position: Td.chatPosition) =>
@@ -15,8 +15,15 @@ export function toPlacement(
   };
 }
 
-export const toDraftText = (draft?: Td.draftMessage) =>
-  draft?.content._ === 'draftMessageContentText' ? draft.content.text.text : '';
+export function toDraft(draft?: Td.draftMessage): Draft | undefined {
+  if (draft?.content._ !== 'draftMessageContentText') return undefined;
+  const { reply_to: reply } = draft;
+  return {
+    text: draft.content.text.text,
+    replyToId:
+      reply?._ === 'inputMessageReplyToMessage' ? reply.message_id : undefined,
+  };
+}
 
 function toKind(type: Td.ChatType): Pick<Chat, 'type' | 'userId'> {
   switch (type._) {
@@ -40,6 +47,6 @@ export const toChat = (chat: Td.chat): Chat => ({
   unreadCount: chat.unread_count,
   isMarkedUnread: chat.is_marked_as_unread,
   readByPeerUpTo: chat.last_read_outbox_message_id,
-  draftText: toDraftText(chat.draft_message),
+  draft: toDraft(chat.draft_message),
   membersMayWrite: chat.permissions.can_send_basic_messages,
 });

@@ -6,7 +6,7 @@ import type {
   NetworkEvent,
 } from '../../../types/networkEvent';
 import { toAuthStep } from './toAuthStep';
-import { isMainList, toChat, toDraftText, toPlacement } from './toChat';
+import { isMainList, toChat, toDraft, toPlacement } from './toChat';
 import { toContent, toMessage } from './toMessage';
 import { toMembership, toUser } from './toPeer';
 
@@ -86,7 +86,7 @@ export function toEvent(update: Td.Update): NetworkEvent | undefined {
       });
     case 'updateChatDraftMessage':
       return chatChanged(update, {
-        draftText: toDraftText(update.draft_message),
+        draft: toDraft(update.draft_message),
         ...toPlacement(update.positions),
       });
     case 'updateChatReadInbox':

@@ -6,6 +6,7 @@ import type {
   ServiceNotice,
 } from '../../../types/message';
 import { toFailure } from './errors';
+import { toFormattedText } from './toFormattedText';
 
 type ByContent<Value> = Partial<Record<Td.MessageContent['_'], Value>>;
 
@@ -49,7 +50,7 @@ export function toContent(
   senderId?: number,
 ): MessageContent {
   if (content._ === 'messageText')
-    return { type: 'text', text: content.text.text };
+    return { type: 'text', ...toFormattedText(content.text) };
   if (content._ === 'messageAnimatedEmoji')
     return { type: 'text', text: content.emoji };
   const notice = toNotice(content, senderId);
@@ -57,7 +58,7 @@ export function toContent(
   return {
     type: 'attachment',
     kind: ATTACHMENTS[content._] ?? 'unknown',
-    text: 'caption' in content ? content.caption.text : '',
+    ...('caption' in content ? toFormattedText(content.caption) : { text: '' }),
   };
 }
 
@@ -77,6 +78,11 @@ function toSendState(
   };
 }
 
+const toReplyToId = ({ reply_to: reply, chat_id }: Td.message) =>
+  reply?._ === 'messageReplyToMessage' && reply.chat_id === chat_id
+    ? reply.message_id
+    : undefined;
+
 export function toMessage(message: Td.message): Message {
   const { sender_id: sender } = message;
   const senderId =
@@ -92,6 +98,7 @@ export function toMessage(message: Td.message): Message {
     content: reason
       ? { type: 'restricted', reason }
       : toContent(message.content, senderId),
+    replyToId: toReplyToId(message),
     ...toSendState(message.sending_state),
   };
 }

@@ -1,0 +1,84 @@
+import type * as Td from 'tdlib-types';
+import type { FormattedText, TextFormat, TextRun } from '../../../types/text';
+
+const OPENABLE = /^(https?:\/\/|mailto:|tel:)/i;
+const HAS_SCHEME = /^[a-z]+:\/\//i;
+
+const LITERAL = { isLiteral: true };
+const CODE = { ...LITERAL, isCode: true };
+const MENTION = { ...LITERAL, isMention: true };
+
+const FORMATS: Partial<Record<Td.TextEntityType['_'], TextFormat>> = {
+  textEntityTypeBold: { isBold: true },
+  textEntityTypeItalic: { isItalic: true },
+  textEntityTypeUnderline: { isUnderlined: true },
+  textEntityTypeStrikethrough: { isStruck: true },
+  textEntityTypeSpoiler: { isSpoiler: true },
+  textEntityTypeBlockQuote: { isQuote: true },
+  textEntityTypeExpandableBlockQuote: { isQuote: true },
+  textEntityTypeCode: CODE,
+  textEntityTypePre: CODE,
+  textEntityTypePreCode: CODE,
+  textEntityTypeMention: MENTION,
+  textEntityTypeMentionName: MENTION,
+  textEntityTypeHashtag: LITERAL,
+  textEntityTypeCashtag: LITERAL,
+  textEntityTypeBotCommand: LITERAL,
+  textEntityTypeBankCardNumber: LITERAL,
+};
+
+const linkTo = (href: string) => (OPENABLE.test(href) ? { href } : undefined);
+
+function toFormat(
+  type: Td.TextEntityType,
+  words: string,
+): TextFormat | undefined {
+  switch (type._) {
+    case 'textEntityTypeTextUrl':
+      return linkTo(type.url);
+    case 'textEntityTypeUrl':
+      return {
+        ...LITERAL,
+        ...linkTo(HAS_SCHEME.test(words) ? words : `https://${words}`),
+      };
+    case 'textEntityTypeEmailAddress':
+      return { ...LITERAL, href: `mailto:${words}` };
+    case 'textEntityTypePhoneNumber':
+      return { ...LITERAL, href: `tel:${words.replace(/[^+\d]/g, '')}` };
+    default:
+      return FORMATS[type._];
+  }
+}
+
+/** Entities nest and overlap; runs do not. */
+export function toFormattedText({
+  text,
+  entities,
+}: Td.formattedText): FormattedText {
+  const spans = entities
+    .flatMap(({ offset: start, length, type }) => {
+      const end = start + length;
+      const format = toFormat(type, text.slice(start, end));
+      return format ? { start, end, format } : [];
+    })
+    .sort((a, b) => a.start - b.start);
+  if (spans.length === 0) return { text };
+
+  const runs: TextRun[] = [];
+  let open: typeof spans = [];
+  for (let from = 0, next = 0; from < text.length;) {
+    while (spans[next]?.start <= from) open.push(spans[next++]);
+    open = open.filter(span => span.end > from);
+    const to = Math.min(
+      spans.at(next)?.start ?? text.length,
+      ...open.map(span => span.end),
+    );
+    const format = open.reduce<TextFormat | undefined>(
+      (merged, span) => ({ ...merged, ...span.format }),
+      undefined,
+    );
+    runs.push({ text: text.slice(from, to), format });
+    from = to;
+  }
+  return { text, runs };
+}

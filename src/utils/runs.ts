@@ -1,0 +1,17 @@
+import type { FormattedText, TextRun } from '../types/text';
+
+export const runsOf = ({ text, runs }: FormattedText) => runs ?? [{ text }];
+
+export const plainTextOf = (runs: TextRun[]) =>
+  runs.map(run => run.text).join('');
+
+export const hasSpoiler = ({ runs = [] }: FormattedText) =>
+  runs.some(run => run.format?.isSpoiler);
+
+/** Keeps the shape of the words and nothing else, for screen readers too. */
+export const masked = (text: string) => text.replace(/\S/gu, '•');
+
+export const withSpoilersMasked = (source: FormattedText) =>
+  runsOf(source)
+    .map(({ text, format }) => (format?.isSpoiler ? masked(text) : text))
+    .join('');
