@@ -22,6 +22,14 @@ module.exports = {
     },
     {
       ...common,
+      displayName: 'ai',
+      // For React Native's own XMLHttpRequest.
+      preset: '@react-native/jest-preset',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/ai/*.test.js'],
+    },
+    {
+      ...common,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

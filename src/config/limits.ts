@@ -16,7 +16,22 @@ export const DRAFT_SAVE_DELAY_MS = 1000;
 export const ANSWER_PATIENCE_MS = 12_000;
 /** A load or reconnection quicker than this shows no spinner or banner. */
 export const SPINNER_DELAY_MS = 600;
+/** Two taps closer together than this are one gesture. */
+export const DOUBLE_TAP_MS = 400;
 export const SIGN_OUT_PATIENCE_MS = 3000;
 
 export const TOAST_LIFE_MS = 2800;
 export const TOASTS_MAX = 3;
+
+/** In characters, markers included. The rest of a message is not sent. */
+export const AI_INPUT_MAX_LENGTH = 8000;
+/** In characters. An answer is stopped here. */
+export const AI_ANSWER_MAX_LENGTH = 24_000;
+/** A whole response, which wraps every few letters in an event of its own. */
+export const AI_RESPONSE_MAX_LENGTH = 8_000_000;
+/** A model's thinking counts against this too. */
+export const AI_OUTPUT_TOKENS = 16_000;
+/** The longest wait for an answer's first words, or its next ones. */
+export const AI_PATIENCE_MS = 30_000;
+export const AI_MODEL_PAGES_MAX = 10;
+export const AI_ANSWERS_KEPT = 100;

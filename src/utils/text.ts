@@ -1,6 +1,20 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 /** Enough of a text for a one-line preview, never cut inside an emoji's pair. */
 export const oneLine = (text: string) =>
   (/^.{0,200}/su.exec(text.trimStart())?.[0] ?? '').replace(/\s+/g, ' ');
 
 /** As Telegram counts: an emoji made of two UTF-16 units is one character. */
 export const countCharacters = (text: string) => [...text].length;
+
+/** At most `limit` characters, never parting a letter from its accent or an emoji's parts. */
+export function cutText(text: string, limit: number) {
+  if (text.length <= limit) return text;
+  let end = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    limit -= countCharacters(grapheme);
+    if (limit < 0) break;
+    end += grapheme.length;
+  }
+  return text.slice(0, end);
+}

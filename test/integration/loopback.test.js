@@ -2,7 +2,8 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { eventually, withRealNetwork } from '../support/realNetwork';
+import { eventually } from '../support/eventually';
+import { withRealNetwork } from '../support/realNetwork';
 import { signInRawClient } from '../tdlib/rawClient';
 
 const network = withRealNetwork();

@@ -18,7 +18,8 @@ import {
   sendText,
 } from '../../src/redux/features/history/messageThunks';
 import { range } from '../support/factories';
-import { eventually, withRealNetwork } from '../support/realNetwork';
+import { eventually } from '../support/eventually';
+import { withRealNetwork } from '../support/realNetwork';
 import { signInRawClient } from '../tdlib/rawClient';
 
 const network = withRealNetwork();

@@ -6,7 +6,8 @@ import {
   signOut,
 } from '../../src/redux/features/auth/authThunks';
 import { chooseAppearance } from '../../src/redux/features/settings/settingsThunks';
-import { eventually, withRealNetwork } from '../support/realNetwork';
+import { eventually } from '../support/eventually';
+import { withRealNetwork } from '../support/realNetwork';
 import { namespaceCommand } from '../tdlib/host';
 
 const network = withRealNetwork();

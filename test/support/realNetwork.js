@@ -1,23 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { submitAnswer } from '../../src/redux/features/auth/authThunks';
 import { moreChatsWanted } from '../../src/redux/features/chats/chatsSlice';
 import { selectWindow } from '../../src/redux/features/history/historySelectors';
 import { startLoopbackHost } from '../tdlib/host';
+import { eventually } from './eventually';
 import { nextPhone } from './phones';
 import { readRequest } from './schema';
 import { startTestApp } from './testApp';
-
-/** Repeats an assertion until it holds. */
-export async function eventually(assertion) {
-  for (const deadline = Date.now() + 25_000; ; await sleep(10)) {
-    try {
-      return await assertion();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-    }
-  }
-}
 
 /** Gives a test file the real TDLib, and fails any test that upsets it or the server. */
 export function withRealNetwork() {

@@ -1,4 +1,4 @@
-export type SecretName = 'databaseKey';
+export type SecretName = 'databaseKey' | 'aiKey';
 
 /** The platform's keychain or keystore. */
 export interface SecretStore {
