@@ -22,7 +22,7 @@ module.exports = defineConfig({
   },
   webServer: {
     command: 'npm run preview',
-    env: { PORT, LINNET_NETWORK: 'loopback' },
+    env: { PORT, LINNET_NETWORK: 'loopback', LINNET_AI: 'stand-in' },
     url: `${baseURL}/dev/accounts`,
     timeout: 300_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },

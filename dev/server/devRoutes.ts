@@ -1,11 +1,14 @@
 // The /dev routes, which exist only on the loopback network.
-import { randomBytes } from 'node:crypto';
 import express, { type ErrorRequestHandler } from 'express';
 import { z } from 'zod';
+import { createAiStandIn } from '../../test/aiStandIn';
 import type { LoopbackHost } from '../../test/tdlib/host';
 import { signInRawClient, type RawClient } from '../../test/tdlib/rawClient';
 import { deviceChange, type Account } from '../routes';
 import { deviceOf, type Devices } from './devices';
+
+/** Slow enough to watch an answer stream. */
+const AI_PACE = { thinkingMs: 250, wordMs: 30 };
 
 const phoneQuery = z.object({ phone: z.string() });
 const tdlibRequest = z.looseObject({ '@type': z.string() });
@@ -58,7 +61,6 @@ export function devRoutes(
   devices: Devices,
 ) {
   const otherDeviceOf = otherDevices(host);
-  const aiKey = `sk-${randomBytes(24).toString('hex')}`;
   return (
     express
       .Router()
@@ -87,9 +89,9 @@ export function devRoutes(
         );
         response.json(result ?? null);
       })
-      // Both lists stay empty: the app raises no alerts and calls no AI provider.
+      // The list stays empty: the app raises no alerts.
       .get('/notifications', (_, response) => response.json([]))
-      .get('/ai', (_, response) => response.json({ key: aiKey, requests: [] }))
+      .use('/ai', createAiStandIn(AI_PACE).router)
       .use(explain)
   );
 }

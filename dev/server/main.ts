@@ -23,7 +23,7 @@ async function startDemo(app: express.Express, devices: Devices) {
 
 async function main() {
   if (existsSync(inProject('.env'))) process.loadEnvFile(inProject('.env'));
-  const { port, network, credentials } = readSettings(process.env);
+  const { port, network, aiMode, credentials } = readSettings(process.env);
 
   const app = express();
   app.use((request, response, next) =>
@@ -39,7 +39,10 @@ async function main() {
   const vite = await createVite({
     ...webConfig(inProject('dev/web')),
     appType: 'mpa',
-    define: { __NETWORK__: JSON.stringify(network) },
+    define: {
+      __NETWORK__: JSON.stringify(network),
+      __AI_MODE__: JSON.stringify(aiMode),
+    },
     server: {
       middlewareMode: true,
       hmr: { server: hotReload },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AI_MODES } from '../aiRouting';
 
 const WHERE =
   'Create an application at https://my.telegram.org/apps and put its values in .env (see .env.example).';
@@ -18,6 +19,9 @@ const common = z.object({
       ['loopback', 'telegram'],
       'LINNET_NETWORK must be loopback or telegram.',
     ),
+  ),
+  LINNET_AI: text('auto').pipe(
+    z.enum(AI_MODES, 'LINNET_AI must be auto, stand-in or live.'),
   ),
 });
 
@@ -49,12 +53,18 @@ function read<Values>(
 
 /** `credentials` is present only when the preview is to use Telegram itself. */
 export function readSettings(env: NodeJS.ProcessEnv) {
-  const { PORT: port, LINNET_NETWORK: network } = read(common, env);
-  if (network === 'loopback') return { port, network };
+  const {
+    PORT: port,
+    LINNET_NETWORK: network,
+    LINNET_AI: aiMode,
+  } = read(common, env);
+  if (network === 'loopback') return { port, network, aiMode };
   const given = read(credentials, env, [WHERE]);
   return {
     port,
     network,
+    // The stand-in is one of the /dev routes, which real accounts do not get.
+    aiMode: 'live',
     credentials: {
       apiId: Number(given.TELEGRAM_API_ID),
       apiHash: given.TELEGRAM_API_HASH,

@@ -1,9 +1,12 @@
 import { version } from '../../package.json';
+import { createAiClient } from '../../src/services/ai';
 import type { SecretStore } from '../../src/services/device/SecretStore';
 import { createTdlibClient } from '../../src/services/network/tdlib';
 import type { Services } from '../../src/services/Services';
+import type { AiMode } from '../aiRouting';
 import type { Network } from '../routes';
 import { bridgeTransport } from './bridge';
+import { browserHttp } from './browserHttp';
 import { simulatedDevice } from './simulatedDevice';
 
 /** Kept apart by network, so that leaving a demo account cannot erase a real one's key. */
@@ -13,7 +16,11 @@ const secretsFor = (network: Network): SecretStore => ({
   remove: async name => localStorage.removeItem(`${network}.${name}`),
 });
 
-export const createBrowserServices = (network: Network): Services => ({
+export const createBrowserServices = (
+  network: Network,
+  aiMode: AiMode,
+): Services => ({
+  ai: createAiClient(secretsFor(network), browserHttp(aiMode)),
   device: simulatedDevice,
   preferences: {
     getString: key => localStorage.getItem(key) ?? undefined,

@@ -1,4 +1,5 @@
 import type { ChatSeed, MessageSeed } from '../../test/loopback/controls';
+import { styled } from '../../test/loopback/styled';
 import { fieldLog } from './fieldLog';
 import type { Person } from './people';
 
@@ -87,7 +88,7 @@ export const conversations: Conversation[] = [
   {
     kind: 'private',
     members: ['maya', 'giulia'],
-    unread: [['maya', 2]],
+    unread: [['maya', 3]],
     lines: [
       [
         3 * DAY,
@@ -98,6 +99,26 @@ export const conversations: Conversation[] = [
         52,
         'giulia',
         'Va bene! Domenica mia nonna compie novant’anni e facciamo un pranzo in giardino.',
+      ],
+      [
+        52,
+        'giulia',
+        styled(
+          'Si comincia ',
+          ['all’una in punto', { _: 'messageEntityBold' }],
+          ', ecco ',
+          [
+            'come arrivare',
+            { _: 'messageEntityTextUrl', url: 'https://example.org/mappa' },
+          ],
+          '. Il cancello si apre con ',
+          ['1937A', { _: 'messageEntityCode' }],
+          '. ',
+          ['Non dirle', { _: 'messageEntityItalic' }],
+          ' che ',
+          ['viene anche la banda', { _: 'messageEntitySpoiler' }],
+          '!',
+        ),
       ],
       [51, 'giulia', 'Ti va di venire? Non portare niente, solo molta fame.'],
     ],

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { version } from '../../package.json';
 import { apiCredentials } from '../config/build';
+import { createAiClient } from '../services/ai';
+import { streamingHttp } from '../services/ai/http';
 import { keychain } from '../services/device/keychain';
 import { phone } from '../services/device/phone';
 import { nativeTransport } from '../services/network/nativeTransport';
@@ -10,6 +12,7 @@ import { createTdlibClient } from '../services/network/tdlib';
 import type { Services } from '../services/Services';
 
 export const createPhoneServices = (): Services => ({
+  ai: createAiClient(keychain, streamingHttp),
   device: phone,
   preferences: createMMKV(),
   network: createTdlibClient({

@@ -1,12 +1,17 @@
-import { ActivityIndicator, Text } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Text, View } from 'react-native';
 import { MIN_TOUCH_SIZE, opacity, radius, type } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import type { Icon } from './icons';
 import { Touchable } from './Touchable';
 
 export interface ButtonProps {
   label: string;
   onPress(): void;
-  kind?: 'primary' | 'danger' | 'link';
+  kind?: 'primary' | 'quiet' | 'danger' | 'link';
+  icon?: Icon;
+  /** In a `ButtonRow` it shares the width, or shows its icon alone. */
+  size?: 'shared' | 'icon';
   isBusy?: boolean;
   isDisabled?: boolean;
 }
@@ -15,6 +20,8 @@ export function Button({
   label,
   onPress,
   kind = 'primary',
+  icon: Glyph,
+  size,
   isBusy,
   isDisabled,
 }: ButtonProps) {
@@ -22,6 +29,7 @@ export function Button({
   const { colors } = useTheme();
   const inks = {
     primary: colors.onPrimary,
+    quiet: colors.text,
     danger: colors.danger,
     link: colors.accent,
   };
@@ -35,15 +43,20 @@ export function Button({
       style={[
         styles.button,
         styles[kind],
+        size && styles[size],
         isBusy && styles.busy,
         isDisabled && kind !== 'link' && styles.disabled,
       ]}
     >
-      {isBusy ? (
-        <ActivityIndicator color={color} aria-hidden />
-      ) : (
+      {Glyph && <Glyph size={18} color={color} />}
+      {isBusy && <ActivityIndicator color={color} aria-hidden />}
+      {!isBusy && size !== 'icon' && (
         <Text
-          style={[styles.label, kind === 'link' && styles.linkLabel, { color }]}
+          style={[
+            styles.label,
+            (size || kind === 'link') && styles.lightLabel,
+            { color },
+          ]}
         >
           {label}
         </Text>
@@ -52,8 +65,14 @@ export function Button({
   );
 }
 
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
 const useStyles = themedStyles(colors => ({
   button: {
+    flexDirection: 'row',
+    gap: 8,
     minHeight: 52,
     paddingHorizontal: 24,
     paddingVertical: 8,
@@ -62,10 +81,19 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
   },
   primary: { backgroundColor: colors.primary },
+  quiet: { backgroundColor: colors.field },
   danger: { backgroundColor: colors.field },
   link: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
+  icon: { width: 46, minHeight: 46, paddingHorizontal: 0 },
+  shared: {
+    flexGrow: 1,
+    minWidth: '40%',
+    minHeight: 46,
+    paddingHorizontal: 12,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   busy: { opacity: opacity.busy },
   disabled: { backgroundColor: colors.field },
-  label: { ...type.button, textAlign: 'center' },
-  linkLabel: { ...type.name, fontVariant: ['tabular-nums'] },
+  label: { ...type.button, flexShrink: 1, textAlign: 'center' },
+  lightLabel: { ...type.name, fontVariant: ['tabular-nums'] },
 }));

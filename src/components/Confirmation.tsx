@@ -1,5 +1,6 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, Text } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { gutter, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Button, type ButtonProps } from './Button';
@@ -7,7 +8,7 @@ import { Sheet } from './Sheet';
 
 interface Props {
   title: string;
-  warning: string;
+  warning: string | ReactElement;
   choices: ButtonProps[];
   onCancel(): void;
 }
@@ -21,7 +22,13 @@ export function Confirmation({ title, warning, choices, onCancel }: Props) {
       <Text role="heading" style={styles.title}>
         {title}
       </Text>
-      <Text style={styles.warning}>{warning}</Text>
+      <View style={styles.body}>
+        {typeof warning === 'string' ? (
+          <Text style={styles.warning}>{warning}</Text>
+        ) : (
+          warning
+        )}
+      </View>
       {choices.map(choice => (
         <Button key={choice.label} kind="danger" {...choice} />
       ))}
@@ -44,10 +51,6 @@ export function ConfirmationSheet({
 const useStyles = themedStyles(colors => ({
   content: { paddingHorizontal: gutter.list, paddingVertical: 12, gap: 8 },
   title: { ...type.title, color: colors.text, textAlign: 'center' },
-  warning: {
-    ...type.body,
-    color: colors.muted,
-    textAlign: 'center',
-    marginBottom: 12,
-  },
+  body: { marginTop: 4, marginBottom: 12 },
+  warning: { ...type.body, color: colors.muted, textAlign: 'center' },
 }));

@@ -1,10 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
-import {
-  AccessibilityInfo,
-  Text,
-  type StyleProp,
-  type TextStyle,
-} from 'react-native';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 
@@ -16,11 +11,7 @@ export function ErrorText({
   style?: StyleProp<TextStyle>;
 }) {
   const styles = useStyles();
-  // Once, when it appears: a countdown would otherwise talk every second.
-  const announce = useEffectEvent(() =>
-    AccessibilityInfo.announceForAccessibility(children),
-  );
-  useEffect(() => announce(), []);
+  useAnnouncement(children);
   return (
     <Text role="alert" style={[styles.error, style]}>
       {children}

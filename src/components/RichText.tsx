@@ -1,12 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  StyleSheet,
-  Text,
-  type StyleProp,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { font } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { TextFormat, TextRun } from '../types/text';
@@ -83,10 +77,7 @@ const styles = StyleSheet.create({
   bold: { fontFamily: font.bold },
   italic: { fontFamily: font.italic },
   boldItalic: { fontFamily: font.boldItalic },
-  code: {
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    fontSize: 14,
-  },
+  code: { fontFamily: font.code, fontSize: 14 },
   underlined: { textDecorationLine: 'underline' },
   struck: { textDecorationLine: 'line-through' },
   underlinedStruck: { textDecorationLine: 'underline line-through' },

@@ -16,14 +16,14 @@ interface Props {
   isOpen: boolean;
   label: string;
   onClose(): void;
-  /** Keeps the full height whatever the content, for a list that is filtered. */
-  isTall?: boolean;
+  /** A fixed height, for content that changes while it is open. */
+  size?: 'medium' | 'tall';
   children: ReactNode;
 }
 
 const RISE = 64;
 
-export function Sheet({ isOpen, label, onClose, isTall, children }: Props) {
+export function Sheet({ isOpen, label, onClose, size, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -60,7 +60,7 @@ export function Sheet({ isOpen, label, onClose, isTall, children }: Props) {
         <Animated.View
           style={[
             styles.sheet,
-            isTall && styles.tall,
+            size && styles[size],
             { paddingBottom: bottom },
             rise,
           ]}
@@ -84,6 +84,7 @@ const useStyles = themedStyles(colors => ({
     // On true black the scrim alone leaves no edge.
     boxShadow: `0 -1px 0 ${colors.divider}`,
   },
+  medium: { height: 520 },
   tall: { height: '82%' },
   handle: {
     alignSelf: 'center',

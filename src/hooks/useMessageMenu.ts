@@ -1,7 +1,9 @@
 import { useCallback, useState } from 'react';
 import { selectMessage } from '../redux/features/history/historySelectors';
 import { fetchAbilities } from '../redux/features/history/messageThunks';
+import type { AiAction } from '../types/ai';
 import type { MessageAbilities } from '../types/message';
+import { wordsIn } from '../utils/runs';
 import { useStoreDispatch, useStoreSelector } from './store';
 
 /** The chat's one menu. It closes by itself if its message goes away. */
@@ -11,24 +13,33 @@ export function useMessageMenu(chatId: number) {
     id: number;
     abilities: MessageAbilities;
   }>();
-  const [isWanted, setIsWanted] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
+  const [aiAction, setAiAction] = useState<AiAction>();
   const message = useStoreSelector(state =>
     selectMessage(state, chatId, target?.id),
   );
+  // Or the sheet would come back, and ask again, if the message or its text did.
+  if (target && !message) setTarget(undefined);
+  if (aiAction && !wordsIn(message?.content)) setAiAction(undefined);
 
   const open = useCallback(
     async (id: number) => {
       const abilities = await dispatch(fetchAbilities({ chatId, id }));
       setTarget(abilities && { id, abilities });
-      setIsWanted(true);
+      setAiAction(undefined);
+      setIsOpen(true);
     },
     [dispatch, chatId],
   );
 
   return {
     open,
-    close: () => setIsWanted(false),
-    isOpen: isWanted && message !== undefined,
+    aiAction,
+    assist: setAiAction,
+    close: () => setIsOpen(false),
+    isOpen,
     subject: message && target && { message, abilities: target.abilities },
   };
 }
+
+export type MessageMenuState = ReturnType<typeof useMessageMenu>;

@@ -1,5 +1,9 @@
+import { ai, aiSettings } from './enAi';
+
 export const en = {
   appName: 'Linnet',
+  ai,
+  aiSettings,
   common: {
     back: 'Back',
     cancel: 'Cancel',
@@ -7,7 +11,11 @@ export const en = {
     continue: 'Continue',
     confirmDiscard: 'Discard your changes?',
     discard: 'Discard',
+    labelled: '{{label}}: {{value}}',
     loading: 'Loading',
+    search: 'Search',
+    show: 'Show',
+    hide: 'Hide',
     tryAgain: 'Try again',
     you: 'You',
     deletedAccount: 'Deleted account',
@@ -39,9 +47,7 @@ export const en = {
     },
     country: {
       label: 'Country',
-      chosen: 'Country: {{name}}',
       none: 'Choose a country',
-      search: 'Search',
       placeholder: 'Name or calling code',
       noMatch:
         'No country matches. You can also type the whole number, starting with +.',
@@ -73,8 +79,6 @@ export const en = {
       label: 'Password',
       missing: 'Enter your password.',
       hint: 'Hint: {{hint}}',
-      show: 'Show',
-      hide: 'Hide',
       forgotten:
         'Forgotten it? Reset it in a Telegram app where you are signed in, under Privacy and Security.',
     },
@@ -224,7 +228,12 @@ export const en = {
     deleteForMe: 'Delete for me',
     deleteForEveryone: 'Delete for everyone',
   },
-  toast: { copied: 'Copied' },
+  toast: {
+    copied: 'Copied',
+    keySaved: 'Key saved',
+    keyRemoved: 'Key removed',
+    modelSaved: 'Model changed',
+  },
   settings: {
     title: 'Settings',
     appearance: 'Appearance',

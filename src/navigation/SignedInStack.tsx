@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AiSettingsScreen } from '../screens/AiSettingsScreen';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -18,6 +19,7 @@ export function SignedInStack() {
         getId={({ params }) => String(params.chatId)}
       />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
     </Stack.Navigator>
   );
 }

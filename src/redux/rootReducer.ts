@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { answersReducer } from './features/ai/answersSlice';
 import { authSlice } from './features/auth/authSlice';
 import { chatsReducer } from './features/chats/chatsSlice';
 import { deviceSlice } from './features/device/deviceSlice';
@@ -8,6 +9,7 @@ import { settingsSlice } from './features/settings/settingsSlice';
 import { toastsSlice } from './features/toasts/toastsSlice';
 
 export const rootReducer = combineReducers({
+  answers: answersReducer,
   auth: authSlice.reducer,
   chats: chatsReducer,
   device: deviceSlice.reducer,

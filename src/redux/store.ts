@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
+import { fetchAnswers, loadAiAccount } from './features/ai/aiEffects';
 import { keepChatListFilled } from './features/chats/chatsEffects';
 import {
   keepHistoryFilled,
@@ -13,6 +14,8 @@ export function createStore(services: Services) {
     extra: services,
   });
   for (const register of [
+    fetchAnswers,
+    loadAiAccount,
     keepChatListFilled,
     keepHistoryFilled,
     reportViewedMessages,

@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,20 +6,19 @@ import { ChatHeader } from '../components/chat/ChatHeader';
 import { Composer, type ComposerHandle } from '../components/chat/Composer';
 import { History, type HistoryHandle } from '../components/chat/History';
 import { MessageEditor } from '../components/chat/MessageEditor';
-import { MessageMenu } from '../components/chat/MessageMenu';
+import { MessageSheet } from '../components/chat/MessageSheet';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { LinkPrompt } from '../components/LinkPrompt';
-import { Sheet } from '../components/Sheet';
-import { useStoreDispatch } from '../hooks/store';
+import { useStoreDispatch, useStoreSelector } from '../hooks/store';
 import { useLinks } from '../hooks/useLinks';
 import { useMessageMenu } from '../hooks/useMessageMenu';
+import { selectWriteBarrier } from '../redux/features/chats/chatsSelectors';
 import { closeChat, openChat } from '../redux/features/history/historyThunks';
 import { themedStyles } from '../theme/useTheme';
 import type { ScreenProps } from '../types/navigation';
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const { chatId } = route.params;
-  const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useStoreDispatch();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -29,6 +27,9 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const links = useLinks();
   const menu = useMessageMenu(chatId);
   const [editedId, setEditedId] = useState<number>();
+  const canCompose = useStoreSelector(
+    state => editedId === undefined && !selectWriteBarrier(state, chatId),
+  );
 
   useLayoutEffect(() => {
     dispatch(openChat(chatId));
@@ -66,21 +67,18 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
           />
         )}
       </View>
-      <Sheet
+      <MessageSheet
         // Goes at once for an edit: while it fades, nothing behind it can take the focus.
         key={editedId}
-        isOpen={menu.isOpen}
-        label={t('menu.title')}
-        onClose={menu.close}
-      >
-        {menu.subject && (
-          <MessageMenu
-            {...menu.subject}
-            onEdit={setEditedId}
-            onClose={menu.close}
-          />
-        )}
-      </Sheet>
+        menu={menu}
+        onEdit={setEditedId}
+        onReply={
+          canCompose
+            ? (id, text) => composer.current?.addReply(id, text)
+            : undefined
+        }
+        onAiSettings={() => navigation.navigate('AiSettings')}
+      />
       <LinkPrompt links={links} />
     </KeyboardAvoidingView>
   );

@@ -1,3 +1,4 @@
+import type { AiClient } from './ai/AiClient';
 import type { Device } from './device/Device';
 import type { NetworkClient } from './network/NetworkClient';
 
@@ -10,6 +11,7 @@ export interface Preferences {
 /** Everything outside the app. Thunks receive it as their extra argument. */
 export interface Services {
   network: NetworkClient;
+  ai: AiClient;
   device: Device;
   preferences: Preferences;
 }

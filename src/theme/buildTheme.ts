@@ -48,6 +48,7 @@ export function buildTheme(palette: Palette) {
       onBubbleIn: inkOn(bubbleIn),
       muted: legible(surface, 70),
       danger: legible(RED),
+      success: legible(GREEN),
       field: blend(surface, text, 6),
       divider: blend(surface, text, 12),
       outline: blend(surface, text, 50),

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 // One file per face, named the same on Android, iOS and the web.
 export const font = {
   regular: 'Inter-Regular',
@@ -6,6 +8,7 @@ export const font = {
   bold: 'Inter-Bold',
   italic: 'Inter-Italic',
   boldItalic: 'Inter-BoldItalic',
+  code: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 };
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({
@@ -20,6 +23,7 @@ export const type = {
   title: face(font.bold, 17, 22),
   button: face(font.bold, 16, 20),
   field: face(font.regular, 16, 20),
+  reading: face(font.regular, 16, 24),
   name: face(font.semibold, 15, 20),
   label: face(font.medium, 15, 20),
   message: face(font.regular, 15, 20),

@@ -24,6 +24,8 @@ export interface Chat {
   readByPeerUpTo: number;
   draft?: Draft;
   membersMayWrite: boolean;
+  /** Its messages may not be saved, copied or forwarded. */
+  isProtected: boolean;
 }
 
 export interface User {

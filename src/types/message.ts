@@ -42,6 +42,9 @@ export interface Message {
   date: number;
   isEdited: boolean;
   isOutgoing: boolean;
+  /** Its sender or chat forbids saving it. */
+  isProtected: boolean;
+  selfDestructs: boolean;
   content: MessageContent;
   /** The message of this chat that it answers. */
   replyToId?: number;

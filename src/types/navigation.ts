@@ -6,6 +6,7 @@ export type SignedInRoutes = {
   ChatList: undefined;
   Chat: { chatId: number };
   Settings: undefined;
+  AiSettings: undefined;
 };
 
 export type ScreenProps<Route extends keyof SignedInRoutes> =

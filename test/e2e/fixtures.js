@@ -31,8 +31,11 @@ function asDevice(page) {
       await field('Message').fill(text);
       await button('Send').click();
     },
+    pick: name => page.getByRole('radio', { name, exact: true }).click(),
+    hold: messageText => button(messageText).click({ delay: 700 }),
+    closeSheet: () => button('Close').click({ position: { x: 20, y: 20 } }),
     async choose(action, messageText) {
-      await button(messageText).click({ delay: 700 });
+      await device.hold(messageText);
       await button(action).click();
     },
   };
@@ -70,10 +73,14 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => errors.push(error.message));
-      page.on(
-        'console',
-        line => line.type() === 'error' && errors.push(line.text()),
-      );
+      page.on('console', line => {
+        // The browser also logs each refusal by the AI stand-in.
+        if (
+          line.type() === 'error' &&
+          !line.location().url.includes('/dev/ai/')
+        )
+          errors.push(line.text());
+      });
       await page.goto('/');
       return asDevice(page);
     });

@@ -25,6 +25,7 @@ export interface ChatSeed {
   members: number[];
   title?: string;
   username?: string;
+  isProtected?: boolean;
   messages?: MessageSeed[];
   pinnedBy?: number[];
   /** By user id: how many of the last messages that member has not read. */
@@ -54,13 +55,12 @@ export function createControls(server: LoopbackServer) {
     addChat({
       kind,
       members,
-      title,
-      username,
       messages = [],
       pinnedBy,
       unread,
+      ...traits
     }: ChatSeed) {
-      const chat = world.addChat(kind, usersOf(members), { title, username });
+      const chat = world.addChat(kind, usersOf(members), traits);
       for (const { from, ...content } of messages)
         record(world.userById(from), chat, content);
       chat.date = chat.messages[0]?.date ?? chat.date;

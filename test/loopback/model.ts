@@ -57,6 +57,8 @@ export interface Chat extends Box {
   accessHash: bigint;
   title?: string;
   username?: string;
+  /** Forbids saving and forwarding, in a group or channel. */
+  isProtected?: boolean;
   date: number;
   creator: User;
   members: Set<User>;

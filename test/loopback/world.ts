@@ -62,10 +62,10 @@ export class World {
   addChat(
     kind: ChatKind,
     members: User[],
-    names: Pick<Chat, 'title' | 'username'> = {},
+    traits: Pick<Chat, 'title' | 'username' | 'isProtected'> = {},
   ) {
     const chat: Chat = {
-      ...names,
+      ...traits,
       ...newBox(),
       kind,
       id: this.nextId(),

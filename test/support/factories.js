@@ -28,6 +28,7 @@ export const message = (id, fields) =>
     id,
     chat_id: FRIEND,
     sender_id: td('messageSenderUser', { user_id: FRIEND }),
+    can_be_saved: true,
     date: 1_790_000_000 + id,
     content: textContent(`message ${id}`),
     ...fields,

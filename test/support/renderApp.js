@@ -18,14 +18,19 @@ export async function renderApp(app) {
     ...app,
     feed: (...batch) => act(() => app.feed(...batch)),
     answer: (type, result) => act(() => app.answer(type, result)),
+    /** Plays the AI provider's side of the latest call. */
+    async provider(respond) {
+      await act(() => respond(app.aiCalls.at(-1)));
+      await settle();
+    },
     async wait(ms) {
       await act(() => jest.advanceTimersByTime(ms));
       await settle();
     },
     type: (label, text) =>
       fireEvent.changeText(screen.getByLabelText(label), text),
-    async press(name) {
-      await userEvent.press(screen.getByRole('button', { name }));
+    async press(name, role = 'button') {
+      await userEvent.press(screen.getByRole(role, { name }));
       await settle();
     },
   };
@@ -37,8 +42,8 @@ export const saying = (parts, fields) =>
     messages: [message(1, { content: textContent(...parts), ...fields })],
   });
 
-export async function renderChat(history = page(61, 100)) {
-  const app = await renderApp(await startSignedIn());
+export async function renderChat(history = page(61, 100), stored = {}) {
+  const app = await renderApp(await startSignedIn(stored));
   await app.press(/Robin/);
   await app.answer('getChatHistory', history);
   return app;

@@ -44,8 +44,8 @@ export function startScriptedApp(stored) {
   };
 }
 
-export async function startSignedIn() {
-  const app = startScriptedApp();
+export async function startSignedIn(stored) {
+  const app = startScriptedApp(stored);
   await app.feed(
     td('updateOption', {
       name: 'my_id',

@@ -1,19 +1,24 @@
 import { startApp } from '../../src/bootstrap/startApp';
+import { createAiClient } from '../../src/services/ai';
 import { createTdlibClient } from '../../src/services/network/tdlib';
+import { memorySecrets } from './memorySecrets';
+import { scriptedHttp } from './scriptedHttp';
 
 /** The real store and adapter on `transport`, on a device that a test controls. */
 export function startTestApp(
   transport,
-  { secrets = new Map(), preferences = new Map() } = {},
+  { secrets = new Map(), preferences = new Map(), languageTag = 'en-GB' } = {},
 ) {
   const device = { copied: [], opened: [] };
+  const { http, calls: aiCalls } = scriptedHttp();
   const store = startApp({
+    ai: createAiClient(memorySecrets(secrets), http),
     preferences: {
       getString: key => preferences.get(key),
       set: (key, value) => preferences.set(key, value),
     },
     device: {
-      locale: { languageTag: 'en-GB', country: 'GB', uses24HourClock: true },
+      locale: { languageTag, country: 'GB', uses24HourClock: true },
       copyText: async text => device.copied.push(text),
       openLink: async href => device.opened.push(href),
       watchConnectivity: listener =>
@@ -22,11 +27,7 @@ export function startTestApp(
     },
     network: createTdlibClient({
       transport,
-      secrets: {
-        get: async name => secrets.get(name),
-        set: async (name, value) => secrets.set(name, value),
-        remove: async name => secrets.delete(name),
-      },
+      secrets: memorySecrets(secrets),
       apiId: 0,
       apiHash: '',
       directory: '',
@@ -40,6 +41,7 @@ export function startTestApp(
     dispatch: store.dispatch,
     state: store.getState,
     device,
+    aiCalls,
     secrets,
     preferences,
   };

@@ -1,3 +1,4 @@
+import { isForStandIn } from '../../dev/aiRouting';
 import { readSettings } from '../../dev/server/settings';
 import { toLoopback, toTelegram } from '../tdlib/child/routes';
 
@@ -6,7 +7,7 @@ const HASH = '0123456789abcdef0123456789abcdef';
 test('credentials alone do not leave the loopback network', () => {
   expect(
     readSettings({ TELEGRAM_API_ID: '7', TELEGRAM_API_HASH: HASH }),
-  ).toEqual({ port: 5173, network: 'loopback' });
+  ).toEqual({ port: 5173, network: 'loopback', aiMode: 'auto' });
 });
 
 test('settings are read whatever their case and spacing', () => {
@@ -19,6 +20,7 @@ test('settings are read whatever their case and spacing', () => {
   expect(readSettings(env)).toEqual({
     port: 8080,
     network: 'telegram',
+    aiMode: 'live',
     credentials: { apiId: 7, apiHash: HASH },
   });
 });
@@ -29,11 +31,31 @@ test.each([
     /TELEGRAM_API_ID[^]*TELEGRAM_API_HASH[^]*my\.telegram\.org/,
   ],
   [{ LINNET_NETWORK: 'live' }, /loopback or telegram/],
+  [{ LINNET_AI: 'off' }, /auto, stand-in or live/],
   [{ PORT: 'eighty' }, /PORT must be/],
   [{ PORT: '70000' }, /PORT must be/],
 ])('%j is refused with its cause', (env, complaint) => {
   expect(() => readSettings(env)).toThrow(complaint);
 });
+
+test.each([
+  ['auto', 'api.openai.com', 'sk-proj-demo-12', true],
+  ['auto', 'llm.example', 'sk-proj-demo-12', true],
+  ['auto', 'api.openai.com', 'sk-made-up', true],
+  ['auto', 'api.anthropic.com', `sk-ant-${'a'.repeat(95)}`, false],
+  ['auto', 'llm.example', 'any', false],
+  ['stand-in', 'llm.example', 'any', true],
+  ['live', 'api.openai.com', 'sk-made-up', false],
+])(
+  'in %s mode, a request to %s is routed by its key (case %#)',
+  (mode, host, key, isLocal) => {
+    const request = {
+      url: `https://${host}/v1/models`,
+      headers: { Authorization: `Bearer ${key}` },
+    };
+    expect(isForStandIn(request, mode)).toBe(isLocal);
+  },
+);
 
 test('the route to Telegram adds the credentials and nothing else', () => {
   const send = jest.fn();

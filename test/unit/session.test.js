@@ -20,11 +20,29 @@ test('each device gets its own 32-byte database key', async () => {
 
 test('what storage format 1 holds is opened as it is', async () => {
   const app = startScriptedApp({
-    secrets: new Map([['databaseKey', 'c3RvcmVk']]),
-    preferences: new Map([['v1.appearance', 'dark']]),
+    secrets: new Map([
+      ['databaseKey', 'c3RvcmVk'],
+      [
+        'aiKey',
+        '{"provider":"compatible","baseUrl":"https://llm.example/v1","model":"small","key":"0123456789abcdefWXYZ"}',
+      ],
+    ]),
+    preferences: new Map([
+      ['v1.appearance', 'dark'],
+      ['v1.aiLanguage', 'fr'],
+    ]),
   });
-  expect(app.state().settings.appearance).toBe('dark');
-  await app.settle();
+  expect(app.state().settings).toEqual({
+    appearance: 'dark',
+    aiLanguage: 'fr',
+  });
+  await app.feed(authState('Ready'));
+  expect(app.state().settings.aiAccount).toEqual({
+    provider: 'compatible',
+    baseUrl: 'https://llm.example/v1',
+    model: 'small',
+    keyEnding: 'WXYZ',
+  });
   expect(keysSent(app)).toEqual(['c3RvcmVk']);
 });
 

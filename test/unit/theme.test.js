@@ -4,13 +4,15 @@ import { dayPalette, nightPalette } from '../../src/theme/palettes';
 
 const GROUNDS = ['surface', 'background', 'field'];
 const PAIRS = [
-  ...['text', 'muted', 'accent', 'danger'].flatMap(ink =>
+  ...['text', 'muted', 'accent', 'danger', 'success'].flatMap(ink =>
     GROUNDS.map(ground => [ink, ground, 4.5]),
   ),
   ['text', 'tint', 4.5],
   ['onPrimary', 'primary', 4.5],
   ['onBubbleOut', 'bubbleOut', 4.5],
   ['onBubbleIn', 'bubbleIn', 4.5],
+  ['onBubbleOut', 'quoteOut', 4.5],
+  ['accent', 'bubbleIn', 4.5],
   ['onToast', 'toast', 4.5],
   ['primary', 'tint', 3],
   ['danger', 'tint', 3],

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { AiMode } from '../../aiRouting';
 import type { Account, DeviceChange, DeviceState } from '../../routes';
 import { watchSimulatedDevice } from '../simulatedDevice';
 
@@ -86,7 +87,33 @@ function Switches() {
   );
 }
 
-export function Panel() {
+const OTHER_KEYS = {
+  auto: 'A real key goes to its real provider.',
+  'stand-in': 'Any other key is rejected, as LINNET_AI is stand-in.',
+};
+
+function AiKey({ mode }: { mode: AiMode }) {
+  const [key, setKey] = useState('');
+  useEffect(() => {
+    get<{ key: string }>('ai').then(reply => setKey(reply.key));
+  }, []);
+  if (mode === 'live') return <p>Every key goes to its real provider.</p>;
+  return (
+    <>
+      <p>
+        Paste this key in the app’s settings, with any provider. Its answers are
+        canned, and come from this computer. {OTHER_KEYS[mode]}
+      </p>
+      <ul>
+        <li>
+          <small>{key}</small>
+        </li>
+      </ul>
+    </>
+  );
+}
+
+export function Panel({ aiMode }: { aiMode: AiMode }) {
   const otherHost =
     location.hostname === 'localhost' ? '127.0.0.1' : 'localhost';
   return (
@@ -105,6 +132,8 @@ export function Panel() {
         .
       </p>
       <Accounts />
+      <h2>Demo key for the assistant</h2>
+      <AiKey mode={aiMode} />
       <h2>This device</h2>
       <Switches />
     </>

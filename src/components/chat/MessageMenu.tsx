@@ -5,42 +5,31 @@ import { useStoreDispatch } from '../../hooks/store';
 import { describeMessage } from '../../i18n/describe';
 import { copyText } from '../../redux/features/device/deviceThunks';
 import { deleteMessage } from '../../redux/features/history/messageThunks';
-import { font, gutter, radius, type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { gutter, radius, type } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
+import type { AiAction } from '../../types/ai';
 import type { Message, MessageAbilities } from '../../types/message';
 import { oneLine } from '../../utils/text';
+import { AssistantTiles } from '../assistant/AssistantTiles';
 import { Confirmation } from '../Confirmation';
-import { Copy, Pencil, Trash, type Icon } from '../icons';
-import { Touchable } from '../Touchable';
-
-interface TileProps {
-  icon: Icon;
-  label: string;
-  onPress(): void;
-  isDanger?: boolean;
-}
-
-function Tile({ icon: Glyph, label, onPress, isDanger }: TileProps) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
-      <View style={styles.square}>
-        <Glyph size={22} color={isDanger ? colors.danger : colors.primary} />
-      </View>
-      <Text style={[styles.label, isDanger && styles.danger]}>{label}</Text>
-    </Touchable>
-  );
-}
+import { Copy, Pencil, Trash } from '../icons';
+import { Tile, TileRow } from './Tile';
 
 interface Props {
   message: Message;
   abilities: MessageAbilities;
   onEdit(id: number): void;
+  onAssist(action: AiAction): void;
   onClose(): void;
 }
 
-export function MessageMenu({ message, abilities, onEdit, onClose }: Props) {
+export function MessageMenu({
+  message,
+  abilities,
+  onEdit,
+  onAssist,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useStoreDispatch();
@@ -86,7 +75,7 @@ export function MessageMenu({ message, abilities, onEdit, onClose }: Props) {
           {oneLine(describeMessage(t, message))}
         </Text>
       </View>
-      <View style={styles.tiles}>
+      <TileRow>
         {abilities.canCopy && text !== '' && (
           <Tile
             icon={Copy}
@@ -109,7 +98,8 @@ export function MessageMenu({ message, abilities, onEdit, onClose }: Props) {
             onPress={() => setIsConfirming(true)}
           />
         )}
-      </View>
+      </TileRow>
+      <AssistantTiles message={message} onChoose={onAssist} />
     </ScrollView>
   );
 }
@@ -127,16 +117,4 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.field,
   },
   previewText: { ...type.preview, color: colors.text },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 16 },
-  tile: { alignItems: 'center', gap: 6 },
-  square: {
-    width: 52,
-    height: 52,
-    borderRadius: radius.large,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.tint,
-  },
-  label: { ...type.caption, fontFamily: font.medium, color: colors.text },
-  danger: { color: colors.danger },
 }));

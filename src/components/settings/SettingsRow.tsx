@@ -1,13 +1,15 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { gutter, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
-import type { Icon } from '../icons';
+import { ChevronRight, type Icon } from '../icons';
 import { Touchable } from '../Touchable';
 
 interface Props {
-  icon: Icon;
+  icon?: Icon;
   label: string;
   onPress(): void;
+  /** Makes the row the way to another screen, and says how things stand there. */
+  summary?: string;
   /** Makes the row one of a set of choices. */
   isChosen?: boolean;
   isDanger?: boolean;
@@ -18,6 +20,7 @@ export function SettingsRow({
   icon: Glyph,
   label,
   onPress,
+  summary,
   isChosen,
   isDanger,
   hasDivider,
@@ -31,14 +34,27 @@ export function SettingsRow({
       role={isChoice ? 'radio' : 'button'}
       aria-checked={isChosen}
       aria-label={label}
+      accessibilityHint={summary}
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.icon}>
-        <Glyph size={20} color={color} />
-      </View>
+      {Glyph && (
+        <View style={styles.icon}>
+          <Glyph size={20} color={color} />
+        </View>
+      )}
       <View style={[styles.body, hasDivider && styles.divider]}>
-        <Text style={[styles.label, { color }]}>{label}</Text>
+        <View style={styles.words}>
+          <Text style={[type.label, { color }]}>{label}</Text>
+          {summary !== undefined && (
+            <Text numberOfLines={1} style={styles.summary}>
+              {summary}
+            </Text>
+          )}
+        </View>
+        {summary !== undefined && (
+          <ChevronRight size={20} color={colors.outline} />
+        )}
         {isChoice && (
           <View style={[styles.radio, isChosen && styles.chosen]}>
             {isChosen && <View style={styles.dot} />}
@@ -69,7 +85,8 @@ const useStyles = themedStyles(colors => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
-  label: { ...type.label, flex: 1 },
+  words: { flex: 1 },
+  summary: { ...type.caption, color: colors.muted },
   radio: {
     width: 22,
     height: 22,

@@ -10,7 +10,7 @@ import { formatPhoneNumber } from '../../utils/phoneNumber';
 import { formatWait } from '../../utils/time';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
-import { Field } from './Field';
+import { StepField } from './StepField';
 import { StepLayout } from './StepLayout';
 
 function Resend({ step }: { step: Step }) {
@@ -61,7 +61,7 @@ export function CodeStep({ step }: { step: Step }) {
       lead={t(`signIn.code.sent.${route}`, { to })}
       links={<Resend step={step} />}
     >
-      <Field
+      <StepField
         form={form}
         label={t('signIn.code.label')}
         value={text}

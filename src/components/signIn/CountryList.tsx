@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Text, TextInput, View } from 'react-native';
+import { FlatList, Text } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
-import { MIN_TOUCH_SIZE, gutter, radius, type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { gutter, type } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import type { Country } from '../../types/auth';
 import { flagOf, searchCountries } from '../../utils/countries';
-import { Search } from '../icons';
+import { SearchBox } from '../SearchBox';
 import { Touchable } from '../Touchable';
 
 export function CountryList({
@@ -16,7 +16,6 @@ export function CountryList({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const countries = useStoreSelector(state => state.auth.countries);
   const [query, setQuery] = useState('');
   const matches = useMemo(
@@ -25,18 +24,11 @@ export function CountryList({
   );
   return (
     <>
-      <View style={styles.search}>
-        <Search size={18} color={colors.muted} />
-        <TextInput
-          aria-label={t('signIn.country.search')}
-          placeholder={t('signIn.country.placeholder')}
-          placeholderTextColor={colors.muted}
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.query}
-        />
-      </View>
+      <SearchBox
+        placeholder={t('signIn.country.placeholder')}
+        query={query}
+        onChange={setQuery}
+      />
       <FlatList
         data={matches}
         keyExtractor={country => country.code}
@@ -63,23 +55,6 @@ export function CountryList({
 }
 
 const useStyles = themedStyles(colors => ({
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    marginHorizontal: gutter.list,
-    marginVertical: 8,
-    paddingHorizontal: 12,
-    borderRadius: radius.medium,
-    backgroundColor: colors.field,
-  },
-  query: {
-    ...type.message,
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    color: colors.text,
-  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

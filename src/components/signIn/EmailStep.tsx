@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignInForm } from '../../hooks/useSignInForm';
-import { Field } from './Field';
+import { StepField } from './StepField';
 import { StepLayout } from './StepLayout';
 
 export function EmailStep() {
@@ -14,7 +14,7 @@ export function EmailStep() {
   );
   return (
     <StepLayout form={form} title={t('title')} lead={t('lead')}>
-      <Field
+      <StepField
         form={form}
         label={t('label')}
         value={text}

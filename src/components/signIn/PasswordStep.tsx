@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignInForm } from '../../hooks/useSignInForm';
-import { Button } from '../Button';
-import { Field } from './Field';
+import { StepField } from './StepField';
 import { StepLayout } from './StepLayout';
 
 export function PasswordStep({ hint }: { hint: string }) {
   const { t } = useTranslation('translation', { keyPrefix: 'signIn.password' });
   const [password, setPassword] = useState('');
-  const [isShown, setIsShown] = useState(false);
   const form = useSignInForm(
     { to: 'password', password },
     password ? undefined : t('missing'),
@@ -20,21 +18,14 @@ export function PasswordStep({ hint }: { hint: string }) {
       lead={t('lead')}
       footnote={t('forgotten')}
     >
-      <Field
+      <StepField
         form={form}
         label={t('label')}
         hint={hint && t('hint', { hint })}
         value={password}
         onChangeText={setPassword}
-        secureTextEntry={!isShown}
+        isSecret
         autoComplete="current-password"
-        accessory={
-          <Button
-            kind="link"
-            label={t(isShown ? 'hide' : 'show')}
-            onPress={() => setIsShown(!isShown)}
-          />
-        }
       />
     </StepLayout>
   );

@@ -7,7 +7,7 @@ import type { Country } from '../../types/auth';
 import { countryOfNumber } from '../../utils/countries';
 import { formatPhoneNumber, readPhoneNumber } from '../../utils/phoneNumber';
 import { CountryField } from './CountryField';
-import { Field } from './Field';
+import { StepField } from './StepField';
 import { StepLayout } from './StepLayout';
 
 export function PhoneStep() {
@@ -49,7 +49,7 @@ export function PhoneStep() {
         onChoose={chooseCountry}
         isLocked={form.isBusy}
       />
-      <Field
+      <StepField
         form={form}
         label={t('signIn.phone.label')}
         hint={

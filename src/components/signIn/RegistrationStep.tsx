@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { NAME_MAX_LENGTH } from '../../config/limits';
 import { useSignInForm } from '../../hooks/useSignInForm';
-import { Field, useFieldStyles } from './Field';
+import { useFieldStyles } from '../Field';
+import { StepField } from './StepField';
 import { StepLayout } from './StepLayout';
 
 export function RegistrationStep({ terms }: { terms: string }) {
@@ -25,14 +26,14 @@ export function RegistrationStep({ terms }: { terms: string }) {
   } as const;
   return (
     <StepLayout form={form} title={t('title')} lead={t('lead')}>
-      <Field
+      <StepField
         {...name}
         label={t('firstName')}
         value={first}
         onChangeText={setFirst}
         autoComplete="given-name"
       />
-      <Field
+      <StepField
         {...name}
         isSecondary
         label={t('lastName')}

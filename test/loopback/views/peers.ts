@@ -37,6 +37,7 @@ function chatView(chat: Chat, me: User): Out<tl.TypeChat> {
     date: chat.date,
     photo: { _: 'chatPhotoEmpty' },
     creator: chat.creator === me,
+    noforwards: chat.isProtected,
     left: !chat.members.has(me),
     participantsCount: chat.members.size,
     defaultBannedRights:

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const initialState = {
   isForeground: false,
+  isOnline: true,
   country: '',
   uses24HourClock: true,
   /** The start of today, in epoch milliseconds. Relative dates redraw when it moves. */

@@ -17,7 +17,10 @@ export const watchDevice =
   (dispatch, _, { device, network }) => {
     const { country, uses24HourClock } = device.locale;
     dispatch(deviceChanged({ country, uses24HourClock }));
-    device.watchConnectivity(network.setConnectivity);
+    device.watchConnectivity(connectivity => {
+      network.setConnectivity(connectivity);
+      dispatch(deviceChanged({ isOnline: connectivity !== 'none' }));
+    });
     device.watchForeground(isForeground => {
       network.setForeground(isForeground);
       dispatch(deviceChanged({ isForeground }));

@@ -1,3 +1,5 @@
+import type { MessageRef } from '../../../types/message';
+import { wordsIn } from '../../../utils/runs';
 import type { RootState } from '../../types';
 import type { HistoryWindow } from './historyWindow';
 
@@ -13,6 +15,9 @@ export const selectMessageIds = (state: RootState, chatId: number) =>
 
 export const selectMessage = (state: RootState, chatId: number, id?: number) =>
   id === undefined ? undefined : selectWindow(state, chatId)?.byId[id];
+
+export const selectWords = (state: RootState, { chatId, id }: MessageRef) =>
+  wordsIn(selectMessage(state, chatId, id)?.content);
 
 export function selectIsAwayFromLatest(state: RootState, chatId: number) {
   const window = selectWindow(state, chatId);

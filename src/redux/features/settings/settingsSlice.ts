@@ -1,16 +1,33 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AiAccount, AiLanguage } from '../../../types/ai';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
+interface SettingsState {
+  appearance: Appearance;
+  aiLanguage: AiLanguage;
+  /** The assistant is on while there is one. */
+  aiAccount?: AiAccount;
+}
+
+const initialState: SettingsState = { appearance: 'system', aiLanguage: 'en' };
+
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { appearance: 'system' as Appearance },
+  initialState,
   reducers: {
     appearanceSet(state, { payload }: PayloadAction<Appearance>) {
       state.appearance = payload;
     },
+    aiLanguageSet(state, { payload }: PayloadAction<AiLanguage>) {
+      state.aiLanguage = payload;
+    },
+    aiAccountSet(state, { payload }: PayloadAction<AiAccount | undefined>) {
+      state.aiAccount = payload;
+    },
   },
 });
 
-export const { appearanceSet } = settingsSlice.actions;
+export const { appearanceSet, aiLanguageSet, aiAccountSet } =
+  settingsSlice.actions;

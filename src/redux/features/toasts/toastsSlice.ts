@@ -2,7 +2,7 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { TOASTS_MAX } from '../../../config/limits';
 import type { Failure } from '../../../types/failure';
 
-export type Success = 'copied';
+export type Success = 'copied' | 'keySaved' | 'keyRemoved' | 'modelSaved';
 type News = { success: Success } | { failure: Failure };
 export type Toast = News & { id: string };
 

@@ -49,4 +49,5 @@ export const toChat = (chat: Td.chat): Chat => ({
   readByPeerUpTo: chat.last_read_outbox_message_id,
   draft: toDraft(chat.draft_message),
   membersMayWrite: chat.permissions.can_send_basic_messages,
+  isProtected: chat.has_protected_content,
 });

@@ -99,6 +99,8 @@ export function toEvent(update: Td.Update): NetworkEvent | undefined {
       return chatChanged(update, {
         isMarkedUnread: update.is_marked_as_unread,
       });
+    case 'updateChatHasProtectedContent':
+      return chatChanged(update, { isProtected: update.has_protected_content });
     case 'updateChatPermissions':
       return chatChanged(update, {
         membersMayWrite: update.permissions.can_send_basic_messages,

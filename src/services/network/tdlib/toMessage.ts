@@ -95,6 +95,8 @@ export function toMessage(message: Td.message): Message {
     date: message.date * 1000,
     isEdited: message.edit_date > 0,
     isOutgoing: message.is_outgoing,
+    isProtected: !message.can_be_saved,
+    selfDestructs: message.self_destruct_type !== undefined,
     content: reason
       ? { type: 'restricted', reason }
       : toContent(message.content, senderId),

@@ -1,39 +1,34 @@
-import {
-  useEffect,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text, TextInput, View, type TextInputProps } from 'react-native';
-import type { SignInForm } from '../../hooks/useSignInForm';
-import { radius, type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
-import { ErrorText } from '../ErrorText';
+import { radius, type } from '../theme/tokens';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import { Button } from './Button';
+import { ErrorText } from './ErrorText';
 
-interface Props extends TextInputProps {
+export interface FieldProps extends TextInputProps {
   label: string;
-  form: SignInForm;
   hint?: string;
-  accessory?: ReactNode;
-  /** Leaves the focus and the error to the form's main field. */
-  isSecondary?: boolean;
+  error?: string;
+  /** Masks the text, with a way to show it. */
+  isSecret?: boolean;
 }
 
 export function Field({
   label,
-  form,
   hint,
-  accessory,
-  isSecondary,
+  error,
+  isSecret,
   style,
   ...input
-}: Props) {
+}: FieldProps) {
+  const { t } = useTranslation();
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [isShown, setIsShown] = useState(false);
+  if (isShown && !input.value) setIsShown(false);
   const ref = useRef<ComponentRef<typeof TextInput>>(null);
-  const error = isSecondary ? undefined : form.error;
   const hasError = error !== undefined;
   // Locking the field drops the keyboard; a refusal brings it back.
   useEffect(() => {
@@ -53,20 +48,23 @@ export function Field({
         <TextInput
           ref={ref}
           aria-label={label}
-          autoFocus={!isSecondary}
           autoCapitalize="none"
           autoCorrect={false}
-          readOnly={form.isBusy}
-          enterKeyHint="go"
-          submitBehavior="submit"
-          onSubmitEditing={form.submit}
+          secureTextEntry={isSecret && !isShown}
+          placeholderTextColor={colors.muted}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           cursorColor={colors.primary}
           style={[styles.value, style]}
           {...input}
         />
-        {accessory}
+        {isSecret && Boolean(input.value) && (
+          <Button
+            kind="link"
+            label={t(isShown ? 'common.hide' : 'common.show')}
+            onPress={() => setIsShown(!isShown)}
+          />
+        )}
       </View>
       {hasError && <ErrorText>{error}</ErrorText>}
       {hint ? <Text style={styles.hint}>{hint}</Text> : null}

@@ -1,0 +1,18 @@
+import { streamingHttp, type Http } from '../../src/services/ai/http';
+import { isForStandIn, standInPathOf, type AiMode } from '../aiRouting';
+
+export const browserHttp =
+  (mode: AiMode): Http =>
+  (request, listener) => {
+    const headers = { ...request.headers };
+    // A page may not set this one.
+    delete headers['User-Agent'];
+    if (isForStandIn(request, mode)) {
+      const url = `${location.origin}/dev/ai${standInPathOf(request.url)}`;
+      return streamingHttp({ ...request, headers, url }, listener);
+    }
+    // Without this, Anthropic does not answer a page.
+    if ('anthropic-version' in headers)
+      headers['anthropic-dangerous-direct-browser-access'] = 'true';
+    return streamingHttp({ ...request, headers }, listener);
+  };

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { font, radius, type } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { Icon } from '../icons';
+import { Touchable } from '../Touchable';
+
+interface Props {
+  icon: Icon;
+  label: string;
+  onPress(): void;
+  isDanger?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Tile({
+  icon: Glyph,
+  label,
+  onPress,
+  isDanger,
+  isDisabled,
+}: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const ink = isDanger ? colors.danger : colors.primary;
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={[styles.square, isDisabled && styles.disabled]}>
+        <Glyph size={22} color={isDisabled ? colors.outline : ink} />
+      </View>
+      <Text
+        style={[
+          styles.label,
+          isDanger && styles.danger,
+          isDisabled && styles.muted,
+        ]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TileRow({ children }: { children: ReactNode }) {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 16,
+    marginHorizontal: -12,
+  },
+  tile: { alignItems: 'center', gap: 6, minWidth: 76, paddingHorizontal: 4 },
+  square: {
+    width: 52,
+    height: 52,
+    borderRadius: radius.large,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tint,
+  },
+  disabled: { backgroundColor: colors.field },
+  label: { ...type.caption, fontFamily: font.medium, color: colors.text },
+  danger: { color: colors.danger },
+  muted: { color: colors.muted },
+}));

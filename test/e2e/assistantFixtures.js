@@ -1,0 +1,54 @@
+import { expect, test as base } from './fixtures';
+
+export const test = base.extend({
+  /** The stand-in, and the settings flow on `device`. */
+  async ai({ request, device }, provide) {
+    const journal = async () => (await request.get('/dev/ai')).json();
+    const { key, requests: earlier } = await journal();
+    const tap = async (...names) => {
+      for (const name of names) await device.button(name).click();
+    };
+    await provide({
+      key,
+      requests: async () => (await journal()).requests.slice(earlier.length),
+      next: data =>
+        request.post('/dev/ai/next', { data, failOnStatusCode: true }),
+      /** Starts and ends on the chat list. */
+      async saveKey({ typed = key, provider } = {}) {
+        await tap('Settings', 'AI assistant');
+        await device.field('API key').fill(typed);
+        if (provider) await device.pick(provider);
+        if (provider === 'Other')
+          await device.field('Address').fill('llm.example');
+        await tap('Save', 'Agree and save');
+        await expect(device.field('API key')).toHaveValue('');
+        await tap('Back', 'Back');
+      },
+    });
+  },
+
+  /** Like `openChatWithBen`, with a key saved. */
+  async openAssistedChat({ openChatWithBen, device, ai }, provide) {
+    await provide(async (texts, key) => {
+      const chat = await openChatWithBen(texts);
+      await device.button('Back').click();
+      await ai.saveKey(key);
+      await device.openChat('Ben');
+      return chat;
+    });
+  },
+
+  /** Runs a TDLib request on another device of `user`. */
+  async as({ request }, provide) {
+    await provide(async ({ phone }, type, fields) => {
+      const reply = await request.post(`/dev/as/${phone}`, {
+        data: { '@type': type, ...fields },
+      });
+      const result = await reply.json();
+      expect(result).not.toMatchObject({ '@type': 'error' });
+      return result;
+    });
+  },
+});
+
+export { expect };
