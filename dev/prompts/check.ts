@@ -10,7 +10,7 @@ import { toAiOutput } from '../../src/utils/ai/output';
 import { readSetupForm } from '../../src/utils/ai/setupForm';
 import { plainTextOf } from '../../src/utils/runs';
 import { CASES, type PromptCase } from './cases';
-import { nodeHttp } from './nodeHttp';
+import { fetchHttp } from '../fetchHttp';
 
 function readCredentials(env: NodeJS.ProcessEnv) {
   const { AI_KEY: key = '', AI_ADDRESS: address, AI_MODEL: model } = env;
@@ -57,7 +57,7 @@ async function check(line: Line, { task, runs, expected }: PromptCase) {
 
 async function main() {
   const credentials = readCredentials(process.env);
-  const line = { http: nodeHttp, credentials };
+  const line = { http: fetchHttp, credentials };
   credentials.model ||= (await listModels(line))[0];
   console.log(
     `${CASES.length} requests to ${credentials.model} at ${credentials.baseUrl}\n`,

@@ -1,5 +1,6 @@
 import { streamingHttp, type Http } from '../../src/services/ai/http';
 import { isForStandIn, standInPathOf, type AiMode } from '../aiRouting';
+import { fetchHttp } from '../fetchHttp';
 
 export const browserHttp =
   (mode: AiMode): Http =>
@@ -14,5 +15,5 @@ export const browserHttp =
     // Without this, Anthropic does not answer a page.
     if ('anthropic-version' in headers)
       headers['anthropic-dangerous-direct-browser-access'] = 'true';
-    return streamingHttp({ ...request, headers }, listener);
+    return fetchHttp({ ...request, headers }, listener);
   };

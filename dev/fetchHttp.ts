@@ -1,6 +1,9 @@
-import type { Http } from '../../src/services/ai/http';
+import type { Http } from '../src/services/ai/http';
 
-export const nodeHttp: Http = ({ url, headers, body }, { onData, onEnd }) => {
+const FOUND_ELSEWHERE = 302;
+
+/** For Node.js, and for a browser, whose XMLHttpRequest cannot refuse a redirect. */
+export const fetchHttp: Http = ({ url, headers, body }, { onData, onEnd }) => {
   const request = new AbortController();
   async function stream() {
     const response = await fetch(url, {
@@ -8,9 +11,13 @@ export const nodeHttp: Http = ({ url, headers, body }, { onData, onEnd }) => {
       headers,
       body,
       redirect: 'manual',
+      referrerPolicy: 'no-referrer',
       signal: request.signal,
     });
-    onData(response.status, '');
+    onData(
+      response.type === 'opaqueredirect' ? FOUND_ELSEWHERE : response.status,
+      '',
+    );
     await response.body
       ?.pipeThrough(new TextDecoderStream())
       .pipeTo(
