@@ -10,10 +10,10 @@ export function useLinks() {
   const [isAsking, setIsAsking] = useState(false);
 
   const follow = useCallback(
-    ({ href = '', isLiteral }: TextFormat) => {
+    ({ href = '', hidesHref }: TextFormat) => {
       setTarget(href);
-      if (isLiteral) dispatch(openLink(href));
-      else setIsAsking(true);
+      if (hidesHref) setIsAsking(true);
+      else dispatch(openLink(href));
     },
     [dispatch],
   );

@@ -66,7 +66,7 @@ export const ai = {
   secret: {
     title: 'Send this secret message?',
     warning:
-      'Its text will leave the end-to-end encrypted chat and go to {{host}}. The other person is not told.',
+      'Its text will go to {{host}}, outside the end-to-end encrypted chat. The other person is not told.',
     confirm: 'Send this once',
   },
   status: '{{advice}} (HTTP\u00a0{{status}})',

@@ -9,8 +9,10 @@ export interface TextFormat {
   isMention?: boolean;
   /** Must stay exactly as written: code, an address, a name or a number. */
   isLiteral?: boolean;
-  /** Where a tap leads. Unless the text is literal, its words hide this. */
+  /** Where a tap leads. */
   href?: string;
+  /** The words are a label, which can say anything. */
+  hidesHref?: boolean;
 }
 
 /** A stretch of text with one format throughout. */

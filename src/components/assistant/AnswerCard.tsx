@@ -9,6 +9,7 @@ import { withSpoilersMasked } from '../../utils/runs';
 import { oneLine } from '../../utils/text';
 import { Lock } from '../icons';
 import { Note } from '../Note';
+import { AccessNote } from './AccessNote';
 import { AnswerText } from './AnswerText';
 import { FailureNotice } from './FailureNotice';
 
@@ -62,6 +63,7 @@ export function AnswerCard({
       </Text>
       <View style={styles.rule} />
       <Content {...content} />
+      <AccessNote access={content.assistant.access} />
     </View>
   );
 }

@@ -12,7 +12,6 @@ import { hostOf } from '../../utils/ai/address';
 import { Choices } from '../Choices';
 import { Info, Scissors } from '../icons';
 import { Note } from '../Note';
-import { AccessNote } from './AccessNote';
 import { AnswerActions } from './AnswerActions';
 import { AnswerCard } from './AnswerCard';
 import { FailureNotice } from './FailureNotice';
@@ -62,7 +61,6 @@ export function AssistantPanel({
             {t('notes.cut', { count: AI_INPUT_MAX_LENGTH })}
           </Note>
         )}
-        <AccessNote access={assistant.access} />
         <AnswerCard source={source} assistant={assistant} host={host} />
         {output?.isDamaged && <Note icon={Info}>{t('notes.damaged')}</Note>}
         {task.action === 'draft' && !exits.onInsert && (

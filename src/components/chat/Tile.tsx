@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { font, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -47,7 +47,9 @@ export function Tile({
 }
 
 export function TileRow({ children }: { children: ReactNode }) {
-  return <View style={useStyles().row}>{children}</View>;
+  const styles = useStyles();
+  if (Children.toArray(children).length === 0) return null;
+  return <View style={styles.row}>{children}</View>;
 }
 
 const useStyles = themedStyles(colors => ({

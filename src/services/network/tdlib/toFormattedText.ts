@@ -27,7 +27,8 @@ const FORMATS: Partial<Record<Td.TextEntityType['_'], TextFormat>> = {
   textEntityTypeBankCardNumber: LITERAL,
 };
 
-const linkTo = (href: string) => (OPENABLE.test(href) ? { href } : undefined);
+const linkTo = (href: string, format?: TextFormat) =>
+  OPENABLE.test(href) ? { ...format, href } : undefined;
 
 function toFormat(
   type: Td.TextEntityType,
@@ -35,7 +36,7 @@ function toFormat(
 ): TextFormat | undefined {
   switch (type._) {
     case 'textEntityTypeTextUrl':
-      return linkTo(type.url);
+      return linkTo(type.url, { hidesHref: true });
     case 'textEntityTypeUrl':
       return {
         ...LITERAL,
