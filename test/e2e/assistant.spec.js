@@ -107,7 +107,7 @@ test('a draft joins what was typed, as a reply, and waits to be sent', async ({
   const { chatId, ben } = await openAssistedChat([MESSAGE, 'Bring a coat']);
   await device.field('Message').fill('Hi Ben');
   await device.choose('Draft reply', MESSAGE);
-  await device.button('Insert into composer').click();
+  await device.button('Insert into composer').dblclick();
   await device.button('Back').click();
   await expect(device.button(/Draft: Hi Ben/)).toBeVisible();
   await device.openChat('Ben');

@@ -267,3 +267,15 @@ test('R16: a send that TDLib refuses at once reports why and makes no bubble', a
   });
   await ben.expectTexts(['first']);
 });
+
+test('a draft keeps its reply, with or without text, until that is cancelled', async () => {
+  const { ben } = await conversation();
+  const [{ id: replyToId }] = ben.messages(ben.chatId);
+  const stored = () => selectChat(ben.state(), ben.chatId).draft;
+  for (const text of ['gladly', '']) {
+    ben.dispatch(saveDraft(ben.chatId, { text, replyToId }));
+    await eventually(() => expect(stored()).toEqual({ text, replyToId }));
+  }
+  ben.dispatch(saveDraft(ben.chatId, { text: '' }));
+  await eventually(() => expect(stored()).toBeUndefined());
+});
