@@ -1,6 +1,4 @@
-import type { Http } from '../src/services/ai/http';
-
-const FOUND_ELSEWHERE = 302;
+import { FOUND_ELSEWHERE, type Http } from '../src/services/ai/http';
 
 /** For Node.js, and for a browser, whose XMLHttpRequest cannot refuse a redirect. */
 export const fetchHttp: Http = ({ url, headers, body }, { onData, onEnd }) => {

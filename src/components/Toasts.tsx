@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Text } from 'react-native';
+import { Text } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOAST_LIFE_MS } from '../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../hooks/store';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { describeFailure } from '../i18n/describe';
 import { toastExpired, type Toast } from '../redux/features/toasts/toastsSlice';
 import { font, motion, radius, type } from '../theme/tokens';
@@ -22,14 +23,14 @@ function ToastCard({ toast }: { toast: Toast }) {
       ? describeFailure(t, toast.failure)
       : t(`toast.${toast.success}`),
   );
+  useAnnouncement(text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(
       () => dispatch(toastExpired(toast.id)),
       TOAST_LIFE_MS,
     );
     return () => clearTimeout(timer);
-  }, [dispatch, text, toast.id]);
+  }, [dispatch, toast.id]);
   return (
     <Animated.View
       role="status"

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { AiFailure } from '../types/ai';
 import { aiFailureOf } from '../utils/ai/failure';
 
@@ -14,19 +14,16 @@ export function useAiCall<Result>() {
   const current = useRef<AbortController>(undefined);
   useEffect(() => () => current.current?.abort(), []);
 
-  const start = useCallback(
-    async (work: (signal: AbortSignal) => Promise<Result>) => {
-      current.current?.abort();
-      const { signal } = (current.current = new AbortController());
-      setOutcome({ isBusy: true });
-      const next = await work(signal).then(
-        result => ({ result }),
-        error => ({ failure: aiFailureOf(error) }),
-      );
-      if (!signal.aborted) setOutcome(next);
-    },
-    [],
-  );
+  async function start(work: (signal: AbortSignal) => Promise<Result>) {
+    current.current?.abort();
+    const { signal } = (current.current = new AbortController());
+    setOutcome({ isBusy: true });
+    const next = await work(signal).then(
+      result => ({ result }),
+      error => ({ failure: aiFailureOf(error) }),
+    );
+    if (!signal.aborted) setOutcome(next);
+  }
 
   function reset() {
     current.current?.abort();

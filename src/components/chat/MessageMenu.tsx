@@ -9,6 +9,7 @@ import { gutter, radius, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { AiAction } from '../../types/ai';
 import type { Message, MessageAbilities } from '../../types/message';
+import { wordsIn } from '../../utils/runs';
 import { oneLine } from '../../utils/text';
 import { AssistantTiles } from '../assistant/AssistantTiles';
 import { Confirmation } from '../Confirmation';
@@ -35,7 +36,7 @@ export function MessageMenu({
   const dispatch = useStoreDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const { content } = message;
-  const text = 'text' in content ? content.text : '';
+  const words = wordsIn(content);
   const closing = (action: () => void) => () => {
     onClose();
     action();
@@ -76,11 +77,11 @@ export function MessageMenu({
         </Text>
       </View>
       <TileRow>
-        {abilities.canCopy && text !== '' && (
+        {abilities.canCopy && words && (
           <Tile
             icon={Copy}
             label={t('menu.copy')}
-            onPress={closing(() => dispatch(copyText(text)))}
+            onPress={closing(() => dispatch(copyText(words.text)))}
           />
         )}
         {abilities.canEdit && content.type === 'text' && (

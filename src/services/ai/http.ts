@@ -16,7 +16,8 @@ export interface HttpListener {
 /** Starts a request and returns the way to cancel it. */
 export type Http = (request: HttpRequest, listener: HttpListener) => () => void;
 
-const FOUND_ELSEWHERE = 302;
+/** Stands for a redirect whose own status the platform hides. */
+export const FOUND_ELSEWHERE = 302;
 
 /** React Native's `fetch` cannot stream, but its XMLHttpRequest can. */
 export const streamingHttp: Http = ({ url, headers, body }, listener) => {
@@ -27,7 +28,6 @@ export const streamingHttp: Http = ({ url, headers, body }, listener) => {
     const { responseText, responseURL, status } = xhr;
     const text = responseText.slice(delivered);
     delivered = responseText.length;
-    // A platform that follows redirects by itself hides their status.
     const hasMoved = originOf(responseURL || url) !== originOf(url);
     listener.onData(hasMoved ? FOUND_ELSEWHERE : status, text);
   }

@@ -4,17 +4,12 @@ import type { MessageRef } from '../../../types/message';
 import type { AppThunk } from '../../types';
 import { selectWords } from '../history/historySelectors';
 import { selectAiAccess, selectAnswer } from './aiSelectors';
-import {
-  answerAbandoned,
-  answerProgressed,
-  answerRequested,
-} from './answersSlice';
+import { answerProgressed, answerRequested } from './answersSlice';
 
 /** The only way that a message reaches the provider. */
 export const requestAnswer =
-  ({ chatId, id }: MessageRef, task: AiTask, hasConsent = false): AppThunk =>
+  (message: MessageRef, task: AiTask, hasConsent = false): AppThunk =>
   (dispatch, getState) => {
-    const message = { chatId, id };
     const source = selectWords(getState(), message);
     const access = selectAiAccess(getState(), message);
     if (source && (access === 'open' || (access === 'onConsent' && hasConsent)))
@@ -25,7 +20,6 @@ export const requestAnswer =
 export const showAnswer =
   (message: MessageRef, task: AiTask): AppThunk =>
   (dispatch, getState) => {
-    dispatch(answerAbandoned());
     if (!selectAnswer(getState(), message, task))
       dispatch(requestAnswer(message, task));
   };
