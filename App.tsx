@@ -3,10 +3,16 @@ import { Toasts } from './src/components/Toasts';
 import { Navigation } from './src/navigation/Navigation';
 import type { AppStore } from './src/redux/store';
 
-export default function App({ store }: { store: AppStore }) {
+interface Props {
+  store: AppStore;
+  /** Called once there is more to show than the logo. */
+  onStarted?(): void;
+}
+
+export default function App({ store, onStarted }: Props) {
   return (
     <Providers store={store}>
-      <Navigation />
+      <Navigation onStarted={onStarted} />
       <Toasts />
     </Providers>
   );

@@ -1,5 +1,7 @@
-// The page's WebSockets: one per TDLib client, and one for its simulated device.
+// What a device reaches: a WebSocket per TDLib client, one for its simulated
+// state, and its database folder.
 import type { Server } from 'node:http';
+import { Router } from 'express';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { TdlibHost } from '../../test/tdlib/host';
 import { deviceOf, type Devices } from './devices';
@@ -21,6 +23,14 @@ function relayDevice(socket: WebSocket, device: string, devices: Devices) {
   socket.on('close', () => devices.off('change', report));
 }
 
+export const folderRoutes = (host: TdlibHost) =>
+  Router().all('/bridge/folder', async (request, response) => {
+    const device = deviceOf(request);
+    if (!device) return response.sendStatus(403);
+    if (request.method === 'DELETE') await host.eraseFolder(device);
+    return response.json(await host.hasFolder(device));
+  });
+
 /** Upgrades that pass the guard and are not the bridge's go on to `others`. */
 export function attachBridge(
   server: Server,
@@ -31,8 +41,8 @@ export function attachBridge(
   const sockets = new WebSocketServer({ noServer: true });
   server.on('upgrade', (request, stream, head) => {
     const device = deviceOf(request);
-    const isBridge =
-      request.url === '/bridge/tdlib' || request.url === '/bridge/device';
+    const path = request.url?.split('?')[0];
+    const isBridge = path === '/bridge/tdlib' || path === '/bridge/device';
     stream.on('error', () => stream.destroy());
     if (!isOwnRequest(request) || (isBridge && !device))
       stream.end('HTTP/1.1 403 Forbidden\r\n\r\n');
@@ -41,7 +51,7 @@ export function attachBridge(
     else {
       sockets.handleUpgrade(request, stream, head, socket => {
         socket.on('error', () => socket.terminate());
-        if (request.url === '/bridge/tdlib') relayTdlib(socket, device, host);
+        if (path === '/bridge/tdlib') relayTdlib(socket, device, host);
         else relayDevice(socket, device, devices);
       });
     }

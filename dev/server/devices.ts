@@ -1,4 +1,4 @@
-// The simulated phones. Each browser profile is one, named by its cookie.
+// The simulated phones. Each browser profile is one.
 import { EventEmitter } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import { parse } from 'cookie';
@@ -6,8 +6,12 @@ import { z } from 'zod';
 import { DEVICE_COOKIE, type DeviceChange, type DeviceState } from '../routes';
 
 /** The id names a folder, so nothing but a UUID is accepted. */
-export const deviceOf = (request: IncomingMessage) =>
-  z.uuid().safeParse(parse(request.headers.cookie ?? '')[DEVICE_COOKIE]).data;
+export function deviceOf({ url = '', headers }: IncomingMessage) {
+  const id =
+    new URLSearchParams(url.split('?')[1]).get('device') ??
+    parse(headers.cookie ?? '')[DEVICE_COOKIE];
+  return z.uuid().safeParse(id).data;
+}
 
 const changed = (state: DeviceState, change: DeviceChange): DeviceState => ({
   ...state,

@@ -7,7 +7,7 @@ import { createServer as createVite } from 'vite';
 import { startLoopbackHost, startTelegramHost } from '../../test/tdlib/host';
 import { webConfig } from '../viteConfig';
 import { seedWorld } from '../world/seedWorld';
-import { attachBridge } from './bridge';
+import { attachBridge, folderRoutes } from './bridge';
 import { Devices } from './devices';
 import { devRoutes } from './devRoutes';
 import { isOwnRequest } from './guard';
@@ -33,6 +33,7 @@ async function main() {
   const host = credentials
     ? await startTelegramHost(credentials, inProject('.preview'))
     : await startDemo(app, devices);
+  app.use(folderRoutes(host));
 
   // Never listens: it only receives the hot-reload upgrades that pass the guard.
   const hotReload = createServer();

@@ -1,11 +1,10 @@
-import { version } from '../../package.json';
 import { createAiClient } from '../../src/services/ai';
 import type { SecretStore } from '../../src/services/device/SecretStore';
-import { createTdlibClient } from '../../src/services/network/tdlib';
 import type { Services } from '../../src/services/Services';
 import type { AiMode } from '../aiRouting';
+import { createBridgeClient } from '../bridgeClient';
 import type { Network } from '../routes';
-import { bridgeTransport } from './bridge';
+import { bridge } from './bridge';
 import { browserHttp } from './browserHttp';
 import { simulatedDevice } from './simulatedDevice';
 
@@ -26,15 +25,5 @@ export const createBrowserServices = (
     getString: key => localStorage.getItem(key) ?? undefined,
     set: (key, value) => localStorage.setItem(key, value),
   },
-  network: createTdlibClient({
-    transport: bridgeTransport,
-    secrets: secretsFor(network),
-    // The bridge fills these in: the page never holds credentials or picks a path.
-    apiId: 0,
-    apiHash: '',
-    directory: '',
-    deviceModel: 'Linnet preview',
-    languageTag: simulatedDevice.locale.languageTag,
-    appVersion: version,
-  }),
+  network: createBridgeClient(bridge, secretsFor(network), simulatedDevice),
 });

@@ -1,11 +1,12 @@
 import type { Device } from '../../src/services/device/Device';
+import { openSocket } from '../bridgeClient';
 import type { DeviceState } from '../routes';
-import { openBridge } from './bridge';
+import { bridge } from './bridge';
 
 const listeners = new Set<(state: DeviceState) => void>();
 let state: DeviceState = { locked: false, online: true, permissions: {} };
 
-openBridge('device').onmessage = (event: MessageEvent<string>) => {
+openSocket(bridge, 'device').onmessage = (event: MessageEvent<string>) => {
   state = JSON.parse(event.data);
   for (const listener of listeners) listener(state);
 };

@@ -17,6 +17,7 @@ export { default as FileText } from 'lucide-react-native/icons/file-text';
 export { default as Film } from 'lucide-react-native/icons/film';
 export { default as Picture } from 'lucide-react-native/icons/image';
 export { default as Info } from 'lucide-react-native/icons/info';
+export { default as KeyRound } from 'lucide-react-native/icons/key-round';
 export { default as Languages } from 'lucide-react-native/icons/languages';
 export { default as ListCollapse } from 'lucide-react-native/icons/list-collapse';
 export { default as Lock } from 'lucide-react-native/icons/lock';

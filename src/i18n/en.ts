@@ -32,6 +32,10 @@ export const en = {
     signOutWaits:
       'Telegram has not answered yet. You can wait, or erase the account from this device now and end the session later under Devices in another Telegram app.',
     eraseNow: 'Erase from this device',
+    signInAgain: 'Sign in again',
+    whatIsErased:
+      'Your chats will come back from Telegram. Secret chats and unsent messages were only on this device, and will be erased.',
+    eraseAndSignIn: 'Erase and sign in',
   },
   signIn: {
     changeNumber: 'Change number',
@@ -116,7 +120,10 @@ export const en = {
     invalidName: 'Telegram did not accept this name.',
     invalidApiId:
       'This build has no valid api_id and api_hash. Get them at my.telegram.org and put them in .env.',
-    wrongDatabaseKey: 'The key on this device does not fit the stored chats.',
+    keychainUnavailable:
+      'This device’s secure storage isn’t answering. Your chats are untouched. If trying again doesn’t help, restart the device.',
+    databaseKeyLost:
+      'This device no longer has the key to the chats stored on it. That can happen after a restore or a system update.',
     libraryStopped: 'The Telegram library has stopped.',
     floodWait: 'Too many attempts. Try again in {{wait}}.',
     floodWaitOver: 'You can try again now.',

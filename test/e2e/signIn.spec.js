@@ -190,3 +190,17 @@ test('signing out asks first, keeps the theme, and shows the next account none o
   await device.button('Settings').click();
   await expect(dark).toBeChecked();
 });
+
+test('a lost database key is explained, and leads to a fresh sign-in', async ({
+  device,
+  openChatWithBen,
+}) => {
+  const { ann } = await openChatWithBen();
+  await device.page.evaluate("localStorage.removeItem('loopback.databaseKey')");
+  await device.page.reload();
+  await device.button('Try again').click();
+  await expect(device.page.getByText('no longer has the key')).toBeVisible();
+  await device.button('Erase and sign in').click();
+  await device.signIn(ann);
+  await expect(device.button(/^Ben/)).toBeVisible();
+});

@@ -4,6 +4,7 @@ import {
   eraseLocally,
   loadCountries,
   signOut,
+  startNetwork,
 } from '../../src/redux/features/auth/authThunks';
 import { chooseAppearance } from '../../src/redux/features/settings/settingsThunks';
 import { eventually } from '../support/eventually';
@@ -128,15 +129,26 @@ test('a restart stays signed in, and the database on disk is unreadable', async 
     );
 });
 
-test('a wrong database key stops the start and erases nothing', async () => {
-  const { app } = await withOneChat();
-  const stranger = network.launch({ deviceId: app.deviceId });
-  await stranger.expectStep({
-    name: 'stopped',
-    failure: { reason: 'wrongDatabaseKey' },
-  });
-  await network.launch(app).expectStep({ name: 'ready' });
-});
+test.each([
+  ['missing', []],
+  ['wrong', [['databaseKey', 'b3RoZXI=']]],
+])(
+  'a %s database key changes nothing until the user starts afresh',
+  async (_, entries) => {
+    const { user, app } = await withOneChat();
+    const secrets = new Map(entries);
+    const stopped = { name: 'stopped', failure: { reason: 'databaseKeyLost' } };
+    await network.launch({ ...app, secrets }).expectStep(stopped);
+    expect([...secrets]).toEqual(entries);
+    await network.launch(app).expectStep({ name: 'ready' });
+
+    const keyless = network.launch({ ...app, secrets });
+    await keyless.expectStep(stopped);
+    keyless.dispatch(startNetwork({ isAfresh: true }));
+    await network.signIn(user, keyless);
+    expect(keyless.state().chats.listed).toHaveLength(1);
+  },
+);
 
 test.each([
   ['here', ({ app }) => app.dispatch(signOut())],

@@ -11,6 +11,19 @@ import { startTestApp } from './testApp';
 /** Gives a test file the real TDLib, and fails any test that upsets it or the server. */
 export function withRealNetwork() {
   const badRequests = [];
+  const checkedTransport = deviceId => async listener => {
+    const channel = await network.host.connect(deviceId, listener);
+    return {
+      send(json) {
+        try {
+          readRequest(json);
+        } catch (error) {
+          badRequests.push(error.message);
+        }
+        channel.send(json);
+      },
+    };
+  };
   const network = {
     async addUser(profile) {
       const phone = nextPhone();
@@ -25,20 +38,15 @@ export function withRealNetwork() {
     },
 
     /** Pass an earlier app to start again on its device. */
-    launch({ deviceId = randomUUID(), ...stored } = {}) {
-      const app = startTestApp(async listener => {
-        const channel = await network.host.connect(deviceId, listener);
-        return {
-          send(json) {
-            try {
-              readRequest(json);
-            } catch (error) {
-              badRequests.push(error.message);
-            }
-            channel.send(json);
-          },
-        };
-      }, stored);
+    launch(
+      { deviceId = randomUUID(), ...stored } = {},
+      transport = checkedTransport(deviceId),
+    ) {
+      const folder = {
+        exists: () => network.host.hasFolder(deviceId),
+        erase: () => network.host.eraseFolder(deviceId),
+      };
+      const app = startTestApp(transport, { ...stored, folder });
       const messages = chatId => {
         const { ids, byId } = selectWindow(app.state(), chatId);
         return ids.map(id => byId[id]);

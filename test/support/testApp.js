@@ -7,7 +7,12 @@ import { scriptedHttp } from './scriptedHttp';
 /** The real store and adapter on `transport`, on a device that a test controls. */
 export function startTestApp(
   transport,
-  { secrets = new Map(), preferences = new Map(), languageTag = 'en-GB' } = {},
+  {
+    secrets = new Map(),
+    preferences = new Map(),
+    languageTag = 'en-GB',
+    folder = { exists: async () => false, erase: async () => {} },
+  } = {},
 ) {
   const device = { copied: [], opened: [] };
   const { http, calls: aiCalls } = scriptedHttp();
@@ -30,7 +35,7 @@ export function startTestApp(
       secrets: memorySecrets(secrets),
       apiId: 0,
       apiHash: '',
-      directory: '',
+      folder: { ...folder, create: async () => '' },
       deviceModel: 'Test',
       languageTag: 'en',
       appVersion: '0',

@@ -8,9 +8,11 @@ import type { ChildSettings, Clients, LoopbackChild } from './child/main';
 import type { ClientEvents } from './child/clients';
 import type { Credentials } from './child/routes';
 
+const isRoot = process.getuid?.() === 0;
+
 /** Runs a command with no network but loopback. Empty where that is not allowed. */
 export function namespaceCommand() {
-  const flags = process.getuid?.() === 0 ? '-n' : '-rn';
+  const flags = isRoot ? '-n' : '-rn';
   return spawnSync('unshare', [flags, 'true']).status === 0
     ? ['unshare', flags]
     : [];
@@ -49,6 +51,8 @@ async function startChild(settings: ChildSettings, wrapper: string[]) {
 
   const host = {
     exited,
+    hasFolder: remote.hasFolder,
+    eraseFolder: remote.eraseFolder,
     async connect(device: string, listener: TdListener) {
       const id = await remote.reserveId();
       listeners.set(id, listener);
@@ -65,7 +69,7 @@ async function startChild(settings: ChildSettings, wrapper: string[]) {
       await exited;
     },
   };
-  return { host, remote };
+  return { host, remote, pid: child.pid };
 }
 
 /** The real TDLib, signed in to nothing but the loopback server. */
@@ -75,9 +79,14 @@ export async function startLoopbackHost() {
     network: 'loopback',
     isInNamespace: wrapper.length > 0,
   } as const;
-  const { host, remote } = await startChild(settings, wrapper);
+  const { host, remote, pid } = await startChild(settings, wrapper);
   const server: Omit<typeof remote, keyof Clients> = remote;
-  return { ...host, server };
+  const asOwner = isRoot ? [] : ['-U', '--preserve-credentials'];
+  /** Runs a command where it can reach the server. */
+  const enterCommand = settings.isInNamespace
+    ? ['nsenter', `-t${pid}`, '-n', ...asOwner]
+    : [];
+  return { ...host, server, enterCommand };
 }
 
 /** The unmodified TDLib, with its databases under `directory`. */

@@ -46,20 +46,35 @@ test('what storage format 1 holds is opened as it is', async () => {
   expect(keysSent(app)).toEqual(['c3RvcmVk']);
 });
 
-test('a keychain that cannot be read stops the start and replaces no key', async () => {
-  const secrets = new Map([['databaseKey', 'c3RvcmVk']]);
-  jest
-    .spyOn(secrets, 'get')
-    .mockRejectedValueOnce(new Error('Keychain is locked'));
+test.each([
+  ['refuses', 'keychainUnavailable', () => Promise.reject(new Error('Locked'))],
+  ['looks empty', 'databaseKeyLost', () => undefined],
+])(
+  'a keychain that briefly %s costs neither key nor database',
+  async (_, reason, read) => {
+    const secrets = new Map([['databaseKey', 'c3RvcmVk']]);
+    const folder = { exists: async () => true, erase: jest.fn() };
+    jest.spyOn(secrets, 'get').mockImplementationOnce(read);
+    const app = startScriptedApp({ secrets, folder });
+    await app.settle();
+    expect(app.state().auth.step).toEqual({
+      name: 'stopped',
+      failure: { reason },
+    });
+    app.device.setForeground(true);
+    await app.settle();
+    expect(keysSent(app)).toEqual(['c3RvcmVk']);
+    expect(folder.erase).not.toHaveBeenCalled();
+  },
+);
+
+test('no database is made with a key that could not be saved', async () => {
+  const secrets = new Map();
+  jest.spyOn(secrets, 'set').mockRejectedValue(new Error('Locked'));
   const app = startScriptedApp({ secrets });
   await app.settle();
-  expect(app.state().auth.step).toMatchObject({
-    name: 'stopped',
-    failure: { detail: 'Keychain is locked' },
-  });
-  app.dispatch(startNetwork());
-  await app.settle();
-  expect(keysSent(app)).toEqual(['c3RvcmVk']);
+  expect(app.state().auth.step.failure.reason).toBe('keychainUnavailable');
+  expect(keysSent(app)).toEqual([]);
 });
 
 test('a client that closes without signing out is reopened with the same key', async () => {

@@ -24,7 +24,13 @@ export const phone: Device = {
   watchConnectivity(listener) {
     // By default netinfo polls a Google address to test the connection.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    NetInfo.addEventListener(state => listener(toConnectivity(state)));
+    let latest = '';
+    NetInfo.addEventListener(state => {
+      // netinfo repeats itself, and each report makes TDLib reconnect.
+      const report = JSON.stringify(state);
+      if (report !== latest) listener(toConnectivity(state));
+      latest = report;
+    });
   },
   watchForeground(listener) {
     listener(AppState.currentState === 'active');

@@ -9,8 +9,14 @@ import type {
 import type { NetworkEvent } from '../../types/networkEvent';
 
 export interface SessionClient {
-  /** Opens the account, also after the 'stopped' step. Each batch of events is one call. */
-  start(onEvents: (events: NetworkEvent[]) => void): void;
+  /**
+   * Opens the account, also after the 'stopped' step. Each batch of events is one call.
+   * `isAfresh` first erases a database that cannot be opened.
+   */
+  start(
+    onEvents: (events: NetworkEvent[]) => void,
+    options?: { isAfresh?: boolean },
+  ): void;
   setConnectivity(connectivity: Connectivity): void;
   setForeground(isForeground: boolean): void;
 }

@@ -1,7 +1,7 @@
 export interface TdListener {
   /** A JSON array of replies and updates, in TDLib's order. */
   onBatch(json: string): void;
-  /** The client is gone, and did not report that it closed. */
+  /** Nothing more will come, whether or not the client reported that it closed. */
   onLost(): void;
 }
 
@@ -9,5 +9,5 @@ export interface TdChannel {
   send(json: string): void;
 }
 
-/** Creates one TDLib client. A transport carries JSON strings and nothing else. */
+/** Creates a TDLib client in place of the last. A transport carries JSON strings and nothing else. */
 export type TdTransport = (listener: TdListener) => Promise<TdChannel>;

@@ -1,4 +1,6 @@
 // Runs one TDLib client per device and sorts the library's output by client.
+import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Library } from './library';
 import type { Route } from './routes';
@@ -24,6 +26,7 @@ export function runClients(
   events: ClientEvents,
 ) {
   const clients = new Map<number, Client>();
+  const folderOf = (device: string) => join(directory, 'devices', device);
 
   function deliver(client: Client, objects: WireObject[]) {
     const visible = objects.filter(client.fromTdlib);
@@ -66,6 +69,9 @@ export function runClients(
   return {
     close,
     closeAll: () => Promise.all([...clients.keys()].map(close)),
+    hasFolder: (device: string) => existsSync(folderOf(device)),
+    eraseFolder: (device: string) =>
+      rm(folderOf(device), { recursive: true, force: true }),
 
     /** A client is silent until it is opened, so its listener can be ready first. */
     reserveId: () => library.createClient(),
@@ -93,7 +99,7 @@ export function runClients(
       if (!client || client.isAbandoned) return;
       const request: WireObject = JSON.parse(json);
       if (request['@type'] === 'setTdlibParameters') {
-        request.database_directory = join(directory, 'devices', client.device);
+        request.database_directory = folderOf(client.device);
         request.files_directory = '';
       }
       client.fromApp(request);

@@ -38,7 +38,8 @@ async function withLoopback(isInNamespace: boolean, events: ClientEvents) {
 
   const logPath = join(directory, 'tdlib.log');
   let logRead = 0;
-  const library = loadLibrary(copyLibraryWithKey(directory, server.publicKey));
+  const libraryPath = copyLibraryWithKey(directory, server.publicKey);
+  const library = loadLibrary(libraryPath);
   library.execute({
     '@type': 'setLogVerbosityLevel',
     new_verbosity_level: Number(process.env.TD_VERBOSITY ?? 1),
@@ -56,6 +57,8 @@ async function withLoopback(isInNamespace: boolean, events: ClientEvents) {
     ...createControls(server),
     surroundings: () => ({
       directory,
+      libraryPath,
+      port: server.port,
       interfaces: Object.keys(networkInterfaces()),
     }),
     /** Calls the server could not answer and errors TDLib logged, since last asked. */

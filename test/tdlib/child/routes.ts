@@ -8,6 +8,7 @@ export type Route = (send: Send) => {
   fromApp: Send;
   /** Returns whether the app should see the object. */
   fromTdlib(object: WireObject): boolean;
+  stop?(): void;
 };
 
 export interface Credentials {
@@ -66,6 +67,7 @@ export const toLoopback =
     }
 
     return {
+      stop: () => clearTimeout(watchdog),
       fromApp(request) {
         if (request['@type'] === 'setNetworkType') {
           wanted = request.type;

@@ -11,9 +11,17 @@ import { selectWaitEnd, waitKey } from './authSelectors';
 import { countriesLoaded, phoneSubmitted, waitImposed } from './authSlice';
 
 export const startNetwork =
-  (): AppThunk =>
+  (options?: { isAfresh: boolean }): AppThunk =>
   (dispatch, _, { network }) =>
-    network.start(events => dispatch(eventsArrived(events)));
+    network.start(events => dispatch(eventsArrived(events)), options);
+
+/** An app started behind the lock screen can read its key once the user is back. */
+export const retryKeychain = (): AppThunk => (dispatch, getState) => {
+  const { step } = getState().auth;
+  const reason = step.name === 'stopped' && step.failure.reason;
+  if (reason === 'keychainUnavailable' || reason === 'databaseKeyLost')
+    dispatch(startNetwork());
+};
 
 /** The next step arrives as an event; this resolves with the failure, if any. */
 export const submitAnswer =

@@ -1,5 +1,6 @@
 import { startOfToday } from 'date-fns/startOfToday';
 import type { AppThunk } from '../../types';
+import { retryKeychain } from '../auth/authThunks';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { deviceChanged } from './deviceSlice';
 
@@ -25,5 +26,6 @@ export const watchDevice =
       network.setForeground(isForeground);
       dispatch(deviceChanged({ isForeground }));
       dispatch(refreshToday());
+      if (isForeground) dispatch(retryKeychain());
     });
   };

@@ -1,17 +1,40 @@
+// A key is stored before its folder is made and removed after it, so a folder
+// without a key means that the key was lost.
+import { FailureError } from '../../../utils/failure';
+import type { DatabaseFolder } from '../../device/DatabaseFolder';
 import type { SecretStore } from '../../device/SecretStore';
+
+export interface Database {
+  folder: DatabaseFolder;
+  secrets: SecretStore;
+}
 
 const NAME = 'databaseKey';
 const KEY_BYTES = 32;
 
-/** In base64. A store that cannot be read rejects, so no key is ever replaced by mistake. */
-export async function loadDatabaseKey(secrets: SecretStore) {
-  const stored = await secrets.get(NAME);
-  if (stored) return stored;
+function unavailable(): never {
+  throw new FailureError({ reason: 'keychainUnavailable' });
+}
+
+async function createKey({ folder, secrets }: Database) {
+  // A locked keychain can pass for an empty one, and saving would replace the key.
+  if (await folder.exists())
+    throw new FailureError({ reason: 'databaseKeyLost' });
   const key = btoa(
     String.fromCharCode(...crypto.getRandomValues(new Uint8Array(KEY_BYTES))),
   );
-  await secrets.set(NAME, key);
+  await secrets.set(NAME, key).catch(unavailable);
   return key;
 }
 
-export const forgetDatabaseKey = (secrets: SecretStore) => secrets.remove(NAME);
+export async function prepareDatabase(database: Database) {
+  const key =
+    (await database.secrets.get(NAME).catch(unavailable)) ??
+    (await createKey(database));
+  return { key, path: await database.folder.create() };
+}
+
+export async function eraseDatabase({ folder, secrets }: Database) {
+  await folder.erase();
+  await secrets.remove(NAME).catch(unavailable);
+}

@@ -14,7 +14,7 @@ const REASONS: [RegExp, FailureReason][] = [
   [/^EMAIL_(INVALID|NOT_ALLOWED)/, 'invalidEmail'],
   [/^(FIRST|LAST)NAME_INVALID|^First name must be/, 'invalidName'],
   [/^API_ID_|^Valid api_(id|hash)/, 'invalidApiId'],
-  [/^Wrong database encryption key/, 'wrongDatabaseKey'],
+  [/^Wrong database encryption key/, 'databaseKeyLost'],
   [/^(YOU_BLOCKED_USER|USER_IS_BLOCKED)|was blocked/, 'blocked'],
   [
     /^CHAT_WRITE_FORBIDDEN|no write access|^Need administrator rights/,

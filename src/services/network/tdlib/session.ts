@@ -4,19 +4,16 @@ import type { Connectivity } from '../../../types/device';
 import type { NetworkEvent } from '../../../types/networkEvent';
 import { FailureError, failureOf } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
-import type { SecretStore } from '../../device/SecretStore';
 import type { SessionClient } from '../NetworkClient';
 import type { TdTransport } from '../transport';
 import { connect, type Connection, type Request } from './connection';
-import { forgetDatabaseKey, loadDatabaseKey } from './databaseKey';
+import { eraseDatabase, prepareDatabase, type Database } from './database';
 import { toEvent } from './toEvent';
 
-export interface TdlibSettings {
+export interface TdlibSettings extends Database {
   transport: TdTransport;
-  secrets: SecretStore;
   apiId: number;
   apiHash: string;
-  directory: string;
   deviceModel: string;
   languageTag: string;
   appVersion: string;
@@ -61,12 +58,13 @@ export function createSession(settings: TdlibSettings) {
     ]);
   }
 
-  async function openDatabase(client: Connection, wasErased: boolean) {
-    if (wasErased) await forgetDatabaseKey(settings.secrets);
+  async function openDatabase(client: Connection, isAfresh: boolean) {
+    if (isAfresh) await eraseDatabase(settings);
+    const { key, path } = await prepareDatabase(settings);
     await client.request({
       _: 'setTdlibParameters',
-      database_directory: settings.directory,
-      database_encryption_key: await loadDatabaseKey(settings.secrets),
+      database_directory: path,
+      database_encryption_key: key,
       use_file_database: true,
       use_chat_info_database: true,
       use_message_database: true,
@@ -79,7 +77,7 @@ export function createSession(settings: TdlibSettings) {
     });
   }
 
-  function open(wasErased: boolean) {
+  function open(isAfresh: boolean) {
     let isErasing = false;
     const client = connect(settings.transport, {
       translate: toEvent,
@@ -97,16 +95,16 @@ export function createSession(settings: TdlibSettings) {
     connection = client;
     reportConnectivity();
     reportPresence();
-    openDatabase(client, wasErased).catch(
+    openDatabase(client, isAfresh).catch(
       error => client.hasEnded() || stop(error),
     );
   }
 
   const session: SessionClient = {
-    start(onEvents) {
+    start(onEvents, { isAfresh = false } = {}) {
       emit = onEvents;
       emit([{ type: 'authStep', step: { name: 'starting' } }]);
-      open(false);
+      open(isAfresh);
     },
     setConnectivity(next) {
       connectivity = next;
