@@ -5,6 +5,7 @@ const common = {
 
 const SHIPPED_AS_SOURCE = [
   '@?react-native',
+  '@dr.pogodin',
   '@react-navigation',
   'lucide-react-native',
   '@reduxjs',
@@ -12,13 +13,36 @@ const SHIPPED_AS_SOURCE = [
   'react-redux',
 ];
 
+const rendering = {
+  ...common,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
+};
+
+const onCompiledModule = [
+  {
+    ...common,
+    displayName: 'native',
+    testMatch: ['<rootDir>/test/native/*.test.js'],
+  },
+  ...['android', 'ios'].map(platform => ({
+    ...rendering,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: ['<rootDir>/test/phone/*.test.js'],
+  })),
+].map(project => ({ ...project, globalSetup: '<rootDir>/test/jsi/build.ts' }));
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       ...common,
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{unit,integration}/*.test.js'],
+      testMatch: ['<rootDir>/test/{unit,integration,release}/*.test.js'],
     },
     {
       ...common,
@@ -29,17 +53,11 @@ module.exports = {
       testMatch: ['<rootDir>/test/ai/*.test.js'],
     },
     {
-      ...common,
+      ...rendering,
       displayName: 'screens',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
       fakeTimers: { enableGlobally: true },
       testMatch: ['<rootDir>/test/screens/*.test.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.js'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        `node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
-      ],
     },
+    ...(process.platform === 'linux' ? onCompiledModule : []),
   ],
 };

@@ -1,0 +1,49 @@
+// Runs a script beside the compiled module, within reach of the loopback server alone.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+import { getTdlibInfo } from 'prebuilt-tdlib';
+import type { LoopbackHost } from '../tdlib/host';
+import { HOST_PROGRAM } from './build';
+
+const SANITIZER_SETTINGS = {
+  LSAN_OPTIONS: `suppressions=${join(__dirname, 'leaks.supp')}:print_suppressions=0`,
+  TSAN_OPTIONS: `suppressions=${join(__dirname, 'races.supp')}`,
+  // JavaScriptCore's collector and allocator threads stop others with a signal,
+  // which can hang under ThreadSanitizer.
+  JSC_useGC: 'false',
+  Malloc: '1',
+};
+
+export async function runScript(host: LoopbackHost, script: string) {
+  const { directory, libraryPath } = await host.server.surroundings();
+  const folder = mkdtempSync(join(directory, 'phone-'));
+  symlinkSync(
+    libraryPath,
+    join(folder, `libtdjson.so.${getTdlibInfo().version}`),
+  );
+  const [command, ...args] = [...host.enterCommand, HOST_PROGRAM, script];
+  const child = spawn(command, args, {
+    cwd: folder,
+    env: {
+      ...process.env,
+      LD_LIBRARY_PATH: folder,
+      ...(process.env.SANITIZE && SANITIZER_SETTINGS),
+    },
+  });
+  const ending = Promise.all([once(child, 'exit'), text(child.stderr)]);
+  return {
+    folder,
+    lines: createInterface(child.stdout),
+    write: (line: string) =>
+      child.stdin.writable && child.stdin.write(`${line}\n`),
+    async stop() {
+      child.stdin.end();
+      const [[status], log] = await ending;
+      return { status, log };
+    },
+  };
+}
