@@ -3,7 +3,10 @@ module.exports = {
   plugins: [
     [
       'module:react-native-dotenv',
-      { allowlist: ['TELEGRAM_API_ID', 'TELEGRAM_API_HASH'], quiet: true },
+      {
+        allowlist: ['TELEGRAM_API_ID', 'TELEGRAM_API_HASH', 'LINNET_PREVIEW'],
+        quiet: true,
+      },
     ],
     // Must stay last.
     'react-native-worklets/plugin',

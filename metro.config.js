@@ -1,11 +1,10 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+require('./scripts/loadEnv');
+const { readCredentials } = require('./scripts/credentials');
+const metroConfig = require('./scripts/metroConfig');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const { apiId, apiHash } = readCredentials(process.env);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = metroConfig({
+  TELEGRAM_API_ID: apiId,
+  TELEGRAM_API_HASH: apiHash,
+});

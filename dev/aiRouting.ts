@@ -21,3 +21,8 @@ export function isForStandIn({ url, headers }: HttpRequest, mode: AiMode) {
 }
 
 export const standInPathOf = (url: string) => url.replace(/^https?:\//, '');
+
+export const toStandIn = (request: HttpRequest, previewHost: string) => ({
+  ...request,
+  url: `http://${previewHost}/dev/ai${standInPathOf(request.url)}`,
+});

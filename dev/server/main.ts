@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import express from 'express';
 import { createServer as createVite } from 'vite';
+import '../../scripts/loadEnv';
 import { startLoopbackHost, startTelegramHost } from '../../test/tdlib/host';
 import { webConfig } from '../viteConfig';
 import { seedWorld } from '../world/seedWorld';
@@ -22,7 +22,6 @@ async function startDemo(app: express.Express, devices: Devices) {
 }
 
 async function main() {
-  if (existsSync(inProject('.env'))) process.loadEnvFile(inProject('.env'));
   const { port, network, aiMode, credentials } = readSettings(process.env);
 
   const app = express();

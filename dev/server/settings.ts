@@ -1,8 +1,6 @@
 import { z } from 'zod';
+import { readCredentials } from '../../scripts/credentials';
 import { AI_MODES } from '../aiRouting';
-
-const WHERE =
-  'Create an application at https://my.telegram.org/apps and put its values in .env (see .env.example).';
 
 const text = (fallback: string) =>
   z
@@ -10,7 +8,7 @@ const text = (fallback: string) =>
     .optional()
     .transform(value => value?.trim().toLowerCase() || fallback);
 
-const common = z.object({
+const settings = z.object({
   PORT: text('5173')
     .transform(Number)
     .pipe(z.int('PORT must be a number from 1 to 65535.').min(1).max(65535)),
@@ -25,49 +23,18 @@ const common = z.object({
   ),
 });
 
-const credentials = z.object({
-  TELEGRAM_API_ID: text('').pipe(
-    z.string().regex(/^\d+$/, 'TELEGRAM_API_ID must be your api_id, a number.'),
-  ),
-  TELEGRAM_API_HASH: text('').pipe(
-    z
-      .string()
-      .regex(
-        /^[0-9a-f]{32}$/,
-        'TELEGRAM_API_HASH must be your api_hash, 32 letters and digits.',
-      ),
-  ),
-});
-
-function read<Values>(
-  schema: z.ZodType<Values>,
-  env: NodeJS.ProcessEnv,
-  advice: string[] = [],
-) {
-  const result = schema.safeParse(env);
-  if (result.success) return result.data;
-  throw new Error(
-    [...result.error.issues.map(issue => issue.message), ...advice].join('\n'),
-  );
-}
-
 /** `credentials` is present only when the preview is to use Telegram itself. */
 export function readSettings(env: NodeJS.ProcessEnv) {
-  const {
-    PORT: port,
-    LINNET_NETWORK: network,
-    LINNET_AI: aiMode,
-  } = read(common, env);
+  const { data, error } = settings.safeParse(env);
+  if (error)
+    throw new Error(error.issues.map(issue => issue.message).join('\n'));
+  const { PORT: port, LINNET_NETWORK: network, LINNET_AI: aiMode } = data;
   if (network === 'loopback') return { port, network, aiMode };
-  const given = read(credentials, env, [WHERE]);
   return {
     port,
     network,
     // The stand-in is one of the /dev routes, which real accounts do not get.
     aiMode: 'live',
-    credentials: {
-      apiId: Number(given.TELEGRAM_API_ID),
-      apiHash: given.TELEGRAM_API_HASH,
-    },
+    credentials: readCredentials(env),
   };
 }

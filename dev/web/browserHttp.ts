@@ -1,5 +1,5 @@
 import { streamingHttp, type Http } from '../../src/services/ai/http';
-import { isForStandIn, standInPathOf, type AiMode } from '../aiRouting';
+import { isForStandIn, toStandIn, type AiMode } from '../aiRouting';
 import { fetchHttp } from '../fetchHttp';
 
 export const browserHttp =
@@ -8,10 +8,11 @@ export const browserHttp =
     const headers = { ...request.headers };
     // A page may not set this one.
     delete headers['User-Agent'];
-    if (isForStandIn(request, mode)) {
-      const url = `${location.origin}/dev/ai${standInPathOf(request.url)}`;
-      return streamingHttp({ ...request, headers, url }, listener);
-    }
+    if (isForStandIn(request, mode))
+      return streamingHttp(
+        toStandIn({ ...request, headers }, location.host),
+        listener,
+      );
     // Without this, Anthropic does not answer a page.
     if ('anthropic-version' in headers)
       headers['anthropic-dangerous-direct-browser-access'] = 'true';

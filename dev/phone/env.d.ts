@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const LINNET_PREVIEW: string;
+}
