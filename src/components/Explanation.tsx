@@ -40,5 +40,5 @@ const useStyles = themedStyles(colors => ({
     textAlign: 'center',
   },
   text: { ...type.body, color: colors.muted, textAlign: 'center' },
-  action: { marginTop: 16 },
+  action: { marginTop: 16, gap: 8 },
 }));

@@ -33,8 +33,9 @@ export const en = {
       'Telegram has not answered yet. You can wait, or erase the account from this device now and end the session later under Devices in another Telegram app.',
     eraseNow: 'Erase from this device',
     signInAgain: 'Sign in again',
+    confirmErase: 'Erase the chats on this device?',
     whatIsErased:
-      'Your chats will come back from Telegram. Secret chats and unsent messages were only on this device, and will be erased.',
+      'Your chats will come back from Telegram. Secret chats and unsent messages were only on this device, so they are lost.',
     eraseAndSignIn: 'Erase and sign in',
   },
   signIn: {

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '../components/Button';
 import { ErrorState } from '../components/ErrorState';
 import { Explanation } from '../components/Explanation';
-import { KeyRound } from '../components/icons';
 import { Logo } from '../components/Logo';
 import { Screen } from '../components/Screen';
+import { LostKey } from '../components/signIn/LostKey';
 import { SIGN_OUT_PATIENCE_MS } from '../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../hooks/store';
 import { useLasting } from '../hooks/useLasting';
 import { describeFailure } from '../i18n/describe';
 import { eraseLocally, startNetwork } from '../redux/features/auth/authThunks';
 import { useTheme } from '../theme/useTheme';
-import type { Failure } from '../types/failure';
 
 function SigningOut() {
   const { t } = useTranslation();
@@ -38,41 +37,10 @@ function SigningOut() {
   );
 }
 
-function Stopped({ failure }: { failure: Failure }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const dispatch = useStoreDispatch();
-  const reason = describeFailure(t, failure);
-  const retry = () => dispatch(startNetwork());
-  if (failure.reason !== 'databaseKeyLost')
-    return (
-      <ErrorState
-        title={t('startUp.stopped')}
-        reason={reason}
-        onRetry={retry}
-      />
-    );
-  return (
-    <Explanation
-      picture={<KeyRound size={44} strokeWidth={1.5} color={colors.primary} />}
-      title={t('startUp.signInAgain')}
-      text={`${reason}\n\n${t('startUp.whatIsErased')}`}
-      action={
-        <View style={styles.choices}>
-          <Button
-            label={t('startUp.eraseAndSignIn')}
-            onPress={() => dispatch(startNetwork({ isAfresh: true }))}
-          />
-          <Button kind="link" label={t('common.tryAgain')} onPress={retry} />
-        </View>
-      }
-    />
-  );
-}
-
 /** Shown while there is neither an account nor a sign-in to show. */
 export function StartUpScreen() {
   const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
   const step = useStoreSelector(state => state.auth.step);
   return (
     <Screen>
@@ -80,9 +48,16 @@ export function StartUpScreen() {
         <Explanation picture={<Logo size={88} />} title={t('appName')} />
       )}
       {step.name === 'signingOut' && <SigningOut />}
-      {step.name === 'stopped' && <Stopped failure={step.failure} />}
+      {step.name === 'stopped' &&
+        (step.failure.reason === 'databaseKeyLost' ? (
+          <LostKey />
+        ) : (
+          <ErrorState
+            title={t('startUp.stopped')}
+            reason={describeFailure(t, step.failure)}
+            onRetry={() => dispatch(startNetwork())}
+          />
+        ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ choices: { gap: 8 } });

@@ -200,6 +200,7 @@ test('a lost database key is explained, and leads to a fresh sign-in', async ({
   await device.page.reload();
   await device.button('Try again').click();
   await expect(device.page.getByText('no longer has the key')).toBeVisible();
+  await device.button('Sign in again').click();
   await device.button('Erase and sign in').click();
   await device.signIn(ann);
   await expect(device.button(/^Ben/)).toBeVisible();

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStoreDispatch } from '../../hooks/store';
+import { startNetwork } from '../../redux/features/auth/authThunks';
+import { useTheme } from '../../theme/useTheme';
+import { Button } from '../Button';
+import { ConfirmationSheet } from '../Confirmation';
+import { Explanation } from '../Explanation';
+import { KeyRound } from '../icons';
+
+/** The way on from a database that can no longer be opened. */
+export function LostKey() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Explanation
+        picture={
+          <KeyRound size={44} strokeWidth={1.5} color={colors.primary} />
+        }
+        title={t('startUp.stopped')}
+        text={t('failure.databaseKeyLost')}
+        action={
+          <>
+            <Button
+              label={t('startUp.signInAgain')}
+              onPress={() => setIsAsking(true)}
+            />
+            <Button
+              kind="link"
+              label={t('common.tryAgain')}
+              onPress={() => dispatch(startNetwork())}
+            />
+          </>
+        }
+      />
+      <ConfirmationSheet
+        isOpen={isAsking}
+        title={t('startUp.confirmErase')}
+        warning={t('startUp.whatIsErased')}
+        choices={[
+          {
+            label: t('startUp.eraseAndSignIn'),
+            onPress: () => dispatch(startNetwork({ isAfresh: true })),
+          },
+        ]}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
