@@ -1,4 +1,4 @@
-// Runs a script beside the compiled module, within reach of the loopback server alone.
+// Runs a program beside the loopback server, with the copy of TDLib that trusts it.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, symlinkSync } from 'node:fs';
@@ -7,7 +7,6 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { getTdlibInfo } from 'prebuilt-tdlib';
 import type { LoopbackHost } from '../tdlib/host';
-import { HOST_PROGRAM } from './build';
 
 const SANITIZER_SETTINGS = {
   LSAN_OPTIONS: `suppressions=${join(__dirname, 'leaks.supp')}:print_suppressions=0`,
@@ -18,14 +17,14 @@ const SANITIZER_SETTINGS = {
   Malloc: '1',
 };
 
-export async function runScript(host: LoopbackHost, script: string) {
+export async function runBeside(host: LoopbackHost, program: string[]) {
   const { directory, libraryPath } = await host.server.surroundings();
   const folder = mkdtempSync(join(directory, 'phone-'));
   symlinkSync(
     libraryPath,
     join(folder, `libtdjson.so.${getTdlibInfo().version}`),
   );
-  const [command, ...args] = [...host.enterCommand, HOST_PROGRAM, script];
+  const [command, ...args] = [...host.enterCommand, ...program];
   const child = spawn(command, args, {
     cwd: folder,
     env: {

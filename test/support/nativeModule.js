@@ -1,4 +1,5 @@
-import { runScript } from '../jsi/run';
+import { HOST_PROGRAM } from '../jsi/build';
+import { runBeside } from '../jsi/run';
 import { toLoopback } from '../tdlib/child/routes';
 
 const RELAY = `
@@ -9,7 +10,10 @@ const RELAY = `
   };`;
 
 async function startModule(host) {
-  const { folder, lines, write, stop } = await runScript(host, RELAY);
+  const { folder, lines, write, stop } = await runBeside(host, [
+    HOST_PROGRAM,
+    RELAY,
+  ]);
   const { port } = await host.server.surroundings();
   const waiting = [];
   const routes = new Map();
