@@ -11,6 +11,7 @@ const SHIPPED_AS_SOURCE = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'uuid',
 ];
 
 const rendering = {
@@ -42,7 +43,12 @@ module.exports = {
     {
       ...common,
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{unit,integration,release}/*.test.js'],
+      testMatch: ['<rootDir>/test/{unit,integration}/*.test.js'],
+    },
+    {
+      ...common,
+      displayName: 'release',
+      testMatch: ['<rootDir>/test/release/*.test.js'],
     },
     {
       ...common,

@@ -5,8 +5,20 @@ const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 
 const reports = mkdtempSync(join(tmpdir(), 'linnet-reports-'));
-const jestReport = join(reports, 'jest.json');
 const playwrightReport = join(reports, 'playwright.json');
+
+function jestStep(name, projects) {
+  const report = join(reports, `${name}.json`);
+  return {
+    command: `jest --json --outputFile "${report}" ${projects}`,
+    report,
+    count: totals => [
+      totals.numPassedTests,
+      totals.numFailedTests,
+      totals.numPendingTests,
+    ],
+  };
+}
 
 const steps = [
   { command: 'prettier --check .' },
@@ -14,15 +26,9 @@ const steps = [
   { command: 'tsc -p .' },
   { command: 'tsc -p dev' },
   { command: 'tsc -p bench' },
-  {
-    command: `jest --json --outputFile "${jestReport}"`,
-    report: jestReport,
-    count: totals => [
-      totals.numPassedTests,
-      totals.numFailedTests,
-      totals.numPendingTests,
-    ],
-  },
+  jestStep('app', '--ignoreProjects release'),
+  // Apart from the rest, because Metro takes every core.
+  jestStep('release', '--selectProjects release'),
   {
     command: 'playwright test --reporter list,json',
     report: playwrightReport,

@@ -1,0 +1,86 @@
+// The native modules under the phone's services, so import this before them.
+// Each library's JavaScript runs as shipped.
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  AppState,
+  DeviceEventEmitter,
+  NativeModules,
+  Platform,
+} from 'react-native';
+import { withNativeModule } from './nativeModule';
+
+// MMKV brings its own stand-in for its Nitro half.
+jest.mock('react-native-nitro-modules', () => ({}));
+
+const emitter = { addListener() {}, removeListeners() {} };
+
+let native;
+const onDisk = path => join(native.folder, path);
+const keychain = new Map();
+
+// The preset leaves this one out.
+Platform.constants.Model = 'Pixel';
+
+// As on a phone, random bytes must come from the polyfill's native module.
+Object.defineProperty(global, 'crypto', { value: {}, writable: true });
+global.nativeCallSyncHook = () => {};
+
+Object.assign(NativeModules, {
+  Tdlib: new Proxy({}, { get: (_, method) => native.tdlib[method] }),
+  ReactNativeFs: {
+    getConstants: () => ({ DocumentDirectoryPath: 'Documents' }),
+    exists: async path => existsSync(onDisk(path)),
+    mkdir: jest.fn(path => mkdir(onDisk(path), { recursive: true })),
+    unlink: path => rm(onDisk(path), { recursive: true }),
+  },
+  RNBootSplash: { hide: jest.fn(async () => {}) },
+  RNCClipboard: { ...emitter, setString: jest.fn() },
+  RNCNetInfo: {
+    ...emitter,
+    configure() {},
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+  },
+  RNGetRandomValues: {
+    getRandomBase64: length => randomBytes(length).toString('base64'),
+  },
+  RNKeychainManager: {
+    getGenericPasswordForOptions: jest.fn(
+      async ({ service }) => keychain.get(service) ?? false,
+    ),
+    setGenericPasswordForOptions: async (options, _user, password) =>
+      keychain.set(options.service, { ...options, password }),
+    resetGenericPasswordForOptions: async ({ service }) =>
+      keychain.delete(service),
+  },
+  RNLocalize: {
+    getLocales: () => [{ languageTag: 'it-IT' }],
+    getCountry: () => 'IT',
+    uses24HourClock: () => true,
+  },
+});
+
+export function withPhoneModules(network) {
+  native = withNativeModule(network);
+  beforeEach(() => {
+    jest.clearAllMocks();
+    keychain.clear();
+    AppState.currentState = 'active';
+  });
+
+  return {
+    keychain,
+    native,
+    setNetwork: type =>
+      DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
+        type,
+        isConnected: type !== 'none',
+      }),
+    setAppState(state) {
+      for (const [, listener] of AppState.addEventListener.mock.calls)
+        listener(state);
+    },
+  };
+}
