@@ -54,7 +54,7 @@ export const CASES: PromptCase[] = [
     name: 'formatting',
     task: { action: 'translate', lang: 'de' },
     runs: [
-      { text: '@robin', format: { isMention: true, isLiteral: true } },
+      { text: '@robin', format: { isLiteral: true } },
       { text: ' has ' },
       { text: 'called off', format: { isBold: true } },
       { text: ' the walk on Saturday. See ' },

@@ -22,6 +22,7 @@ const control = z.enum([
   'post',
   'problems',
   'refuseNext',
+  'reports',
   'revokeDevices',
   'setLatency',
   'setOutage',

@@ -1,7 +1,7 @@
 import type { ChatSeed, MessageSeed } from '../../test/loopback/controls';
 import { styled } from '../../test/loopback/styled';
 import { fieldLog } from './fieldLog';
-import type { Person } from './people';
+import { weekendTides, type Person } from './people';
 
 export type Line = [
   minutesAgo: number,
@@ -9,7 +9,10 @@ export type Line = [
   content: string | Omit<MessageSeed, 'from'>,
 ];
 
-interface Conversation extends Pick<ChatSeed, 'kind' | 'title' | 'username'> {
+interface Conversation extends Omit<
+  ChatSeed,
+  'members' | 'pinnedBy' | 'unread'
+> {
   members: Person[];
   lines: Line[];
   pinnedBy?: Person[];
@@ -48,12 +51,13 @@ export const conversations: Conversation[] = [
         'The 7:12 gets us to the estuary an hour before high tide, so everything should be pushed right up to the hide',
       ],
       [26, 'maya', 'I’ll bring the flask if you bring the cinnamon buns'],
-      [25, 'theo', 'Deal'],
+      [25, 'theo', { text: 'Deal', answers: -1, reactions: ['🤝'] }],
     ],
   },
   {
     kind: 'group',
     title: 'Saturday Walkers',
+    about: 'One walk a week, whatever the weather.',
     members: walkers,
     unread: [['maya', 3]],
     lines: [
@@ -65,11 +69,30 @@ export const conversations: Conversation[] = [
       [
         2 * HOUR,
         'theo',
-        'This week: the sea wall out to the old lighthouse. About 11 km, all flat',
+        {
+          text: 'This week: the sea wall out to the old lighthouse. About 11 km, all flat\nhttps://example.org/sea-wall',
+          page: {
+            url: 'https://example.org/sea-wall',
+            siteName: 'Coast Paths',
+            title: 'The sea wall and the old lighthouse',
+            description:
+              'A level walk between saltmarsh and grazing, with two hides and a café at the far end.',
+          },
+          isPinned: true,
+          reactions: ['', '👍', '❤', '👍', '👍'],
+        },
       ],
       [110, 'maya', 'Count me in'],
       [104, 'jonas', 'Is the path open again after the flood?'],
-      [101, 'theo', 'Since Monday. Muddy by the sluice, so wear boots'],
+      [
+        101,
+        'theo',
+        {
+          text: 'Since Monday. Muddy by the sluice, so wear boots',
+          answers: -1,
+          isPinned: true,
+        },
+      ],
       [
         100,
         'theo',
@@ -158,9 +181,36 @@ export const conversations: Conversation[] = [
     ],
   },
   {
+    kind: 'private',
+    members: ['theo', 'mateo'],
+    lines: [
+      [
+        DAY,
+        'mateo',
+        styled(
+          'The warden wrote back:\n',
+          [
+            'The gate stays open until dusk. Please close it behind you.',
+            { _: 'messageEntityBlockquote' },
+          ],
+          '\nShe wants counts in this form:\n',
+          ['species,count\ncurlew,310', { _: 'messageEntityPre' }],
+          '\nCan you tell @mayalind?',
+        ),
+      ],
+      [DAY - 5, 'mateo', 'And this came from the ringing station in Aqaba:'],
+      [
+        DAY - 5,
+        'mateo',
+        'رأينا الطائر ذا الحلقة الصفراء هذا الصباح.\nإنه بخير!',
+      ],
+    ],
+  },
+  {
     kind: 'channel',
     title: 'Estuary Notes',
     username: 'estuary_notes',
+    allowedReactions: ['👍', '❤', '🕊'],
     members: ['camille', ...walkers],
     unread: [
       ['maya', 1],
@@ -189,11 +239,7 @@ export const conversations: Conversation[] = [
     members: ['maya', 'tides'],
     lines: [
       [5 * HOUR, 'maya', '/weekend'],
-      [
-        5 * HOUR,
-        'tides',
-        'Saturday: high 09:24 (5.8 m), low 15:51\nSunday: high 10:06 (5.6 m), low 16:33',
-      ],
+      [5 * HOUR, 'tides', weekendTides],
     ],
   },
   {
@@ -207,6 +253,17 @@ export const conversations: Conversation[] = [
     kind: 'supergroup',
     title: 'Field Log',
     members: walkers,
-    lines: fieldLog(walkers, 5000),
+    lines: [
+      ...fieldLog(walkers, 5000),
+      [
+        330,
+        'jonas',
+        {
+          text: 'Five thousand notes since this one. #milestone',
+          answers: 0,
+          reactions: ['🎉', '', '🎉'],
+        },
+      ],
+    ],
   },
 ];

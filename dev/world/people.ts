@@ -2,6 +2,14 @@
 import { randomBytes } from 'node:crypto';
 import type { Profile } from '../../test/loopback/model';
 
+const HARBOURS = ['North Quay', 'Lighthouse Point'];
+const fullTable = { text: 'Full table', url: 'https://example.org/tides' };
+
+export const weekendTides = {
+  text: 'Saturday: high 09:24 (5.8 m), low 15:51\nSunday: high 10:06 (5.6 m), low 16:33',
+  buttons: [[{ text: 'In feet' }, fullTable]],
+};
+
 export const people = {
   maya: {
     firstName: 'Maya',
@@ -14,6 +22,7 @@ export const people = {
     lastName: 'Okafor',
     username: 'theo_okafor',
     phone: '+12025550102',
+    about: 'Waders, mostly. Will walk a long way for a bun.',
   },
   giulia: {
     firstName: 'Giulia',
@@ -38,6 +47,35 @@ export const people = {
     botCommands: [
       { command: 'today', description: 'Today’s tides' },
       { command: 'weekend', description: 'Saturday and Sunday' },
+      { command: 'harbour', description: 'Choose your harbour' },
+    ],
+    about: 'High and low water along the coast.',
+    botScript: [
+      {
+        when: '/today',
+        says: { text: 'Today: high 07:58 (5.9 m), low 14:20' },
+      },
+      { when: '/weekend', says: weekendTides },
+      { when: 'In metres', says: weekendTides },
+      {
+        when: 'In feet',
+        notice: 'Heights are now in feet',
+        says: {
+          text: 'Saturday: high 09:24 (19 ft), low 15:51\nSunday: high 10:06 (18 ft), low 16:33',
+          buttons: [[{ text: 'In metres' }, fullTable]],
+        },
+      },
+      {
+        when: '/harbour',
+        says: {
+          text: 'Which harbour?',
+          keyboard: { rows: [HARBOURS], isOneTime: true },
+        },
+      },
+      ...HARBOURS.map(when => ({
+        when,
+        says: { text: `Tides are now for ${when}.` },
+      })),
     ],
   },
 } satisfies Record<string, Profile>;

@@ -10,7 +10,12 @@ export async function seedWorld(server: LoopbackHost['server']) {
   const ids: Record<string, number> = {};
   const accounts: Account[] = [];
   for (const [person, profile] of Object.entries<Profile>(people)) {
-    const userId = (ids[person] = await server.addUser(profile));
+    const userId = (ids[person] = await server.addUser({
+      ...profile,
+      status: profile.phone
+        ? { _: 'userStatusOffline', wasOnline: now() - 480 }
+        : undefined,
+    }));
     const { phone, firstName, lastName, password } = profile;
     if (phone)
       accounts.push({

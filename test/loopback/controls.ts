@@ -5,32 +5,41 @@ import { post, record } from './events';
 import {
   historyOf,
   idOf,
+  type Chat,
   type ChatKind,
+  type ChatTraits,
   type Content,
   type Profile,
+  type Saying,
 } from './model';
 import type { LoopbackServer, Refusal } from './server';
 import { digitsOf } from './world';
 
-export interface MessageSeed extends Pick<
-  Content,
-  'text' | 'entities' | 'media' | 'action' | 'date'
-> {
+export interface MessageSeed
+  extends Saying, Pick<Content, 'media' | 'action' | 'date'> {
   from: number;
+  /** The place of an earlier message: 0 is the chat's first, and -1 the one before this. */
+  answers?: number;
+  isPinned?: boolean;
+  /** One for each member, in the chat's order. An empty one is no reaction. */
+  reactions?: string[];
 }
 
-export interface ChatSeed {
+export interface ChatSeed extends ChatTraits {
   kind: ChatKind;
   /** User ids, the creator first. */
   members: number[];
-  title?: string;
-  username?: string;
-  isProtected?: boolean;
   messages?: MessageSeed[];
   pinnedBy?: number[];
   /** By user id: how many of the last messages that member has not read. */
   unread?: Record<number, number>;
 }
+
+const contentOf = (chat: Chat, seed: MessageSeed): Content => ({
+  ...seed,
+  replyTo:
+    seed.answers === undefined ? undefined : chat.messages.at(seed.answers),
+});
 
 export function createControls(server: LoopbackServer) {
   const { world } = server;
@@ -61,8 +70,15 @@ export function createControls(server: LoopbackServer) {
       ...traits
     }: ChatSeed) {
       const chat = world.addChat(kind, usersOf(members), traits);
-      for (const { from, ...content } of messages)
-        record(world.userById(from), chat, content);
+      for (const seed of messages) {
+        const message = record(
+          world.userById(seed.from),
+          chat,
+          contentOf(chat, seed),
+        );
+        for (const [place, emoji] of seed.reactions?.entries() ?? [])
+          if (emoji) message.reactions.set([...chat.members][place], emoji);
+      }
       chat.date = chat.messages[0]?.date ?? chat.date;
       for (const user of chat.members) {
         const lastRead = chat.messages.at(-1 - (unread?.[user.id] ?? 0));
@@ -72,9 +88,12 @@ export function createControls(server: LoopbackServer) {
       return chat.id;
     },
 
-    post(chatId: number, { from, ...content }: MessageSeed) {
-      post({ me: world.userById(from) }, world.chatById(chatId), content);
+    post(chatId: number, seed: MessageSeed) {
+      const chat = world.chatById(chatId);
+      post({ me: world.userById(seed.from) }, chat, contentOf(chat, seed));
     },
+
+    reports: (chatId: number) => world.chatById(chatId).reports,
 
     texts: (chatId: number, userId: number) =>
       historyOf(world.chatById(chatId), world.userById(userId)).map(

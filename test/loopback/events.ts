@@ -59,11 +59,13 @@ export function emit(
   chat: Chat,
   build: (user: User) => NumberedUpdate,
   audience = [...chat.members],
+  numbering: 'shared' | 'personal' = hasOwnBox(chat) ? 'shared' : 'personal',
 ) {
   const own: Update[] = [];
-  const deliveries: [Box, User[]][] = hasOwnBox(chat)
-    ? [[chat, audience]]
-    : audience.map(user => [user, [user]]);
+  const deliveries: [Box, User[]][] =
+    numbering === 'shared'
+      ? [[chat, audience]]
+      : audience.map(user => [user, [user]]);
   for (const [box, users] of deliveries) {
     const pts = ++box.pts;
     const viewFor = (user: User) => ({ ...build(user), pts, ptsCount: 1 });
@@ -90,7 +92,7 @@ export function record(from: User, chat: Chat, content: Content) {
     deletedFor: new Set(),
   };
   chat.messages.push(message);
-  if (content.original) chat.quotedAuthors.add(content.original.from);
+  if (content.original) chat.outsiders.add(content.original.from);
   return message;
 }
 
@@ -103,6 +105,11 @@ export function post(
 ): Update[] {
   if (chat.kind === 'channel' && chat.creator !== actor.me)
     refuse(403, 'CHAT_WRITE_FORBIDDEN');
+  if (
+    chat.kind === 'private' &&
+    [...chat.members].some(user => user.blocked.has(actor.me))
+  )
+    refuse(400, 'USER_IS_BLOCKED');
   const message = record(actor.me, chat, content);
   const updates = emit(actor, chat, user => ({
     _: hasOwnBox(chat) ? 'updateNewChannelMessage' : 'updateNewMessage',
@@ -112,4 +119,12 @@ export function post(
   return randomId
     ? [{ _: 'updateMessageID', id, randomId }, ...updates]
     : updates;
+}
+
+export function revise(actor: Actor, message: Message, content: Content) {
+  const { chat } = Object.assign(message, content, { editDate: now() });
+  return emit(actor, chat, user => ({
+    _: hasOwnBox(chat) ? 'updateEditChannelMessage' : 'updateEditMessage',
+    message: messageView(message, user),
+  }));
 }

@@ -25,6 +25,10 @@ export interface Profile {
   /** What the account is asked for in place of an ordinary login code. */
   signInDemand?: 'email' | 'payment';
   botCommands?: { command: string; description: string }[];
+  /** `when` is a message's text or a button's label. A button's answer replaces its message. */
+  botScript?: { when: string; says: Saying; notice?: string }[];
+  about?: string;
+  status?: Out<tl.TypeUserStatus>;
 }
 
 export interface User extends Profile, Box {
@@ -33,6 +37,7 @@ export interface User extends Profile, Box {
   loginEmail?: string;
   devices: Set<Device>;
   contacts: Set<User>;
+  blocked: Set<User>;
   pinnedChats: Chat[];
   /** The answer to each send, by its random id. */
   sends: Map<bigint, Update[]>;
@@ -51,22 +56,37 @@ export interface Device {
 
 export type ChatKind = 'private' | 'group' | 'supergroup' | 'channel';
 
-export interface Chat extends Box {
+export interface ChatTraits {
+  title?: string;
+  username?: string;
+  about?: string;
+  /** Forbids saving and forwarding, in a group or channel. */
+  isProtected?: boolean;
+  /** Without this, all are allowed. */
+  allowedReactions?: string[];
+}
+
+/** What one member has set for a chat. */
+interface Choices {
+  muteUntil?: number;
+  folderId?: number;
+  unreadMark?: boolean;
+}
+
+export interface Chat extends Box, ChatTraits {
   kind: ChatKind;
   id: number;
   accessHash: bigint;
-  title?: string;
-  username?: string;
-  /** Forbids saving and forwarding, in a group or channel. */
-  isProtected?: boolean;
   date: number;
   creator: User;
   members: Set<User>;
-  /** Authors of forwarded messages, who must travel with the chat. */
-  quotedAuthors: Set<User>;
+  /** Past members and authors of forwarded messages, who must travel with the chat. */
+  outsiders: Set<User>;
   messages: Message[];
   readUpTo: Map<User, number>;
   drafts: Map<User, Out<tl.TypeDraftMessage>>;
+  choices: Map<User, Choices>;
+  reports: object[];
 }
 
 export interface Poll {
@@ -75,9 +95,21 @@ export interface Poll {
   votes: Map<User, Buffer[]>;
 }
 
-export interface Content {
+export interface Saying {
   text?: string;
   entities?: Out<tl.TypeMessageEntity>[];
+  page?: {
+    url: string;
+    siteName?: string;
+    title?: string;
+    description?: string;
+  };
+  /** A button without an address calls the bot back with its label. */
+  buttons?: { text: string; url?: string }[][];
+  keyboard?: { rows: string[][]; isOneTime?: boolean } | 'forceReply';
+}
+
+export interface Content extends Saying {
   media?: Out<tl.TypeMessageMedia>;
   action?: Out<tl.TypeMessageAction>;
   poll?: Poll;
@@ -116,3 +148,9 @@ export const historyOf = (chat: Chat, user: User) =>
   chat.messages.filter(
     message => idOf(message, user) && !message.deletedFor.has(user),
   );
+
+export function choicesOf(chat: Chat, user: User) {
+  const choices = chat.choices.get(user) ?? {};
+  chat.choices.set(user, choices);
+  return choices;
+}

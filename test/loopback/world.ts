@@ -6,6 +6,7 @@ import {
   type Box,
   type Chat,
   type ChatKind,
+  type ChatTraits,
   type Profile,
   type SecretChat,
   type User,
@@ -50,6 +51,7 @@ export class World {
       accessHash: randomLong(),
       devices: new Set(),
       contacts: new Set(),
+      blocked: new Set(),
       pinnedChats: [],
       sends: new Map(),
       qts: 1,
@@ -59,11 +61,7 @@ export class World {
     return user;
   }
 
-  addChat(
-    kind: ChatKind,
-    members: User[],
-    traits: Pick<Chat, 'title' | 'username' | 'isProtected'> = {},
-  ) {
+  addChat(kind: ChatKind, members: User[], traits: ChatTraits = {}) {
     const chat: Chat = {
       ...traits,
       ...newBox(),
@@ -73,10 +71,12 @@ export class World {
       date: now(),
       creator: members[0],
       members: new Set(members),
-      quotedAuthors: new Set(),
+      outsiders: new Set(),
       messages: [],
       readUpTo: new Map(),
       drafts: new Map(),
+      choices: new Map(),
+      reports: [],
     };
     this.chats.set(chat.id, chat);
     return chat;
@@ -116,7 +116,9 @@ export class World {
   chat(input: In<tl.TypeInputPeer | tl.TypeInputChannel>, me: User) {
     if (input._ === 'inputPeerChat') {
       const chat = this.chatById(input.chatId);
-      return chat.members.has(me) ? chat : refuse(400, 'PEER_ID_INVALID');
+      return chat.members.has(me) || chat.outsiders.has(me)
+        ? chat
+        : refuse(400, 'PEER_ID_INVALID');
     }
     if (input._ === 'inputPeerChannel' || input._ === 'inputChannel') {
       const chat = this.chatById(input.channelId);

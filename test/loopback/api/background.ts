@@ -45,7 +45,6 @@ export const background: Handlers = {
   'account.getWebBrowserSettings': () => ({
     _: 'account.webBrowserSettingsNotModified',
   }),
-  'account.updateStatus': () => true,
   'aicompose.getTones': () => ({ _: 'aicompose.tonesNotModified' }),
   'channels.getAdminedPublicChannels': () => ({ _: 'messages.chats' }),
   'contacts.getBirthdays': () => ({ _: 'contacts.contactBirthdays' }),

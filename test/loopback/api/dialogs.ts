@@ -2,21 +2,50 @@
 import type { tl } from '@mtcute/core';
 import { now } from '../clock';
 import { push } from '../events';
-import { historyOf, idOf, type Message } from '../model';
+import {
+  choicesOf,
+  historyOf,
+  idOf,
+  type Chat,
+  type Message,
+  type User,
+} from '../model';
 import type { Out } from '../mtproto/tl';
 import { refuse } from '../rpcError';
 import { dialogsView, stateView } from '../views/dialogs';
 import { peerView } from '../views/peers';
-import type { Handlers } from './handlers';
+import { receivedEntities } from './entities';
+import type { Call, Handlers } from './handlers';
+
+const inFolder = (chats: Chat[], me: User, folderId = 0) =>
+  chats.filter(chat => (choicesOf(chat, me).folderId ?? 0) === folderId);
+
+export function storeDraft(
+  { me, device }: Call,
+  chat: Chat,
+  content?: Omit<Out<tl.RawDraftMessage>, '_'>,
+) {
+  const draft: Out<tl.TypeDraftMessage> = content
+    ? { _: 'draftMessage', ...content, date: now() }
+    : { _: 'draftMessageEmpty', date: now() };
+  if (content) chat.drafts.set(me, draft);
+  else chat.drafts.delete(me);
+  push(
+    me,
+    chat,
+    { _: 'updateDraftMessage', peer: peerView(chat, me), draft },
+    device,
+  );
+}
 
 export const dialogs: Handlers = {
   'messages.getDialogs'(
     { folderId, offsetDate, offsetId, limit },
     { world, me },
   ) {
-    const chats = folderId
-      ? []
-      : world.chatsOf(me).filter(chat => !me.pinnedChats.includes(chat));
+    const chats = inFolder(world.chatsOf(me), me, folderId).filter(
+      chat => !me.pinnedChats.includes(chat),
+    );
     const tops = chats.flatMap(chat => historyOf(chat, me).slice(-1));
     const compare = (message: Message, date: number, id: number) =>
       message.date - date || idOf(message, me) - id;
@@ -36,7 +65,7 @@ export const dialogs: Handlers = {
 
   'messages.getPinnedDialogs': ({ folderId }, { me }) => ({
     _: 'messages.peerDialogs',
-    ...dialogsView(me, folderId ? [] : me.pinnedChats),
+    ...dialogsView(me, inFolder(me.pinnedChats, me, folderId)),
     state: stateView(me),
   }),
 
@@ -59,25 +88,30 @@ export const dialogs: Handlers = {
     const others = me.pinnedChats.filter(other => other !== chat);
     me.pinnedChats = pinned ? [chat, ...others] : others;
     const peer = { _: 'dialogPeer', peer: peerView(chat, me) } as const;
-    push(me, chat, { _: 'updateDialogPinned', pinned, peer }, device);
-    return true;
-  },
-
-  'messages.saveDraft'(
-    { peer, message, entities, replyTo },
-    { world, me, device },
-  ) {
-    const chat = world.chat(peer, me);
-    const draft: Out<tl.TypeDraftMessage> =
-      message || replyTo
-        ? { _: 'draftMessage', message, entities, replyTo, date: now() }
-        : { _: 'draftMessageEmpty', date: now() };
-    chat.drafts.set(me, draft);
     push(
       me,
       chat,
-      { _: 'updateDraftMessage', peer: peerView(chat, me), draft },
+      {
+        _: 'updateDialogPinned',
+        pinned,
+        peer,
+        folderId: choicesOf(chat, me).folderId,
+      },
       device,
+    );
+    return true;
+  },
+
+  'messages.saveDraft'({ peer, message, entities, replyTo }, call) {
+    const content = {
+      message,
+      entities: receivedEntities(entities, call),
+      replyTo,
+    };
+    storeDraft(
+      call,
+      call.world.chat(peer, call.me),
+      message || replyTo ? content : undefined,
     );
     return true;
   },

@@ -1,11 +1,33 @@
 import { post, updatesView } from '../events';
+import type { Chat, User } from '../model';
 import { randomLong } from '../mtproto/crypto';
 import { refuse } from '../rpcError';
 import { pinnedMessageId, readStateView } from '../views/dialogs';
-import { notifySettings, peerView, peersView, userView } from '../views/peers';
+import {
+  botInfoView,
+  notifySettingsView,
+  peerView,
+  peersView,
+  userView,
+} from '../views/peers';
 import type { Handlers } from './handlers';
 
-const availableReactions = { _: 'chatReactionsAll' } as const;
+const detailsView = (chat: Chat, me: User) => ({
+  id: chat.id,
+  about: chat.about,
+  notifySettings: notifySettingsView(chat, me),
+  pinnedMsgId: pinnedMessageId(chat, me),
+  botInfo: [...chat.members].flatMap(user => botInfoView(user) ?? []),
+  availableReactions: chat.allowedReactions
+    ? {
+        _: 'chatReactionsSome' as const,
+        reactions: chat.allowedReactions.map(emoticon => ({
+          _: 'reactionEmoji' as const,
+          emoticon,
+        })),
+      }
+    : { _: 'chatReactionsAll' as const },
+});
 
 export const groups: Handlers = {
   'messages.createChat'({ users, title }, call) {
@@ -32,10 +54,7 @@ export const groups: Handlers = {
       ...peersView(me, [chat]),
       fullChat: {
         _: 'chatFull',
-        id: chatId,
-        notifySettings,
-        availableReactions,
-        pinnedMsgId: pinnedMessageId(chat, me),
+        ...detailsView(chat, me),
         participants: {
           _: 'chatParticipants',
           chatId,
@@ -85,13 +104,12 @@ export const groups: Handlers = {
       ...peersView(me, [chat]),
       fullChat: {
         _: 'channelFull',
-        id: chat.id,
+        ...detailsView(chat, me),
+        canViewParticipants: chat.kind === 'supergroup' || chat.creator === me,
         pts: chat.pts,
         participantsCount: chat.members.size,
         ...readStateView(chat, me),
         chatPhoto: { _: 'photoEmpty' },
-        notifySettings,
-        availableReactions,
       },
     };
   },
@@ -114,6 +132,10 @@ export const groups: Handlers = {
     const found = [...chat.members].filter(user => {
       if (filter._ === 'channelParticipantsAdmins')
         return user === chat.creator;
+      if ('q' in filter && filter.q) {
+        const names = ` ${user.firstName} ${user.lastName ?? ''} ${user.username ?? ''}`;
+        return names.toLowerCase().includes(` ${filter.q.toLowerCase()}`);
+      }
       return filter._ !== 'channelParticipantsBots' || user.botCommands;
     });
     const page = found.slice(offset, offset + limit);

@@ -2,6 +2,8 @@ import type { Query } from '../mtproto/endpoint';
 import { refuse } from '../rpcError';
 import { auth } from './auth';
 import { background } from './background';
+import { bots } from './bots';
+import { chatActions } from './chatActions';
 import { config } from './config';
 import { dialogs } from './dialogs';
 import { files } from './files';
@@ -11,6 +13,7 @@ import { history } from './history';
 import { interactions } from './interactions';
 import { messages } from './messages';
 import { password } from './password';
+import { presence } from './presence';
 import { reading } from './reading';
 import { secretChats } from './secretChats';
 import { stickers } from './stickers';
@@ -27,12 +30,15 @@ const routesOf = <Context>(...areas: Handlers<Context>[]): Routes<Context> =>
 const forGuests = routesOf<GuestCall>(auth, config, password);
 const forUsers = routesOf<Call>(
   background,
+  bots,
+  chatActions,
   dialogs,
   files,
   groups,
   history,
   interactions,
   messages,
+  presence,
   reading,
   secretChats,
   stickers,

@@ -1,10 +1,24 @@
 // What people do to a message: pin, react and vote.
 import { broadcast, emit, post, updatesView } from '../events';
-import { idOf } from '../model';
+import {
+  hasOwnBox,
+  historyOf,
+  idOf,
+  type Message,
+  type Update,
+  type User,
+} from '../model';
 import { refuse } from '../rpcError';
 import { pollView, reactionsView } from '../views/messages';
 import { peerView } from '../views/peers';
 import type { Handlers } from './handlers';
+
+const reactionsUpdate = (message: Message, user: User): Update => ({
+  _: 'updateMessageReactions',
+  peer: peerView(message.chat, user),
+  msgId: idOf(message, user),
+  reactions: reactionsView(message, user),
+});
 
 export const interactions: Handlers = {
   'messages.updatePinnedMessage'({ peer, id, unpin }, call) {
@@ -12,9 +26,10 @@ export const interactions: Handlers = {
     const { chat } = message;
     message.isPinned = !unpin;
     const updates = emit(call, chat, user => ({
-      _: 'updatePinnedMessages',
+      ...(hasOwnBox(chat)
+        ? { _: 'updatePinnedChannelMessages', channelId: chat.id }
+        : { _: 'updatePinnedMessages', peer: peerView(chat, user) }),
       pinned: !unpin,
-      peer: peerView(chat, user),
       messages: [idOf(message, user)],
     }));
     if (!unpin)
@@ -32,12 +47,21 @@ export const interactions: Handlers = {
     if (reaction?._ === 'reactionEmoji')
       message.reactions.set(call.me, reaction.emoticon);
     else message.reactions.delete(call.me);
-    return broadcast(call, message.chat, user => ({
-      _: 'updateMessageReactions',
-      peer: peerView(message.chat, user),
-      msgId: idOf(message, user),
-      reactions: reactionsView(message, user),
-    }));
+    return broadcast(call, message.chat, user =>
+      reactionsUpdate(message, user),
+    );
+  },
+
+  'messages.getMessagesReactions'({ peer, id: ids }, { world, me }) {
+    const chat = world.chat(peer, me);
+    const found = historyOf(chat, me).filter(message =>
+      ids.includes(idOf(message, me)),
+    );
+    return updatesView(
+      me,
+      chat,
+      found.map(message => reactionsUpdate(message, me)),
+    );
   },
 
   'messages.sendVote'({ peer, msgId, options }, call) {

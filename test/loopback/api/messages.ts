@@ -1,11 +1,12 @@
 // Sending, forwarding, editing and deleting.
 import type { tl } from '@mtcute/core';
-import { now } from '../clock';
-import { emit, post, updatesView } from '../events';
+import { emit, post, revise, updatesView } from '../events';
 import { hasOwnBox, idOf, type Box, type Message } from '../model';
 import type { In } from '../mtproto/tl';
 import { refuse } from '../rpcError';
-import { messageView } from '../views/messages';
+import { letBotsAnswer } from './bots';
+import { storeDraft } from './dialogs';
+import { receivedEntities } from './entities';
 import { storeMedia } from './files';
 import type { Call, Handlers } from './handlers';
 import { ownMessages } from './history';
@@ -22,7 +23,8 @@ function send(
   const { peer, message: text, entities, replyTo: reply, randomId } = query;
   const { world, me } = call;
   const chat = world.chat(peer, me);
-  if (query.clearDraft) chat.drafts.delete(me);
+  if (query.clearDraft && chat.drafts.has(me)) storeDraft(call, chat);
+  if (!me.sends.has(randomId)) letBotsAnswer(chat, text);
   const replyTo =
     reply?._ === 'inputReplyToMessage'
       ? world.message(peer, reply.replyToMsgId, me)
@@ -31,12 +33,17 @@ function send(
   // A client that lost the answer sends again under the same random id.
   const updates =
     me.sends.get(randomId) ??
-    post(call, chat, { text, entities, replyTo, ...media }, randomId);
+    post(
+      call,
+      chat,
+      { text, entities: receivedEntities(entities, call), replyTo, ...media },
+      randomId,
+    );
   me.sends.set(randomId, updates);
   return updatesView(me, chat, updates);
 }
 
-function remove(call: Call, message: Message, forEveryone = false) {
+export function remove(call: Call, message: Message, forEveryone = false) {
   const { chat } = message;
   const audience = forEveryone ? [...chat.members] : [call.me];
   for (const user of audience) message.deletedFor.add(user);
@@ -60,11 +67,11 @@ export const messages: Handlers = {
     const target = world.chat(toPeer, me);
     const updates = ids.flatMap((id, index) => {
       const message = world.message(fromPeer, id, me);
-      const { text, entities, media, poll, original = message } = message;
+      const { text, entities, media, page, poll, original = message } = message;
       return post(
         call,
         target,
-        { text, entities, media, poll, original },
+        { text, entities, media, page, poll, original },
         randomId[index],
       );
     });
@@ -75,16 +82,11 @@ export const messages: Handlers = {
     const message = call.world.message(peer, id, call.me);
     if (message.from !== call.me) refuse(403, 'MESSAGE_AUTHOR_REQUIRED');
     if (message.text === text) refuse(400, 'MESSAGE_NOT_MODIFIED');
-    const { chat } = Object.assign(message, {
+    const updates = revise(call, message, {
       text,
-      entities,
-      editDate: now(),
+      entities: receivedEntities(entities, call),
     });
-    const updates = emit(call, chat, user => ({
-      _: hasOwnBox(chat) ? 'updateEditChannelMessage' : 'updateEditMessage',
-      message: messageView(message, user),
-    }));
-    return updatesView(call.me, chat, updates);
+    return updatesView(call.me, message.chat, updates);
   },
 
   'messages.deleteMessages'({ id: ids, revoke }, call) {

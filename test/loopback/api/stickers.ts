@@ -63,19 +63,24 @@ function addSet(
 const animatedEmoji = addSet(ANIMATED_EMOJI_SET_ID, 'emojies', '🎉', TGS);
 const cats = addSet(2n, 'Cats', '🐱', WEBP, 1);
 
-const reactions = ['👍', '❤'].map((emoji): Out<tl.RawAvailableReaction> => {
-  const animation = addSticker(emoji, TGS).document;
-  return {
-    _: 'availableReaction',
-    reaction: emoji,
-    title: emoji,
-    staticIcon: addSticker(emoji, WEBP).document,
-    appearAnimation: animation,
-    selectAnimation: animation,
-    activateAnimation: animation,
-    effectAnimation: animation,
-  };
-});
+const REACTION_EMOJI =
+  '👍 ❤ 🔥 🥰 👏 😁 🤔 🤯 😱 😢 🎉 🤩 🙏 👌 🕊 😍 🐳 💯 🤣 ⚡ 🏆 👀 😴 🤝 🤗 👎';
+
+const reactions = REACTION_EMOJI.split(' ').map(
+  (emoji): Out<tl.RawAvailableReaction> => {
+    const animation = addSticker(emoji, TGS).document;
+    return {
+      _: 'availableReaction',
+      reaction: emoji,
+      title: emoji,
+      staticIcon: addSticker(emoji, WEBP).document,
+      appearAnimation: animation,
+      selectAnimation: animation,
+      activateAnimation: animation,
+      effectAnimation: animation,
+    };
+  },
+);
 
 export const stickers: Handlers = {
   'messages.getAvailableReactions': () => ({

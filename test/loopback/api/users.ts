@@ -1,5 +1,11 @@
+import { refuse } from '../rpcError';
 import { pinnedMessageId } from '../views/dialogs';
-import { notifySettings, userView } from '../views/peers';
+import {
+  botInfoView,
+  notifySettingsView,
+  peerUser,
+  userView,
+} from '../views/peers';
 import type { Handlers } from './handlers';
 
 export const users: Handlers = {
@@ -8,6 +14,7 @@ export const users: Handlers = {
 
   'users.getFullUser'({ id }, { world, me }) {
     const user = world.user(id, me);
+    const chat = world.privateChat(me, user);
     return {
       _: 'users.userFull',
       users: [userView(user, me)],
@@ -15,18 +22,25 @@ export const users: Handlers = {
         _: 'userFull',
         id: user.id,
         settings: { _: 'peerSettings' },
-        notifySettings,
+        notifySettings: notifySettingsView(chat, me),
         canPinMessage: true,
-        pinnedMsgId: pinnedMessageId(world.privateChat(me, user), me),
-        botInfo: user.botCommands && {
-          _: 'botInfo',
-          userId: user.id,
-          commands: user.botCommands.map(command => ({
-            _: 'botCommand',
-            ...command,
-          })),
-        },
+        pinnedMsgId: pinnedMessageId(chat, me),
+        about: user.about,
+        blocked: me.blocked.has(user),
+        botInfo: botInfoView(user),
       },
+    };
+  },
+
+  'contacts.resolveUsername'({ username }, { world, me }) {
+    const user =
+      [...world.users.values()].find(
+        each => each.username === username.toLowerCase(),
+      ) ?? refuse(400, 'USERNAME_NOT_OCCUPIED');
+    return {
+      _: 'contacts.resolvedPeer',
+      peer: peerUser(user),
+      users: [userView(user, me)],
     };
   },
 

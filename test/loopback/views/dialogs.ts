@@ -2,6 +2,7 @@
 import type { tl } from '@mtcute/core';
 import { now } from '../clock';
 import {
+  choicesOf,
   hasOwnBox,
   historyOf,
   idOf,
@@ -11,7 +12,7 @@ import {
 } from '../model';
 import type { Out } from '../mtproto/tl';
 import { messageView } from './messages';
-import { notifySettings, peerView, peersView } from './peers';
+import { notifySettingsView, peerView, peersView } from './peers';
 
 export const stateView = (me: User) =>
   ({ _: 'updates.state', pts: me.pts, qts: me.qts, date: now() }) as const;
@@ -45,7 +46,9 @@ export function dialogsView(me: User, chats: Chat[]) {
     _: 'dialog',
     peer: peerView(chat, me),
     topMessage: tops[index] && idOf(tops[index], me),
-    notifySettings,
+    notifySettings: notifySettingsView(chat, me),
+    folderId: choicesOf(chat, me).folderId,
+    unreadMark: choicesOf(chat, me).unreadMark,
     ...readStateView(chat, me),
     draft: chat.drafts.get(me),
     pts: hasOwnBox(chat) ? chat.pts : undefined,

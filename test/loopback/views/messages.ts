@@ -1,7 +1,10 @@
 // Messages as one user sees them.
+import { crc32 } from 'node:zlib';
 import type { tl } from '@mtcute/core';
 import { idOf, type Message, type Poll, type User } from '../model';
 import type { Out } from '../mtproto/tl';
+import { entitiesView } from './entities';
+import { markupView } from './markup';
 import { peerUser, peerView } from './peers';
 
 export function reactionsView(
@@ -40,8 +43,27 @@ export function pollView({ definition, options, votes }: Poll, me: User) {
   return { poll: definition, results };
 }
 
+function mediaView(
+  { poll, page, media }: Message,
+  me: User,
+): Out<tl.TypeMessageMedia> | undefined {
+  if (poll) return { _: 'messageMediaPoll', ...pollView(poll, me) };
+  if (!page) return media;
+  const id = BigInt(crc32(page.url));
+  return {
+    _: 'messageMediaWebPage',
+    webpage: {
+      _: 'webPage',
+      id,
+      type: 'article',
+      displayUrl: page.url,
+      ...page,
+    },
+  };
+}
+
 export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
-  const { chat, from, replyTo, original, action, poll } = message;
+  const { chat, from, replyTo, original, action } = message;
   const post = chat.kind === 'channel';
   const isSaved = chat.kind === 'private' && chat.members.size === 1;
   const common = {
@@ -61,12 +83,11 @@ export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
     _: 'message',
     ...common,
     message: message.text,
-    entities: message.entities,
+    entities: entitiesView(message),
     editDate: message.editDate,
     pinned: message.isPinned,
-    media: poll
-      ? { _: 'messageMediaPoll', ...pollView(poll, me) }
-      : message.media,
+    media: mediaView(message, me),
+    replyMarkup: markupView(message),
     reactions: message.reactions.size ? reactionsView(message, me) : undefined,
     fwdFrom: original && {
       _: 'messageFwdHeader',

@@ -1,11 +1,25 @@
 // Users and chats as one user sees them.
 import type { tl } from '@mtcute/core';
-import { hasOwnBox, type Chat, type User } from '../model';
+import { choicesOf, hasOwnBox, type Chat, type User } from '../model';
 import type { Out } from '../mtproto/tl';
 
 const FOREVER = 2 ** 31 - 1;
 
-export const notifySettings = { _: 'peerNotifySettings' } as const;
+export const notifySettingsView = (chat: Chat, me: User) =>
+  ({
+    _: 'peerNotifySettings',
+    muteUntil: choicesOf(chat, me).muteUntil,
+  }) as const;
+
+export const botInfoView = (user: User): Out<tl.RawBotInfo> | undefined =>
+  user.botCommands && {
+    _: 'botInfo',
+    userId: user.id,
+    commands: user.botCommands.map(command => ({
+      _: 'botCommand',
+      ...command,
+    })),
+  };
 
 export const peerUser = (user: User) =>
   ({ _: 'peerUser', userId: user.id }) as const;
@@ -24,6 +38,7 @@ export const userView = (user: User, me: User): Out<tl.RawUser> => ({
   lastName: user.lastName,
   username: user.username,
   phone: user.phone,
+  status: user.status,
   self: user === me,
   contact: me.contacts.has(user),
   bot: Boolean(user.botCommands),
@@ -60,7 +75,7 @@ function chatView(chat: Chat, me: User): Out<tl.TypeChat> {
 export function peersView(me: User, chats: Chat[]) {
   const people = chats.flatMap(chat => [
     ...(chat.kind === 'channel' ? [] : chat.members),
-    ...chat.quotedAuthors,
+    ...chat.outsiders,
   ]);
   return {
     users: [...new Set(people)].map(user => userView(user, me)),
