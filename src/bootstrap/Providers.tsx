@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Appearance, Platform, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   SafeAreaProvider,
@@ -65,7 +66,9 @@ export function Providers({
         <I18nextProvider i18n={i18n}>
           <ChosenTheme>
             <ErrorBoundary FallbackComponent={Crashed}>
-              <KeyboardProvider>{children}</KeyboardProvider>
+              <GestureHandlerRootView>
+                <KeyboardProvider>{children}</KeyboardProvider>
+              </GestureHandlerRootView>
             </ErrorBoundary>
           </ChosenTheme>
         </I18nextProvider>

@@ -18,7 +18,10 @@ export function Confirmation({ title, warning, choices, onCancel }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <Text role="heading" style={styles.title}>
         {title}
       </Text>

@@ -1,84 +1,142 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 import { font } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { TextFormat, TextRun } from '../types/text';
-import { masked } from '../utils/runs';
+import { masked, plainTextOf, toBlocks } from '../utils/runs';
+import { isRightToLeft } from '../utils/text';
 
 interface Props {
   runs: TextRun[];
   style: StyleProp<TextStyle>;
-  /** The colour of links and mentions. */
+  /** The colour of links, mentions and a quotation's stripe. */
   accent: string;
+  /** The colour behind quotations and blocks of code. */
+  inset: string;
+  /** Whether mentions, commands and hashtags can be tapped too. */
+  isInChat?: boolean;
+  isCurrentMatch?: boolean;
   onLink(link: TextFormat): void;
   onLongPress?(): void;
 }
 
+/** iOS would align every script as the app's own language. */
+export const directionOf = (text: string) =>
+  isRightToLeft(text) && styles.rightToLeft;
+
+const isName = ({ mentions, command, hashtag }: TextFormat) =>
+  (mentions ?? command ?? hashtag) !== undefined;
+
 function styleOf(format: TextFormat, accent: string): StyleProp<TextStyle> {
-  const { isBold, isStruck, isCode, isMention } = format;
+  const { isBold, isStruck, isCode } = format;
   const isLink = format.href !== undefined;
-  const isSlanted = format.isItalic || format.isQuote;
   const isUnderlined = format.isUnderlined || isLink;
   return [
-    isMention && styles.mention,
+    isName(format) && styles.name,
     isBold && styles.bold,
-    isSlanted && (isBold ? styles.boldItalic : styles.italic),
-    isCode && styles.code,
+    format.isItalic && (isBold ? styles.boldItalic : styles.italic),
+    isCode && styles.monospaced,
     isUnderlined && styles.underlined,
     isStruck && (isUnderlined ? styles.underlinedStruck : styles.struck),
-    (isLink || isMention) && { color: accent },
+    (isLink || isName(format)) && { color: accent },
   ];
 }
 
-/** Only a run's own `href` is tappable: nothing is found in the words themselves. */
-export function RichText({ runs, style, accent, onLink, onLongPress }: Props) {
+/** Only a run's own format makes it tappable: nothing is found in the words themselves. */
+export function RichText({
+  runs,
+  style,
+  accent,
+  inset,
+  isInChat,
+  isCurrentMatch,
+  onLink,
+  onLongPress,
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isRevealed, setIsRevealed] = useState(false);
-  return (
-    <Text style={style}>
-      {runs.map(({ text, format }, index) => {
-        if (!format) return text;
-        if (format.isSpoiler && !isRevealed) {
-          return (
-            <Text
-              key={index}
-              role="link"
-              aria-label={t('text.showSpoiler')}
-              onPress={() => setIsRevealed(true)}
-              onLongPress={onLongPress}
-              style={{ backgroundColor: colors.veil }}
-            >
-              {masked(text)}
-            </Text>
-          );
-        }
-        return (
-          <Text
-            key={index}
-            style={styleOf(format, accent)}
-            {...(format.href && {
-              role: 'link',
-              onPress: () => onLink(format),
-              onLongPress,
-            })}
-          >
-            {text}
-          </Text>
-        );
-      })}
-    </Text>
-  );
+  const matched = {
+    color: colors.onMatch,
+    backgroundColor: isCurrentMatch ? colors.currentMatch : colors.match,
+  };
+
+  function draw({ text, format }: TextRun, index: number) {
+    if (!format) return text;
+    if (format.isSpoiler && !isRevealed) {
+      return (
+        <Text
+          key={index}
+          role="link"
+          aria-label={t('text.showSpoiler')}
+          onPress={() => setIsRevealed(true)}
+          onLongPress={onLongPress}
+          style={{ backgroundColor: colors.veil }}
+        >
+          {masked(text)}
+        </Text>
+      );
+    }
+    return (
+      <Text
+        key={index}
+        style={[styleOf(format, accent), format.isMatch && matched]}
+        {...((format.href || (isInChat && isName(format))) && {
+          role: 'link',
+          onPress: () => onLink(format),
+          onLongPress,
+        })}
+      >
+        {text}
+      </Text>
+    );
+  }
+
+  return toBlocks(runs).map((block, index) => {
+    const words = (
+      <Text key={index} style={[style, directionOf(plainTextOf(block.runs))]}>
+        {block.runs.map(draw)}
+      </Text>
+    );
+    if (block.kind === 'prose') return words;
+    return (
+      <View
+        key={index}
+        style={[
+          styles[block.kind],
+          { backgroundColor: inset, borderColor: accent },
+        ]}
+      >
+        {words}
+      </View>
+    );
+  });
 }
 
+const block = {
+  marginVertical: 4,
+  paddingHorizontal: 8,
+  paddingVertical: 6,
+  borderRadius: 8,
+};
+
 const styles = StyleSheet.create({
-  mention: { fontFamily: font.semibold },
+  name: { fontFamily: font.semibold },
   bold: { fontFamily: font.bold },
   italic: { fontFamily: font.italic },
   boldItalic: { fontFamily: font.boldItalic },
-  code: { fontFamily: font.code, fontSize: 14 },
+  monospaced: { fontFamily: font.code, fontSize: 14 },
   underlined: { textDecorationLine: 'underline' },
   struck: { textDecorationLine: 'line-through' },
   underlinedStruck: { textDecorationLine: 'underline line-through' },
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
+  code: block,
+  quote: { ...block, borderLeftWidth: 3 },
 });

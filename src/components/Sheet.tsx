@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -52,29 +53,36 @@ export function Sheet({ isOpen, label, onClose, size, children }: Props) {
       onRequestClose={onClose}
     >
       <Animated.View style={[styles.scrim, !isOpen && styles.leaving, fade]}>
-        <Touchable
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          style={[
-            styles.sheet,
-            size && styles[size],
-            { paddingBottom: bottom },
-            rise,
-          ]}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={styles.stage}
         >
-          <View style={styles.handle} />
-          {children}
-        </Animated.View>
+          <Touchable
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            style={[
+              styles.sheet,
+              size && styles[size],
+              { paddingBottom: bottom },
+              rise,
+            ]}
+          >
+            <View style={styles.handle} />
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
       </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end' },
   leaving: { pointerEvents: 'none' },
   sheet: {
     maxHeight: '82%',

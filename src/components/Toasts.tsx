@@ -11,37 +11,43 @@ import { describeFailure } from '../i18n/describe';
 import { toastExpired, type Toast } from '../redux/features/toasts/toastsSlice';
 import { font, motion, radius, type } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
-import { CircleAlert, CircleCheck } from './icons';
+import { CircleAlert, CircleCheck, MessageCircle } from './icons';
+
+const LOWEST_FLOOR = 68;
+const READING_MS_PER_LETTER = 50;
 
 function ToastCard({ toast }: { toast: Toast }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useStoreDispatch();
-  const [text] = useState(() =>
-    'failure' in toast
+  const [text] = useState(() => {
+    if ('botSays' in toast) return toast.botSays;
+    return 'failure' in toast
       ? describeFailure(t, toast.failure)
-      : t(`toast.${toast.success}`),
-  );
+      : t(`toast.${toast.success}`);
+  });
   useAnnouncement(text);
   useEffect(() => {
     const timer = setTimeout(
       () => dispatch(toastExpired(toast.id)),
-      TOAST_LIFE_MS,
+      Math.max(TOAST_LIFE_MS, text.length * READING_MS_PER_LETTER),
     );
     return () => clearTimeout(timer);
-  }, [dispatch, toast.id]);
+  }, [dispatch, toast.id, text]);
   return (
     <Animated.View
       role="status"
       entering={FadeInDown.duration(motion.inMs)}
       style={styles.card}
     >
-      {'failure' in toast ? (
+      {'failure' in toast && (
         <CircleAlert size={18} color={colors.toastDanger} />
-      ) : (
+      )}
+      {'success' in toast && (
         <CircleCheck size={18} color={colors.toastSuccess} />
       )}
+      {'botSays' in toast && <MessageCircle size={18} color={colors.onToast} />}
       <Text style={styles.text}>{text}</Text>
     </Animated.View>
   );
@@ -50,13 +56,16 @@ function ToastCard({ toast }: { toast: Toast }) {
 export function Toasts() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const toasts = useStoreSelector(state => state.toasts);
+  const { shown, floor } = useStoreSelector(state => state.toasts);
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.stack, { marginBottom: bottom }]}
+      style={[
+        styles.stack,
+        { marginBottom: bottom + Math.max(floor, LOWEST_FLOOR) },
+      ]}
     >
-      {toasts.map(toast => (
+      {shown.map(toast => (
         <ToastCard key={toast.id} toast={toast} />
       ))}
     </KeyboardStickyView>
@@ -68,7 +77,7 @@ const useStyles = themedStyles(colors => ({
     position: 'absolute',
     left: 16,
     right: 16,
-    bottom: 84,
+    bottom: 16,
     gap: 8,
     pointerEvents: 'none',
   },

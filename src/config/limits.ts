@@ -6,12 +6,29 @@ export const HISTORY_PAGE_SIZE = 40;
 export const HISTORY_WINDOW_SIZE = 200;
 /** How many messages are kept loaded beyond each edge of the screen. */
 export const HISTORY_MARGIN = 30;
+/** More one-line messages than this do not fit on a phone. */
+export const SCREENFUL_OF_ROWS = 14;
+/** Loaded for a jump: half before its message, and half from it on. */
+export const JUMP_PAGE_SIZE = 50;
+export const FLASH_MS = 1200;
+export const SEARCH_PAGE_SIZE = 50;
+export const SEARCH_DELAY_MS = 300;
+/** The pinned bar steps through this many, the newest. */
+export const PINS_MAX = 100;
+/** A group's info lists this many; the rest are found by name. */
+export const MEMBERS_SHOWN = 50;
+export const SUGGESTIONS_MAX = 20;
 
 /** In characters. Telegram's limit for one text message. */
 export const MESSAGE_MAX_LENGTH = 4096;
+export const CAPTION_MAX_LENGTH = 1024;
+/** In characters. Up to this, a long text goes as several messages. */
+export const SEND_MAX_LENGTH = 100_000;
 export const NAME_MAX_LENGTH = 64;
 
 export const DRAFT_SAVE_DELAY_MS = 1000;
+/** Others see "typing" for a little longer than this after each report. */
+export const TYPING_REPEAT_MS = 4000;
 /** Offline, a request waits rather than fails; after this long the user is told. */
 export const ANSWER_PATIENCE_MS = 12_000;
 /** A load or reconnection quicker than this shows no spinner or banner. */

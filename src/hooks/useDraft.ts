@@ -1,16 +1,23 @@
 import { useEffect, useRef, useState } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
-import { DRAFT_SAVE_DELAY_MS } from '../config/limits';
+import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
+import { DRAFT_SAVE_DELAY_MS, TYPING_REPEAT_MS } from '../config/limits';
 import { selectChat } from '../redux/features/chats/chatsSelectors';
-import { saveDraft, sendText } from '../redux/features/history/messageThunks';
+import {
+  reportTyping,
+  saveDraft,
+  sendDraft,
+} from '../redux/features/history/messageThunks';
 import type { Draft } from '../types/chat';
+import type { MarkedText } from '../types/text';
+import { joined, retyped } from '../utils/markedText';
 import { useStoreDispatch, useStoreSelector } from './store';
 
 const EMPTY: Draft = { text: '' };
 
-const joinLines = (...parts: string[]) => parts.filter(Boolean).join('\n');
-
-/** The unsent message of a chat. It follows the stored draft only until the user changes it. */
+/**
+ * The unsent message of a chat. It follows the stored draft, and so other
+ * devices, except while it holds something that was written here.
+ */
 export function useDraft(chatId: number) {
   const dispatch = useStoreDispatch();
   const isForeground = useStoreSelector(state => state.device.isForeground);
@@ -20,9 +27,25 @@ export function useDraft(chatId: number) {
   );
   // Outlives the composer, for a refusal that comes after the chat was left.
   const latest = useRef(EMPTY);
-  const save = useDebouncedCallback(
-    () => dispatch(saveDraft(chatId, latest.current)),
-    DRAFT_SAVE_DELAY_MS,
+
+  /** Once TDLib has stored an empty draft, no echo of an older one can follow. */
+  function followStoredAfter(stored: Draft) {
+    if (stored === latest.current && !stored.text && !stored.replyToId)
+      setChanged(undefined);
+  }
+
+  const save = useDebouncedCallback(() => {
+    const saved = latest.current;
+    dispatch(saveDraft(chatId, saved)).then(
+      failure => failure ?? followStoredAfter(saved),
+    );
+  }, DRAFT_SAVE_DELAY_MS);
+  const showTyping = useThrottledCallback(
+    () => dispatch(reportTyping(chatId)),
+    TYPING_REPEAT_MS,
+    {
+      trailing: false,
+    },
   );
 
   // Leaving the chat or the app does not wait for the timer.
@@ -34,30 +57,39 @@ export function useDraft(chatId: number) {
     save();
   }
 
-  /** Clears at once, and puts the text back before any newer typing if the send is refused. */
+  /** Clears at once, and puts refused text back before any newer typing. */
   async function send() {
-    replace(EMPTY);
-    // The send clears the stored draft itself.
+    const cleared = { text: '' };
+    replace(cleared);
+    // The send itself clears the stored draft, and ends "typing".
     save.cancel();
-    const failure = await dispatch(
-      sendText(chatId, draft.text, draft.replyToId),
-    );
-    if (failure) {
+    showTyping.cancel();
+    const refusal = await dispatch(sendDraft(chatId, draft));
+    if (refusal) {
       replace({
-        text: joinLines(draft.text, latest.current.text),
-        replyToId: latest.current.replyToId ?? draft.replyToId,
+        ...joined([refusal.unsent, latest.current], '\n'),
+        replyToId: latest.current.replyToId ?? refusal.unsent.replyToId,
       });
       save.flush();
     }
-    return failure;
+    followStoredAfter(cleared);
+    return refusal?.failure;
   }
 
+  const write = (written: MarkedText) =>
+    replace({ ...written, replyToId: draft.replyToId });
+
   return {
-    ...draft,
+    draft,
     send,
-    setText: (text: string) => replace({ ...draft, text }),
-    addReply: (replyToId: number, text: string) =>
-      replace({ text: joinLines(draft.text, text), replyToId }),
-    cancelReply: () => replace({ text: draft.text }),
+    write,
+    type(text: string) {
+      write(retyped(draft, text));
+      if (text) showTyping();
+    },
+    addReply: (replyToId: number, text = '') =>
+      replace({ ...joined([draft, { text }], '\n'), replyToId }),
+    clear: () => replace({ text: '' }),
+    cancelReply: () => replace({ ...draft, replyToId: undefined }),
   };
 }

@@ -14,19 +14,20 @@ export function useMessageMenu(chatId: number) {
     abilities: MessageAbilities;
   }>();
   const [isOpen, setIsOpen] = useState(false);
-  const [aiAction, setAiAction] = useState<AiAction>();
+  const [step, setStep] = useState<AiAction | 'forward'>();
   const message = useStoreSelector(state =>
     selectMessage(state, chatId, target?.id),
   );
   // Or the sheet would come back, and ask again, if the message or its text did.
   if (target && !message) setTarget(undefined);
-  if (aiAction && !wordsIn(message?.content)) setAiAction(undefined);
+  if (step && step !== 'forward' && !wordsIn(message?.content))
+    setStep(undefined);
 
   const open = useCallback(
     async (id: number) => {
       const abilities = await dispatch(fetchAbilities({ chatId, id }));
       setTarget(abilities && { id, abilities });
-      setAiAction(undefined);
+      setStep(undefined);
       setIsOpen(true);
     },
     [dispatch, chatId],
@@ -34,9 +35,11 @@ export function useMessageMenu(chatId: number) {
 
   return {
     open,
-    aiAction,
-    assist: setAiAction,
+    step,
+    goTo: setStep,
     close: () => setIsOpen(false),
+    /** While a sheet fades, nothing behind it can take the focus. */
+    vanish: () => setTarget(undefined),
     isOpen,
     subject: message && target && { message, abilities: target.abilities },
   };

@@ -1,22 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { describeMessage } from '../i18n/describe';
-import { selectMessage } from '../redux/features/history/historySelectors';
+import { describeContent } from '../i18n/describe';
 import { selectSenderName } from '../redux/features/peers/peersSelectors';
-import type { MessageRef } from '../types/message';
+import {
+  ifLoaded,
+  selectReference,
+} from '../redux/features/references/referencesSelectors';
+import type { Message } from '../types/message';
 import { oneLine } from '../utils/text';
 import { useStoreSelector } from './store';
+import { useMessageLine } from './useMessageLine';
 
-/** Who wrote a replied-to message and how it starts, if it is loaded. */
-export function useQuote({ chatId, id }: MessageRef) {
+/** Who wrote the message that is being answered, and how it starts. */
+export function useQuote({
+  chatId,
+  replyToId,
+  excerpt,
+}: Pick<Message, 'chatId' | 'replyToId' | 'excerpt'>) {
   const { t } = useTranslation();
-  const message = useStoreSelector(state => selectMessage(state, chatId, id));
-  const name = useStoreSelector(
-    state => message && selectSenderName(state, message.senderId, 'fullName'),
+  const original = useStoreSelector(state =>
+    replyToId ? selectReference(state, chatId, replyToId) : undefined,
   );
-  return message
-    ? {
-        title: name || t('common.deletedAccount'),
-        line: oneLine(describeMessage(t, message, name)),
-      }
-    : { title: t('chat.reply'), line: t('chat.earlierMessage') };
+  const outsider = useStoreSelector(state =>
+    excerpt?.origin ? selectSenderName(state, excerpt.origin, 'fullName') : '',
+  );
+  const { sender, line } = useMessageLine(ifLoaded(original), 'fullName');
+  const words = excerpt ? describeContent(t, excerpt.content) : line;
+  return {
+    title: sender || outsider || t('chat.reply'),
+    line:
+      original === 'deleted'
+        ? t('chat.deletedMessage')
+        : oneLine(words) || t('chat.earlierMessage'),
+    isDeleted: original === 'deleted',
+  };
 }

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Failure } from '../types/failure';
-import type { Message } from '../types/message';
+import type { Message, MessageContent } from '../types/message';
 import { withSpoilersMasked } from '../utils/runs';
-import { formatWait, secondsUntil } from '../utils/time';
+import { formatTimer, formatWait, secondsUntil } from '../utils/time';
 
 export function describeFailure(
   t: TFunction,
@@ -16,12 +16,8 @@ export function describeFailure(
     : t('failure.floodWaitOver');
 }
 
-/** Any message as plain words, for a preview. */
-export function describeMessage(
-  t: TFunction,
-  { content, isOutgoing, senderId, chatId }: Message,
-  senderName = '',
-) {
+/** Content as plain words, for a preview. */
+export function describeContent(t: TFunction, content: MessageContent) {
   switch (content.type) {
     case 'text':
       return withSpoilersMasked(content);
@@ -32,11 +28,22 @@ export function describeMessage(
         .filter(Boolean)
         .join(' · ');
     case 'service':
-      return t(`notice.${content.notice}`, {
-        name: isOutgoing
-          ? t('common.you')
-          : senderName || t('common.deletedAccount'),
-        context: chatId < 0 && senderId === chatId ? 'channel' : undefined,
-      });
+      return '';
   }
+}
+
+/** A service message also needs the names of its people. */
+export function describeMessage(
+  t: TFunction,
+  { content, isOutgoing, senderId, chatId }: Message,
+  names: { sender: string; others?: string },
+) {
+  if (content.type !== 'service') return describeContent(t, content);
+  return t(`notice.${content.notice}`, {
+    name: isOutgoing ? t('common.you') : names.sender,
+    detail: content.seconds
+      ? formatTimer(content.seconds)
+      : (content.detail ?? names.others ?? ''),
+    context: chatId < 0 && senderId === chatId ? 'channel' : undefined,
+  });
 }

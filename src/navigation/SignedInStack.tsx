@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AiSettingsScreen } from '../screens/AiSettingsScreen';
+import { ArchiveScreen } from '../screens/ArchiveScreen';
+import { ChatInfoScreen } from '../screens/ChatInfoScreen';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -17,7 +19,11 @@ export function SignedInStack() {
         name="Chat"
         component={ChatScreen}
         getId={({ params }) => String(params.chatId)}
+        // A swipe to the right replies, so only one from the edge goes back.
+        options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="ChatInfo" component={ChatInfoScreen} />
+      <Stack.Screen name="Archive" component={ArchiveScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
     </Stack.Navigator>

@@ -1,11 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
 import { fetchAnswers, loadAiAccount } from './features/ai/aiEffects';
-import { keepChatListFilled } from './features/chats/chatsEffects';
+import { keepChatListsFilled } from './features/chats/chatsEffects';
 import {
   keepHistoryFilled,
   reportViewedMessages,
 } from './features/history/historyEffects';
+import { keepReferencesLoaded } from './features/references/referencesEffects';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 
@@ -16,8 +17,9 @@ export function createStore(services: Services) {
   for (const register of [
     fetchAnswers,
     loadAiAccount,
-    keepChatListFilled,
+    keepChatListsFilled,
     keepHistoryFilled,
+    keepReferencesLoaded,
     reportViewedMessages,
   ]) {
     register(effects.startListening);

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { ArchiveEntry } from '../components/chatList/ArchiveEntry';
 import { ChatList } from '../components/chatList/ChatList';
 import { ChatListHeader } from '../components/chatList/ChatListHeader';
 import { ConnectionBanner } from '../components/ConnectionBanner';
@@ -6,15 +6,14 @@ import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../types/navigation';
 
 export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
-  const openChat = useCallback(
-    (chatId: number) => navigation.navigate('Chat', { chatId }),
-    [navigation],
-  );
   return (
     <Screen>
       <ChatListHeader onSettings={() => navigation.navigate('Settings')} />
       <ConnectionBanner />
-      <ChatList onOpen={openChat} />
+      <ChatList
+        list="main"
+        above={<ArchiveEntry onPress={() => navigation.navigate('Archive')} />}
+      />
     </Screen>
   );
 }

@@ -1,20 +1,23 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChatFooter } from '../components/chat/ChatFooter';
 import { ChatHeader } from '../components/chat/ChatHeader';
 import { Composer, type ComposerHandle } from '../components/chat/Composer';
-import { History, type HistoryHandle } from '../components/chat/History';
+import { History } from '../components/chat/History';
 import { MessageEditor } from '../components/chat/MessageEditor';
 import { MessageSheet } from '../components/chat/MessageSheet';
+import { PinnedBar } from '../components/chat/PinnedBar';
+import { SearchHeader } from '../components/chat/SearchHeader';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { LinkPrompt } from '../components/LinkPrompt';
 import { useStoreDispatch, useStoreSelector } from '../hooks/store';
-import { useLinks } from '../hooks/useLinks';
+import { useChatLinks } from '../hooks/useChatLinks';
 import { useMessageMenu } from '../hooks/useMessageMenu';
 import { selectWriteBarrier } from '../redux/features/chats/chatsSelectors';
 import { closeChat, openChat } from '../redux/features/history/historyThunks';
 import { themedStyles } from '../theme/useTheme';
+import type { Message } from '../types/message';
 import type { ScreenProps } from '../types/navigation';
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
@@ -22,14 +25,20 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const styles = useStyles();
   const dispatch = useStoreDispatch();
   const { bottom, left, right } = useSafeAreaInsets();
-  const history = useRef<HistoryHandle>(null);
   const composer = useRef<ComposerHandle>(null);
-  const links = useLinks();
+  // Absent while the search is closed.
+  const [firstQuery, setFirstQuery] = useState<string>();
+  const [edited, setEdited] = useState<Message>();
+  const links = useChatLinks(chatId, setFirstQuery);
   const menu = useMessageMenu(chatId);
-  const [editedId, setEditedId] = useState<number>();
   const canCompose = useStoreSelector(
-    state => editedId === undefined && !selectWriteBarrier(state, chatId),
+    state => !edited && !selectWriteBarrier(state, chatId),
   );
+  const reply = useCallback(
+    (id: number, text?: string) => composer.current?.addReply(id, text),
+    [],
+  );
+  const onReply = canCompose ? reply : undefined;
 
   useLayoutEffect(() => {
     dispatch(openChat(chatId));
@@ -43,40 +52,41 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
       keyboardVerticalOffset={-bottom}
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
-      <ChatHeader chatId={chatId} onBack={navigation.goBack} />
+      {firstQuery === undefined ? (
+        <ChatHeader
+          chatId={chatId}
+          onBack={navigation.goBack}
+          onInfo={() => navigation.navigate('ChatInfo', { chatId })}
+          onSearch={() => setFirstQuery('')}
+        />
+      ) : (
+        <SearchHeader
+          key={firstQuery}
+          chatId={chatId}
+          firstQuery={firstQuery}
+          onClose={() => setFirstQuery(undefined)}
+        />
+      )}
       <ConnectionBanner />
+      {firstQuery === undefined && <PinnedBar chatId={chatId} />}
       <History
-        ref={history}
         chatId={chatId}
         onMenu={menu.open}
         onLink={links.follow}
+        onReply={onReply}
       />
-      <View style={[styles.footer, { paddingBottom: bottom }]}>
-        {editedId === undefined ? (
-          <Composer
-            ref={composer}
-            chatId={chatId}
-            onSend={() => history.current?.goToLatest()}
-          />
+      <ChatFooter>
+        {edited ? (
+          <MessageEditor message={edited} onDone={() => setEdited(undefined)} />
         ) : (
-          <MessageEditor
-            key={editedId}
-            chatId={chatId}
-            id={editedId}
-            onDone={() => setEditedId(undefined)}
-          />
+          <Composer ref={composer} chatId={chatId} onLink={links.follow} />
         )}
-      </View>
+      </ChatFooter>
       <MessageSheet
-        // Goes at once for an edit: while it fades, nothing behind it can take the focus.
-        key={editedId}
         menu={menu}
-        onEdit={setEditedId}
-        onReply={
-          canCompose
-            ? (id, text) => composer.current?.addReply(id, text)
-            : undefined
-        }
+        // A second edit would drop the first one's changes.
+        onEdit={edited ? undefined : setEdited}
+        onReply={onReply}
         onAiSettings={() => navigation.navigate('AiSettings')}
       />
       <LinkPrompt links={links} />
@@ -86,5 +96,4 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
 
 const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: { backgroundColor: colors.surface },
 }));

@@ -47,7 +47,7 @@ export const radius = {
 
 export const gutter = { signIn: 24, list: 20, settings: 16, chat: 12 };
 
-export const opacity = { pressed: 0.7, busy: 0.65 };
+export const opacity = { pressed: 0.7, busy: 0.65, disabled: 0.4 };
 
 export const motion = { inMs: 200, outMs: 160 };
 

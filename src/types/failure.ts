@@ -16,6 +16,14 @@ export type FailureReason =
   | 'blocked'
   | 'writeForbidden'
   | 'notEditable'
+  | 'notForwardable'
+  | 'messageGone'
+  | 'reactionRefused'
+  | 'tooManyPins'
+  | 'noSuchUser'
+  | 'membersHidden'
+  | 'botSilent'
+  | 'unsupportedButton'
   | 'unknown';
 
 export interface Failure {

@@ -1,5 +1,6 @@
+import type { BotButton, BotKeyboard } from './bot';
 import type { Failure } from './failure';
-import type { FormattedText } from './text';
+import type { FormattedText, TextFormat } from './text';
 
 export type AttachmentKind =
   | 'photo'
@@ -18,19 +19,77 @@ export type AttachmentKind =
 export type ServiceNotice =
   | 'created'
   | 'renamed'
+  | 'photoChanged'
+  | 'photoRemoved'
+  | 'restyled'
+  | 'upgraded'
+  | 'ownerChanged'
   | 'joined'
   | 'added'
   | 'left'
   | 'removed'
   | 'pinned'
-  | 'registered';
+  | 'registered'
+  | 'screenshot'
+  | 'timerSet'
+  | 'timerOff'
+  | 'expired'
+  | 'videoChatPlanned'
+  | 'videoChatStarted'
+  | 'videoChatEnded'
+  | 'videoChatInvited'
+  | 'topicCreated'
+  | 'topicChanged'
+  | 'pollChanged'
+  | 'checklistChanged'
+  | 'boosted'
+  | 'gift'
+  | 'giveawayStarted'
+  | 'giveawayEnded'
+  | 'paid'
+  | 'refunded'
+  | 'scored'
+  | 'sharedWithBot'
+  | 'botAllowed'
+  | 'custom';
+
+export interface ServiceContent {
+  type: 'service';
+  notice: ServiceNotice;
+  /** The people it was done to. */
+  userIds?: number[];
+  /** A title, or the server's own words. */
+  detail?: string;
+  seconds?: number;
+}
+
+export interface LinkPreview {
+  link: TextFormat;
+  site: string;
+  title: string;
+  summary: string;
+}
 
 export type MessageContent =
-  | ({ type: 'text' } & FormattedText)
+  | ({ type: 'text'; preview?: LinkPreview } & FormattedText)
   /** Content that Linnet names but does not draw. `text` is its caption. */
-  | ({ type: 'attachment'; kind: AttachmentKind } & FormattedText)
-  | { type: 'service'; notice: ServiceNotice }
+  | ({
+      type: 'attachment';
+      kind: AttachmentKind;
+      takesCaption: boolean;
+    } & FormattedText)
+  | ServiceContent
   | { type: 'restricted'; reason: string };
+
+/** A sender's id, or the name of someone who hides their account. */
+export type Origin = number | string;
+
+export interface Reaction {
+  /** Absent for custom and paid reactions, which are counted together. */
+  emoji?: string;
+  count: number;
+  isChosen: boolean;
+}
 
 export interface Message {
   /** Unique and ascending within a chat. Changes when a send ends. */
@@ -45,9 +104,16 @@ export interface Message {
   /** Its sender or chat forbids saving it. */
   isProtected: boolean;
   selfDestructs: boolean;
+  isPinned: boolean;
   content: MessageContent;
   /** The message of this chat that it answers. */
   replyToId?: number;
+  /** The part that it quotes. With an origin, that is from another chat. */
+  excerpt?: { content: MessageContent; origin?: Origin };
+  forwardedFrom?: Origin;
+  reactions?: Reaction[];
+  buttons?: BotButton[][];
+  keyboard?: BotKeyboard;
   sendState: 'pending' | 'sent' | 'failed';
   sendFailure?: Failure & { canRetry: boolean };
 }
@@ -58,6 +124,9 @@ export interface MessageRef {
 }
 
 export interface MessageAbilities {
+  canReply: boolean;
+  canForward: boolean;
+  canPin: boolean;
   canEdit: boolean;
   canCopy: boolean;
   canDeleteForMe: boolean;
@@ -71,7 +140,35 @@ export interface IdRange {
 
 export interface HistoryRequest {
   chatId: number;
-  direction: 'older' | 'newer';
+  direction: 'older' | 'newer' | 'around';
   /** The message to page away from. Without one, the latest messages come. */
   anchorId?: number;
+  /** Settles for what is on the device. */
+  isLocal?: boolean;
+}
+
+export interface SearchRequest {
+  chatId: number;
+  query: string;
+  cursor?: string;
+}
+
+export interface SearchPage {
+  /** Newest first. */
+  ids: number[];
+  /** An estimate, or -1. */
+  total: number;
+  /** Absent on the last page. */
+  nextCursor?: string;
+}
+
+/** Who learns of a pin. */
+export type PinReach = 'me' | 'everyone' | 'everyoneQuietly';
+
+export interface Destination {
+  /** A jump of the kind 'unread' names the last message read, and leads to the next. */
+  kind: 'message' | 'unread' | 'return' | 'latest';
+  id: number;
+  isFromQuote?: boolean;
+  isFromOlder?: boolean;
 }

@@ -4,7 +4,9 @@ export type SignedOutRoutes = { StartUp: undefined; SignIn: undefined };
 
 export type SignedInRoutes = {
   ChatList: undefined;
+  Archive: undefined;
   Chat: { chatId: number };
+  ChatInfo: { chatId: number };
   Settings: undefined;
   AiSettings: undefined;
 };

@@ -24,3 +24,29 @@ export const withSpoilersMasked = (source: FormattedText) =>
 export const isSameText = (a: FormattedText, b?: FormattedText) =>
   a === b ||
   (a.text === b?.text && JSON.stringify(a.runs) === JSON.stringify(b.runs));
+
+export interface TextBlock {
+  kind: 'prose' | 'quote' | 'code';
+  runs: TextRun[];
+}
+
+function blockKindOf({ format }: TextRun): TextBlock['kind'] {
+  if (format?.isQuote) return 'quote';
+  return format?.isCodeBlock ? 'code' : 'prose';
+}
+
+/** Each block starts its own line, so the line break on either side of one is dropped. */
+export function toBlocks(runs: TextRun[]) {
+  const kinds = runs.map(blockKindOf);
+  const blocks: TextBlock[] = [];
+  runs.forEach(({ text, format }, index) => {
+    const kind = kinds[index];
+    if (kind !== kinds[index - 1]) {
+      blocks.push({ kind, runs: [] });
+      if (index > 0) text = text.replace(/^\n/, '');
+    }
+    if (kind !== (kinds.at(index + 1) ?? kind)) text = text.replace(/\n$/, '');
+    if (text) blocks[blocks.length - 1].runs.push({ text, format });
+  });
+  return blocks.filter(block => block.runs.length > 0);
+}

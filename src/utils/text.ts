@@ -18,3 +18,13 @@ export function cutText(text: string, limit: number) {
   }
   return text.slice(0, end);
 }
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** By its first letter, as Unicode decides a paragraph's direction. */
+export const isRightToLeft = (text: string) =>
+  RIGHT_TO_LEFT.test(/\p{L}/u.exec(text)?.[0] ?? '');
+
+/** Telegram's ❤ and its like lack the mark that stops phones drawing them as black type. */
+export const inColour = (emoji: string) =>
+  emoji.replace(/[\u2600-\u27bf](?!\ufe0f)/g, '$&\ufe0f');

@@ -30,5 +30,12 @@ export function formatWait(seconds: number) {
   });
 }
 
+const DAY_SECONDS = 86_400;
+
+export const formatTimer = (seconds: number) =>
+  seconds % DAY_SECONDS
+    ? formatWait(seconds)
+    : formatDuration({ days: seconds / DAY_SECONDS });
+
 export const secondsUntil = (time: number) =>
   Math.max(0, Math.ceil((time - Date.now()) / 1000));

@@ -15,7 +15,7 @@ import {
   fetchAbilities,
   retrySend,
   saveDraft,
-  sendText,
+  sendDraft,
 } from '../../src/redux/features/history/messageThunks';
 import { range } from '../support/factories';
 import { eventually } from '../support/eventually';
@@ -26,7 +26,7 @@ const network = withRealNetwork();
 
 async function enter(user) {
   const app = await network.signIn(user);
-  const [chatId] = app.state().chats.listed;
+  const [chatId] = app.state().chats.main.ids;
   app.dispatch(openChat(chatId));
   return {
     ...app,
@@ -62,7 +62,7 @@ test.each(['private', 'group', 'supergroup', 'channel'])(
   async kind => {
     const { ann, ben } = await conversation(kind);
     const text = 'héllo "_": 🎉 <b>';
-    await ann.dispatch(sendText(ann.chatId, text));
+    await ann.dispatch(sendDraft(ann.chatId, { text }));
     const mine = await ann.expectLast({
       content: { text },
       sendState: 'sent',
@@ -157,7 +157,7 @@ test('R8, R9: a long history pages to its start and back with nothing missed or 
     return [...seen];
   }
   expect(await readToEnd(0, 'hasOlder')).toHaveLength(500);
-  await ann.dispatch(sendText(ann.chatId, '501'));
+  await ann.dispatch(sendDraft(ann.chatId, { text: '501' }));
   await eventually(() =>
     expect(selectChat(ben.state(), ben.chatId).unreadCount).toBe(1),
   );
@@ -179,12 +179,12 @@ test('the chat list pages in the network’s order, pinned first', async () => {
     });
   }
   const app = await network.signIn(user);
-  expect(app.state().chats.listed.length).toBeLessThan(130);
+  expect(app.state().chats.main.ids.length).toBeLessThan(130);
   await eventually(() => {
-    app.dispatch(moreChatsWanted());
-    expect(app.state().chats.paging.status).toBe('complete');
+    app.dispatch(moreChatsWanted('main'));
+    expect(app.state().chats.main.paging.status).toBe('complete');
   });
-  expect(app.state().chats.listed).toEqual([
+  expect(app.state().chats.main.ids).toEqual([
     friends.at(-1),
     ...friends.slice(0, -1),
   ]);
@@ -194,7 +194,7 @@ test('messages sent quickly on a slow link arrive once each, in order', async ()
   const { ann, ben } = await conversation();
   const texts = range(1, 12).map(String);
   await network.server.setLatency(60);
-  for (const text of texts) ann.dispatch(sendText(ann.chatId, text));
+  for (const text of texts) ann.dispatch(sendDraft(ann.chatId, { text }));
   await ann.expectLast({ sendState: 'pending' });
   await ben.expectTexts(['first', ...texts]);
   await ann.expectTexts(['first', ...texts]);
@@ -204,7 +204,7 @@ test('messages sent quickly on a slow link arrive once each, in order', async ()
 test('a message and a draft written in an outage survive a restart', async () => {
   const { ann, ben } = await conversation();
   await network.server.setOutage(true);
-  await ann.dispatch(sendText(ann.chatId, 'while down'));
+  await ann.dispatch(sendDraft(ann.chatId, { text: 'while down' }));
   await ann.expectLast({ sendState: 'pending' });
   ann.dispatch(saveDraft(ann.chatId, { text: 'unfinished' }));
   await eventually(() =>
@@ -213,7 +213,7 @@ test('a message and a draft written in an outage survive a restart', async () =>
 
   const restarted = network.launch(ann);
   await restarted.expectStep({ name: 'ready' });
-  restarted.dispatch(moreChatsWanted());
+  restarted.dispatch(moreChatsWanted('main'));
   await eventually(() =>
     expect(selectChat(restarted.state(), ann.chatId).draft.text).toBe(
       'unfinished',
@@ -236,7 +236,7 @@ test.each([
       code,
       text,
     });
-    await ann.dispatch(sendText(ann.chatId, 'keep me'));
+    await ann.dispatch(sendDraft(ann.chatId, { text: 'keep me' }));
     await ann.expectLast({ sendState: 'failed', sendFailure });
     await ann.expectTexts(['first', 'keep me']);
   },
@@ -250,7 +250,7 @@ test('a retried message replaces its failed bubble and arrives once', async () =
     code: 429,
     text: 'Too Many Requests: retry after 1',
   });
-  await ann.dispatch(sendText(ann.chatId, 'again'));
+  await ann.dispatch(sendDraft(ann.chatId, { text: 'again' }));
   const failed = await ann.expectLast({ sendState: 'failed' });
   await eventually(() =>
     expect(Date.now()).toBeGreaterThan(failed.sendFailure.retryAt),
@@ -262,9 +262,12 @@ test('a retried message replaces its failed bubble and arrives once', async () =
 
 test('R16: a send that TDLib refuses at once reports why and makes no bubble', async () => {
   const { ben } = await conversation('channel');
-  expect(await ben.dispatch(sendText(ben.chatId, 'may I?'))).toEqual({
-    reason: 'writeForbidden',
-  });
+  expect(await ben.dispatch(sendDraft(ben.chatId, { text: 'may I?' }))).toEqual(
+    {
+      failure: { reason: 'writeForbidden' },
+      unsent: { text: 'may I?', marks: [] },
+    },
+  );
   await ben.expectTexts(['first']);
 });
 
@@ -274,7 +277,7 @@ test('a draft keeps its reply, with or without text, until that is cancelled', a
   const stored = () => selectChat(ben.state(), ben.chatId).draft;
   for (const text of ['gladly', '']) {
     ben.dispatch(saveDraft(ben.chatId, { text, replyToId }));
-    await eventually(() => expect(stored()).toEqual({ text, replyToId }));
+    await eventually(() => expect(stored()).toMatchObject({ text, replyToId }));
   }
   ben.dispatch(saveDraft(ben.chatId, { text: '' }));
   await eventually(() => expect(stored()).toBeUndefined());

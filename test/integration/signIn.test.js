@@ -146,7 +146,7 @@ test.each([
     await keyless.expectStep(stopped);
     keyless.dispatch(startNetwork({ isAfresh: true }));
     await network.signIn(user, keyless);
-    expect(keyless.state().chats.listed).toHaveLength(1);
+    expect(keyless.state().chats.main.ids).toHaveLength(1);
   },
 );
 
@@ -172,7 +172,7 @@ test.each([
     expect((await network.server.account(user.phone)).devices).toBe(0);
 
     await network.signIn(user, app);
-    expect(app.state().chats.listed).toHaveLength(1);
+    expect(app.state().chats.main.ids).toHaveLength(1);
   },
 );
 
@@ -198,5 +198,5 @@ test('erasing an account whose sign-out is waiting shows no error', async () => 
   await app.expectStep({ name: 'signingOut' });
   app.dispatch(eraseLocally());
   await app.expectStep({ name: 'phone' });
-  expect(app.state().toasts).toEqual([]);
+  expect(app.state().toasts.shown).toEqual([]);
 });

@@ -3,7 +3,7 @@ import {
   startNetwork,
 } from '../../src/redux/features/auth/authThunks';
 import { selectChat } from '../../src/redux/features/chats/chatsSelectors';
-import { sendText } from '../../src/redux/features/history/messageThunks';
+import { sendDraft } from '../../src/redux/features/history/messageThunks';
 import { nativeTransport } from '../../src/services/network/nativeTransport';
 import { eventually } from '../support/eventually';
 import { withNativeModule } from '../support/nativeModule';
@@ -30,9 +30,9 @@ test('the adapter signs in and exchanges messages through the C++ module', async
       ),
     );
 
-  await phone.dispatch(sendText(ben.id, 'Grüße 🐦'));
+  await phone.dispatch(sendDraft(ben.id, { text: 'Grüße 🐦' }));
   await expectLatest(other, ann.id, 'Grüße 🐦');
-  await other.dispatch(sendText(ann.id, 'مرحبا'));
+  await other.dispatch(sendDraft(ann.id, { text: 'مرحبا' }));
   await expectLatest(phone, ben.id, 'مرحبا');
 });
 

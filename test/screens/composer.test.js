@@ -88,13 +88,56 @@ test.each([
 test('blank text cannot be sent, and text over the limit is kept', async () => {
   await app.type('Message', ' \n ');
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  await app.type('Message', '🎉'.repeat(4098));
+  await app.type('Message', '🎉'.repeat(100_002));
   await app.press('Send');
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'Too long for one message by 2 characters.',
+    'Too long by 2 characters.',
   );
-  expect(composer()).toHaveDisplayValue('🎉'.repeat(4098));
+  expect(composer().props.value).toHaveLength(200_004);
   expect(app.requests('sendMessage')).toEqual([]);
+});
+
+test('when a part of a long text is refused, it comes back with all that follows', async () => {
+  const [first, ...rest] = ['a', 'b', 'c'].map(
+    letter => `${letter.repeat(3000)} `,
+  );
+  await app.type('Message', first + rest.join(''));
+  await app.press('Send');
+  await app.answer('sendMessage', message(101));
+  await app.answer('sendMessage', refusal);
+  expect(composer().props.value).toBe(rest.join(''));
+  expect(app.requests('sendMessage')).toHaveLength(2);
+});
+
+test('another device’s draft fills an empty composer, also after a send, but never a used one', async () => {
+  await app.feed(draftUpdate(FRIEND, 'from the laptop'));
+  expect(composer()).toHaveDisplayValue('from the laptop');
+  await app.type('Message', 'mine');
+  await app.wait(1000);
+  await app.feed(
+    draftUpdate(FRIEND, 'mine'),
+    app.replyTo('setChatDraftMessage', td('ok')),
+  );
+  await app.feed(draftUpdate(FRIEND, 'theirs'));
+  expect(composer()).toHaveDisplayValue('mine');
+
+  await app.press('Send');
+  expect(composer()).toHaveDisplayValue('');
+  await app.feed(
+    draftUpdate(FRIEND, ''),
+    app.replyTo('sendMessage', message(101)),
+  );
+  await app.feed(draftUpdate(FRIEND, 'the laptop again'));
+  expect(composer()).toHaveDisplayValue('the laptop again');
+});
+
+test('typing is reported once in four seconds, and not after it stops', async () => {
+  for (const text of ['a', 'ab', 'abc', 'abcd']) {
+    await app.type('Message', text);
+    await app.wait(1500);
+  }
+  await app.wait(10_000);
+  expect(app.requests('sendChatAction')).toHaveLength(2);
 });
 
 test('a refused edit keeps the new text', async () => {

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { formatted } from '../support/factories';
 import { renderChat, saying } from '../support/renderApp';
 import { td } from '../support/schema';
 
@@ -37,4 +38,50 @@ test('only web, mail and phone links can be tapped', async () => {
     ]),
   );
   expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('quotations and code stand apart, and each block runs in its own direction', async () => {
+  await renderChat(
+    saying([
+      'She wrote:\n',
+      ['“שלום!”', 'BlockQuote'],
+      '\n',
+      ['a\n  b', 'Pre'],
+      '\nThat is all',
+    ]),
+  );
+  const block = text => screen.getByText(text, { normalizer: String });
+  expect(block('“שלום!”').parent).toHaveStyle({ textAlign: 'right' });
+  expect(block('She wrote:')).not.toHaveStyle({ textAlign: 'right' });
+  expect(block('a\n  b')).toHaveStyle({ fontFamily: 'Menlo' });
+  expect(block('That is all')).toBeOnTheScreen();
+});
+
+test('a quote from another chat shows its own words and author, with spoilers hidden', async () => {
+  const reply_to = td('messageReplyToMessage', {
+    origin: td('messageOriginHiddenUser', { sender_name: 'Kit' }),
+    quote: td('textQuote', { text: formatted('it was ', ['him', 'Spoiler']) }),
+  });
+  await renderChat(saying(['no!'], { reply_to }));
+  expect(
+    screen.getByRole('button', { name: 'Kit it was ••• no!' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('a bot’s button cannot open another kind of link either', async () => {
+  const button = td('inlineKeyboardButton', {
+    text: 'Go',
+    type: td('inlineKeyboardButtonTypeUrl', { url: 'intent://scan' }),
+  });
+  const app = await renderChat(
+    saying(['hi'], {
+      reply_markup: td('replyMarkupInlineKeyboard', { rows: [[button]] }),
+    }),
+  );
+  await app.press('Go');
+  expect(
+    screen.getByText('This button needs another Telegram app.'),
+  ).toBeOnTheScreen();
+  expect(app.device.opened).toEqual([]);
 });

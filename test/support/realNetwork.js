@@ -75,9 +75,9 @@ export function withRealNetwork() {
       await app.submit({ to: 'phone', phone: user.phone });
       await network.enterCode(app, user);
       await app.expectStep({ name: 'ready' });
-      app.dispatch(moreChatsWanted());
+      app.dispatch(moreChatsWanted('main'));
       await eventually(() =>
-        expect(app.state().chats.paging.status).not.toBe('loading'),
+        expect(app.state().chats.main.paging.status).not.toBe('loading'),
       );
       return app;
     },

@@ -6,6 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 
 // The preset's views lack this method of real ones. Nothing has a size here.

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   selectChat,
+  selectIsMuted,
   selectWriteBarrier,
 } from '../../src/redux/features/chats/chatsSelectors';
 import { moreChatsWanted } from '../../src/redux/features/chats/chatsSlice';
@@ -24,7 +25,7 @@ const lastMessage = (chat_id, order, last_message) =>
   });
 
 let app;
-const listed = () => app.state().chats.listed;
+const listed = () => app.state().chats.main.ids;
 beforeEach(() => {
   app = startScriptedApp();
 });
@@ -54,12 +55,44 @@ test('R6: a draft or a last message moves a chat, and order 0 removes it', async
   expect(listed()).toEqual([1]);
 });
 
-test('a position in another list changes nothing here', async () => {
+const inArchive = { list: td('chatListArchive') };
+const archiving = [moved(1, '0'), moved(1, '10', inArchive)];
+
+test.each([
+  ['first', archiving],
+  ['last', archiving.toReversed()],
+])('a chat is archived when it leaves the main list %s', async (_, updates) => {
+  await app.feed(newChat(1, '10'), ...updates);
+  expect([listed(), app.state().chats.archive.ids]).toEqual([[], [1]]);
+});
+
+test('a position in a folder changes neither list', async () => {
   await app.feed(
     newChat(1, '10'),
-    moved(1, '0', { list: td('chatListArchive') }),
+    moved(1, '0', { list: td('chatListFolder') }),
   );
   expect(listed()).toEqual([1]);
+});
+
+test('R28: a chat follows the default for its kind unless it has its own setting', async () => {
+  const group = (id, use_default_mute_for) =>
+    newChat(id, '1', {
+      type: td('chatTypeBasicGroup'),
+      notification_settings: td('chatNotificationSettings', {
+        use_default_mute_for,
+      }),
+    });
+  const muteGroupsFor = mute_for =>
+    td('updateScopeNotificationSettings', {
+      scope: td('notificationSettingsScopeGroupChats'),
+      notification_settings: td('scopeNotificationSettings', { mute_for }),
+    });
+  const muted = () =>
+    [-1, -2].map(id => selectIsMuted(app.state(), selectChat(app.state(), id)));
+  await app.feed(muteGroupsFor(1000), group(-1, true), group(-2, false));
+  expect(muted()).toEqual([true, false]);
+  await app.feed(muteGroupsFor(0));
+  expect(muted()).toEqual([false, false]);
 });
 
 test('a last message that is withdrawn leaves no text behind', async () => {
@@ -104,14 +137,14 @@ test('a batch is one commit, applied in order', async () => {
 });
 
 test('a short page of chats is followed by another, and a failure waits for a retry', async () => {
-  app.dispatch(moreChatsWanted());
+  app.dispatch(moreChatsWanted('main'));
   await app.answer('loadChats', td('ok'));
   await app.answer('loadChats', td('error', { code: 500, message: 'DISK' }));
-  expect(app.state().chats.paging.failure.detail).toBe('DISK');
+  expect(app.state().chats.main.paging.failure.detail).toBe('DISK');
   expect(app.requests('loadChats')).toHaveLength(2);
-  app.dispatch(moreChatsWanted());
+  app.dispatch(moreChatsWanted('main'));
   await app.answer('loadChats', td('error', { code: 404 }));
-  expect(app.state().chats.paging).toEqual({ status: 'complete' });
+  expect(app.state().chats.main.paging).toEqual({ status: 'complete' });
 });
 
 test.each([

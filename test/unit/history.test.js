@@ -5,11 +5,13 @@ import {
 } from '../../src/redux/features/history/historySelectors';
 import {
   closeChat,
+  jumpTo,
   openChat,
   reportVisible,
-  retryHistory,
+  returnTo,
 } from '../../src/redux/features/history/historyThunks';
-import { sendText } from '../../src/redux/features/history/messageThunks';
+import { historyRetried } from '../../src/redux/features/history/historySlice';
+import { sendDraft } from '../../src/redux/features/history/messageThunks';
 import {
   FRIEND,
   message,
@@ -79,7 +81,7 @@ test('R9: a short page is not the end; an empty one is', async () => {
   expect(window()).toMatchObject({
     ids: range(1, 80),
     hasOlder: false,
-    isLoading: false,
+    pending: undefined,
   });
 });
 
@@ -117,7 +119,7 @@ describe('R14: one send is one bubble', () => {
 
   test('when the reply is handled last', async () => {
     await app.answer('getChatHistory', page(10, 10));
-    app.dispatch(sendText(FRIEND, 'hi'));
+    app.dispatch(sendDraft(FRIEND, { text: 'hi' }));
     await app.feed(arrival(11, pending), success);
     await app.answer('sendMessage', message(11, pending));
     expect(ids()).toEqual([10, 12]);
@@ -174,7 +176,7 @@ test('a failed page is asked for again only on request', async () => {
   );
   expect(window().failure.detail).toBe('Chat not found');
   expect(app.requests('getChatHistory')).toHaveLength(1);
-  app.dispatch(retryHistory(FRIEND));
+  app.dispatch(historyRetried({ chatId: FRIEND }));
   await app.answer('getChatHistory', page(1, 2));
   expect(ids()).toEqual([1, 2]);
 });
@@ -184,4 +186,97 @@ test('a page for a chat that has closed is dropped', async () => {
   await app.answer('getChatHistory', page(1, 2));
   expect(app.state().history).toEqual({});
   expect(app.requests('closeChat')).toHaveLength(1);
+});
+
+describe('a jump', () => {
+  const jump = (id, options) =>
+    app.dispatch(jumpTo({ chatId: FRIEND, id }, options));
+  beforeEach(async () => {
+    await app.answer('getChatHistory', page(961, 1000));
+    await lookAt(1000);
+  });
+
+  test('to a deleted message leaves the reader where they were, and says so', async () => {
+    jump(100);
+    await app.answer(
+      'getChatHistory',
+      td('messages', { messages: [message(101), message(99)] }),
+    );
+    expect(window()).toMatchObject({
+      ids: range(961, 1000),
+      trail: [],
+      seeking: undefined,
+    });
+    expect(app.state().toasts.shown).toMatchObject([
+      { failure: { reason: 'messageGone' } },
+    ]);
+  });
+
+  test('gives way to a later one', async () => {
+    jump(100);
+    jump(500);
+    await app.answer('getChatHistory', page(75, 124));
+    expect(ids()).toEqual(range(961, 1000));
+    await app.answer('getChatHistory', page(475, 524));
+    expect(window().destination.id).toBe(500);
+    expect(app.state().toasts.shown).toEqual([]);
+  });
+
+  test('can be retraced quote by quote, while search results share one way back', async () => {
+    for (const [id, isFromQuote] of [
+      [998, false],
+      [996, false],
+      [994, true],
+    ]) {
+      await jump(id, { isFromQuote });
+      await lookAt(id);
+    }
+    expect(window().trail).toEqual([1000, 996]);
+    await app.dispatch(returnTo({ chatId: FRIEND, id: 996 }));
+    await lookAt(996);
+    expect(window().trail).toEqual([1000]);
+    await lookAt(1000);
+    expect(window().trail).toEqual([]);
+  });
+
+  test('without a connection, first asks for what is on the device', async () => {
+    await app.feed(
+      td('updateConnectionState', {
+        state: td('connectionStateWaitingForNetwork'),
+      }),
+    );
+    jump(100);
+    await app.answer('getChatHistory', page(98, 100));
+    expect(app.requests('getChatHistory')[1]).toMatchObject({
+      from_message_id: 100,
+      offset: -25,
+      limit: 50,
+      only_local: true,
+    });
+    expect(window().destination.id).toBe(100);
+  });
+});
+
+test('the originals of a page’s quotes are fetched together, once, and dropped with their quotes', async () => {
+  const answering = (id, message_id) =>
+    message(id, {
+      reply_to: td('messageReplyToMessage', { chat_id: FRIEND, message_id }),
+    });
+  await app.answer(
+    'getChatHistory',
+    td('messages', {
+      messages: [answering(93, 91), answering(92, 2), answering(91, 1)],
+    }),
+  );
+  await app.answer(
+    'getMessages',
+    td('messages', { messages: [message(1), null] }),
+  );
+  expect(app.requests('getMessages')).toMatchObject([{ message_ids: [1, 2] }]);
+  expect(app.state().references[FRIEND].byId).toMatchObject({
+    1: { id: 1 },
+    2: 'deleted',
+  });
+  await app.feed(deletion([91, 92]));
+  expect(app.state().references[FRIEND].byId).toEqual({ 91: 'deleted' });
 });

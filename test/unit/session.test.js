@@ -1,5 +1,5 @@
 import { startNetwork } from '../../src/redux/features/auth/authThunks';
-import { sendText } from '../../src/redux/features/history/messageThunks';
+import { sendDraft } from '../../src/redux/features/history/messageThunks';
 import { FRIEND, authState } from '../support/factories';
 import { membersOf, td } from '../support/schema';
 import { startScriptedApp, startSignedIn } from '../support/scriptedApp';
@@ -85,9 +85,9 @@ test('a client that closes without signing out is reopened with the same key', a
 
 test('losing TDLib fails what was waiting and offers a fresh start', async () => {
   const app = await startSignedIn();
-  const sending = app.dispatch(sendText(FRIEND, 'hi'));
+  const sending = app.dispatch(sendDraft(FRIEND, { text: 'hi' }));
   app.listeners[0].onLost();
-  expect(await sending).toEqual({ reason: 'libraryStopped' });
+  expect((await sending).failure).toEqual({ reason: 'libraryStopped' });
   expect(app.state().auth.step.name).toBe('stopped');
   app.dispatch(startNetwork());
   await app.feed(authState('Ready'));
@@ -98,5 +98,5 @@ test('no update in the schema disturbs a signed-in account', async () => {
   const app = await startSignedIn();
   await app.feed(...membersOf('Update').map(name => td(name)));
   expect(app.state().auth.step.name).toBe('ready');
-  expect(app.state().chats.listed).toContain(FRIEND);
+  expect(app.state().chats.main.ids).toContain(FRIEND);
 });

@@ -49,11 +49,13 @@ test('a preview is one line and ends on a whole emoji', () => {
   expect(oneLine(`a${'🎉'.repeat(300)}`)).toBe(`a${'🎉'.repeat(199)}`);
 });
 
-test.each(['$t(appName)', '{{name}}', '$&', '<b>x</b>'])(
+test.each(['$t(appName)', '{{name}}', '{{detail}}', '$&', '<b>x</b>'])(
   'the name %s stays text',
   name => {
-    const message = { content: { type: 'service', notice: 'joined' } };
-    expect(describeMessage(i18n.t, message, name)).toBe(`${name} joined`);
+    const message = { content: { type: 'service', notice: 'added' } };
+    expect(
+      describeMessage(i18n.t, message, { sender: name, others: 'Jo' }),
+    ).toBe(`${name} added Jo`);
   },
 );
 

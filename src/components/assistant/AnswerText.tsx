@@ -37,6 +37,7 @@ export function AnswerText({ output }: { output: AiOutput }) {
         runs={output.runs}
         style={styles.text}
         accent={colors.accent}
+        inset={colors.surface}
         onLink={links.follow}
       />
       <LinkPrompt links={links} />

@@ -1,94 +1,111 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-import { describeMessage } from '../../i18n/describe';
+import { Text } from 'react-native';
+import { useStoreSelector } from '../../hooks/store';
+import { describeContent } from '../../i18n/describe';
+import { selectSenderName } from '../../redux/features/peers/peersSelectors';
 import { radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
-import type { AttachmentKind, Message } from '../../types/message';
-import type { TextFormat } from '../../types/text';
-import * as icons from '../icons';
-import { RichText } from '../RichText';
+import type { Message, Origin } from '../../types/message';
+import type { FormattedText, TextFormat } from '../../types/text';
+import { withMatches } from '../../utils/highlight';
+import { runsOf } from '../../utils/runs';
+import { RichText, directionOf } from '../RichText';
 import { Touchable } from '../Touchable';
+import { AttachmentName } from './AttachmentName';
+import { InsetCard } from './InsetCard';
 import { ReplyQuote } from './ReplyQuote';
-
-const GLYPHS: Record<AttachmentKind, icons.Icon> = {
-  photo: icons.Picture,
-  video: icons.Film,
-  gif: icons.Film,
-  document: icons.FileText,
-  audio: icons.Music,
-  voice: icons.Mic,
-  sticker: icons.Sticker,
-  poll: icons.ChartBar,
-  location: icons.MapPin,
-  contact: icons.UserRound,
-  call: icons.Phone,
-  unknown: icons.CircleQuestionMark,
-};
 
 /** Brings a one-line bubble up to the size of a thumb. */
 const HIT_SLOP = 4;
 
-function Fallback({
-  kind,
-  isOutgoing,
-}: {
-  kind: AttachmentKind;
-  isOutgoing: boolean;
-}) {
+function ForwardedFrom({ origin, color }: { origin: Origin; color: string }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const color = isOutgoing ? colors.onBubbleOut : colors.onBubbleIn;
-  const Glyph = GLYPHS[kind];
+  const name = useStoreSelector(state =>
+    selectSenderName(state, origin, 'fullName'),
+  );
   return (
-    <View style={styles.fallback}>
-      <Glyph size={24} strokeWidth={1.75} color={color} />
-      <View style={styles.fallbackWords}>
-        <Text style={[type.name, { color }]}>{t(`attachment.${kind}`)}</Text>
-        <Text style={[type.caption, { color }]}>{t('chat.cannotShow')}</Text>
-      </View>
-    </View>
+    <Text numberOfLines={2} style={[useStyles().forwarded, { color }]}>
+      {t('chat.forwardedFrom', { name: name || t('common.deletedAccount') })}
+    </Text>
   );
 }
 
 interface Props {
   message: Message;
+  /** The search that found this message. */
+  query?: string;
+  isCurrentMatch?: boolean;
   onMenu(): void;
   onLink(link: TextFormat): void;
+  onQuote?(): void;
 }
 
-export function Bubble({ message, onMenu, onLink }: Props) {
+export function Bubble({
+  message,
+  query,
+  isCurrentMatch,
+  onMenu,
+  onLink,
+  onQuote,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { chatId, content, isOutgoing, replyToId } = message;
-  const { text, runs } =
-    'text' in content ? content : { text: describeMessage(t, message) };
+  const { content, isOutgoing, forwardedFrom } = message;
+  const words: FormattedText =
+    'text' in content ? content : { text: describeContent(t, content) };
+  const runs = query ? withMatches(runsOf(words), query) : words.runs;
+  const preview = content.type === 'text' ? content.preview : undefined;
   const textStyle = isOutgoing ? styles.outgoingText : styles.incomingText;
+  const accent = isOutgoing ? colors.onBubbleOut : colors.accent;
   return (
     <Touchable
       accessibilityHint={t('menu.hint')}
+      // A screen reader takes the bubble as one thing, and cannot tap the quote inside it.
+      accessibilityActions={
+        onQuote && [{ name: 'quote', label: t('chat.showOriginal') }]
+      }
+      onAccessibilityAction={onQuote}
       hitSlop={HIT_SLOP}
       onPress={onMenu}
       onLongPress={onMenu}
       style={isOutgoing ? styles.outgoing : styles.incoming}
     >
-      {replyToId !== undefined && (
-        <ReplyQuote chatId={chatId} id={replyToId} isOutgoing={isOutgoing} />
+      {forwardedFrom !== undefined && (
+        <ForwardedFrom origin={forwardedFrom} color={accent} />
+      )}
+      {(onQuote || message.excerpt) && (
+        <ReplyQuote message={message} onPress={onQuote} onLongPress={onMenu} />
       )}
       {content.type === 'attachment' && (
-        <Fallback kind={content.kind} isOutgoing={isOutgoing} />
+        <AttachmentName kind={content.kind} color={textStyle.color} />
       )}
       {runs ? (
         <RichText
+          isInChat
           runs={runs}
           style={textStyle}
-          accent={isOutgoing ? colors.onBubbleOut : colors.accent}
+          accent={accent}
+          inset={isOutgoing ? colors.quoteOut : colors.surface}
+          isCurrentMatch={isCurrentMatch}
           onLink={onLink}
           onLongPress={onMenu}
         />
       ) : (
-        text !== '' && <Text style={textStyle}>{text}</Text>
+        words.text !== '' && (
+          <Text style={[textStyle, directionOf(words.text)]}>{words.text}</Text>
+        )
+      )}
+      {preview && (
+        <InsetCard
+          title={preview.site}
+          heading={preview.title}
+          body={preview.summary}
+          bodyLines={3}
+          isOutgoing={isOutgoing}
+          onPress={() => onLink(preview.link)}
+          onLongPress={onMenu}
+        />
       )}
     </Touchable>
   );
@@ -115,11 +132,5 @@ const useStyles = themedStyles(colors => ({
   },
   outgoingText: { ...type.message, color: colors.onBubbleOut },
   incomingText: { ...type.message, color: colors.onBubbleIn },
-  fallback: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingVertical: 2,
-  },
-  fallbackWords: { flexShrink: 1 },
+  forwarded: { ...type.captionStrong, marginBottom: 2 },
 }));

@@ -1,80 +1,85 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStoreSelector } from '../../hooks/store';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
-import { selectChat } from '../../redux/features/chats/chatsSelectors';
-import {
-  selectMembership,
-  selectUser,
-} from '../../redux/features/peers/peersSelectors';
+import { useChatStatus } from '../../hooks/useChatStatus';
 import { font, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { IconButton } from '../IconButton';
-import { ChevronLeft } from '../icons';
+import { ChevronLeft, Search } from '../icons';
+import { Touchable } from '../Touchable';
 
-function useSubtitle(chatId: number) {
-  const { t } = useTranslation();
-  const chatType = useStoreSelector(state => selectChat(state, chatId)?.type);
-  const user = useStoreSelector(state =>
-    selectUser(state, selectChat(state, chatId)?.userId),
-  );
-  const count = useStoreSelector(
-    state => selectMembership(state, chatId)?.memberCount,
-  );
-  switch (chatType) {
-    case 'secret':
-      return t('chatList.secret');
-    case 'channel':
-      return count ? t('chat.subscribers', { count }) : t('chat.channel');
-    case 'group':
-    case 'supergroup':
-      return count ? t('chat.members', { count }) : t('chat.group');
-    default:
-      return user?.kind === 'bot'
-        ? t('chat.bot')
-        : user?.username && `@${user.username}`;
-  }
-}
-
-export function ChatHeader({
-  chatId,
+export function HeaderBar({
+  backLabel,
   onBack,
+  children,
 }: {
-  chatId: number;
+  backLabel: string;
   onBack(): void;
+  children: ReactNode;
 }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isPrimaryDark } = useTheme();
   const { top } = useSafeAreaInsets();
-  const identity = useChatIdentity(chatId);
-  const subtitle = useSubtitle(chatId);
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <StatusBar barStyle={isPrimaryDark ? 'light-content' : 'dark-content'} />
       <View style={styles.bar}>
         <IconButton
           icon={ChevronLeft}
-          label={t('common.back')}
+          label={backLabel}
           color={colors.onPrimary}
           size={24}
           onPress={onBack}
         />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  chatId: number;
+  onBack(): void;
+  onInfo(): void;
+  onSearch(): void;
+}
+
+export function ChatHeader({ chatId, onBack, onInfo, onSearch }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const identity = useChatIdentity(chatId);
+  const status = useChatStatus(chatId);
+  return (
+    <HeaderBar backLabel={t('common.back')} onBack={onBack}>
+      <Touchable
+        accessibilityHint={t('chatInfo.hint')}
+        onPress={onInfo}
+        style={styles.identity}
+      >
         <Avatar {...identity} size={38} isRinged />
         <View style={styles.names}>
           <Text role="heading" numberOfLines={1} style={styles.name}>
             {identity.name}
           </Text>
-          {subtitle && !identity.isSaved ? (
-            <Text numberOfLines={1} style={styles.subtitle}>
-              {subtitle}
+          {status !== undefined && (
+            <Text numberOfLines={1} style={styles.status}>
+              {status}
             </Text>
-          ) : null}
+          )}
         </View>
-      </View>
-    </View>
+      </Touchable>
+      <IconButton
+        icon={Search}
+        label={t('search.open')}
+        color={colors.onPrimary}
+        size={20}
+        onPress={onSearch}
+      />
+    </HeaderBar>
   );
 }
 
@@ -84,8 +89,13 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 58,
-    paddingLeft: 4,
-    paddingRight: 14,
+    paddingHorizontal: 4,
+  },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
   },
   names: { flex: 1, marginLeft: 10, paddingVertical: 4 },
   name: {
@@ -94,5 +104,5 @@ const useStyles = themedStyles(colors => ({
     color: colors.onPrimary,
     textAlign: 'left',
   },
-  subtitle: { ...type.caption, color: colors.onPrimary },
+  status: { ...type.caption, color: colors.onPrimary },
 }));

@@ -1,80 +1,171 @@
-import { useImperativeHandle, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
-import { useStoreSelector } from '../../hooks/store';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { SEND_MAX_LENGTH } from '../../config/limits';
+import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useDraft } from '../../hooks/useDraft';
 import { useQuote } from '../../hooks/useQuote';
 import { selectWriteBarrier } from '../../redux/features/chats/chatsSelectors';
-import { type } from '../../theme/tokens';
-import { themedStyles } from '../../theme/useTheme';
-import type { MessageRef } from '../../types/message';
-import { InputBar } from './InputBar';
+import { dismissKeyboard } from '../../redux/features/history/interactionThunks';
+import { sendTapped } from '../../redux/features/history/messageThunks';
+import { selectKeyboardMessage } from '../../redux/features/references/referencesSelectors';
+import { useTheme } from '../../theme/useTheme';
+import type { TextFormat } from '../../types/text';
+import { tokenAt, withMention } from '../../utils/completion';
+import { IconButton } from '../IconButton';
+import { ChevronDown, LayoutGrid } from '../icons';
+import { BarrierNote } from './BarrierNote';
+import { BotButtons } from './BotButtons';
+import { InputBar, type FocusRequest } from './InputBar';
 import { QuoteBar } from './QuoteBar';
+import { CommandPicker, MentionPicker } from './Suggestions';
 
 export interface ComposerHandle {
-  /** Adds `text` after what is typed, as a reply. Nothing is sent. */
-  addReply(replyToId: number, text: string): void;
+  /** Makes the draft a reply, with `text` after what is typed. Nothing is sent. */
+  addReply(replyToId: number, text?: string): void;
 }
 
 interface Props {
   ref: Ref<ComposerHandle>;
   chatId: number;
-  onSend(): void;
+  onLink(link: TextFormat): void;
 }
 
 function ReplyBar({
   onCancel,
-  ...original
-}: MessageRef & { onCancel(): void }) {
+  ...reply
+}: {
+  chatId: number;
+  replyToId: number;
+  onCancel(): void;
+}) {
   const { t } = useTranslation();
   return (
     <QuoteBar
-      {...useQuote(original)}
+      {...useQuote(reply)}
       cancelLabel={t('composer.cancelReply')}
       onCancel={onCancel}
     />
   );
 }
 
-export function Composer({ ref, chatId, onSend }: Props) {
+export function Composer({ ref, chatId, onLink }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const draft = useDraft(chatId);
+  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const { draft, ...editing } = useDraft(chatId);
   const barrier = useStoreSelector(state => selectWriteBarrier(state, chatId));
-  useImperativeHandle(ref, () => ({ addReply: draft.addReply }));
+  const botMessage = useStoreSelector(state =>
+    barrier ? undefined : selectKeyboardMessage(state, chatId),
+  );
+  const [focus, setFocus] = useState<FocusRequest>();
+  const [caret, setCaret] = useState(Infinity);
+  const [hiddenKeysId, setHiddenKeysId] = useState<number>();
+  const keys = botMessage?.keyboard?.rows;
+  const areKeysShown = hiddenKeysId !== botMessage?.id;
+  const token = barrier
+    ? undefined
+    : tokenAt(draft.text, Math.min(caret, draft.text.length));
+
+  useImperativeHandle(ref, () => ({
+    addReply(replyToId, text) {
+      editing.addReply(replyToId, text);
+      setFocus({});
+    },
+  }));
+
+  const answerBot = useEffectEvent((id: number) => {
+    if (!draft.replyToId) editing.addReply(id);
+    dispatch(dismissKeyboard({ chatId, id }));
+  });
+  const questionId = keys?.length === 0 ? botMessage?.id : undefined;
+  useEffect(() => {
+    if (questionId) answerBot(questionId);
+  }, [questionId]);
+
   return (
     <>
-      {barrier && (
-        <Text style={styles.barrier}>{t(`chat.barrier.${barrier}`)}</Text>
+      {barrier && <BarrierNote chatId={chatId} barrier={barrier} />}
+      {token?.kind === 'mention' && (
+        <MentionPicker
+          chatId={chatId}
+          query={token.query}
+          onChoose={user => {
+            const completed = withMention(draft, token, user);
+            editing.write(completed.written);
+            setCaret(completed.caret);
+            setFocus({ caret: completed.caret });
+          }}
+        />
+      )}
+      {token?.kind === 'command' && (
+        <CommandPicker
+          chatId={chatId}
+          query={token.query}
+          onChoose={text => {
+            editing.clear();
+            dispatch(sendTapped(chatId, { text, replyToId: draft.replyToId }));
+          }}
+        />
       )}
       {/* Text typed before the right to write was lost stays within reach. */}
       {(!barrier || draft.text !== '') && (
         <InputBar
           text={draft.text}
-          onChange={draft.setText}
-          onSubmit={() => {
-            onSend();
-            return draft.send();
-          }}
+          limit={SEND_MAX_LENGTH}
+          focus={focus}
+          onChange={editing.type}
+          onCaret={setCaret}
+          onFocus={() => setHiddenKeysId(botMessage?.id)}
+          onSubmit={editing.send}
+          accessory={
+            Boolean(keys?.length) && (
+              <IconButton
+                icon={areKeysShown ? ChevronDown : LayoutGrid}
+                label={t(
+                  areKeysShown
+                    ? 'composer.hideKeyboard'
+                    : 'composer.showKeyboard',
+                )}
+                color={colors.primary}
+                size={22}
+                onPress={() => {
+                  Keyboard.dismiss();
+                  setHiddenKeysId(areKeysShown ? botMessage?.id : undefined);
+                }}
+              />
+            )
+          }
         >
           {draft.replyToId !== undefined && (
             <ReplyBar
               chatId={chatId}
-              id={draft.replyToId}
-              onCancel={draft.cancelReply}
+              replyToId={draft.replyToId}
+              onCancel={editing.cancelReply}
             />
           )}
         </InputBar>
+      )}
+      {botMessage && keys && areKeysShown && (
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          style={styles.keys}
+          contentContainerStyle={styles.keyRows}
+        >
+          <BotButtons message={botMessage} rows={keys} onLink={onLink} />
+        </ScrollView>
       )}
     </>
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  barrier: {
-    ...type.body,
-    padding: 16,
-    color: colors.muted,
-    textAlign: 'center',
-  },
-}));
+const styles = StyleSheet.create({
+  keys: { maxHeight: 220 },
+  keyRows: { paddingHorizontal: 10, paddingBottom: 10 },
+});

@@ -1,81 +1,60 @@
-import {
-  memo,
-  useCallback,
-  useImperativeHandle,
-  useRef,
-  type Ref,
-} from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useCallback, useLayoutEffect, useRef, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { shallowEqual, useStore } from 'react-redux';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
+import { useSwipeToReply, type Swipe } from '../../hooks/useSwipeToReply';
 import {
-  selectIsAwayFromLatest,
-  selectMessageIds,
+  selectMessage,
   selectWindow,
 } from '../../redux/features/history/historySelectors';
-import {
-  reportVisible,
-  showLatest,
-} from '../../redux/features/history/historyThunks';
-import { gutter } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { watchingChanged } from '../../redux/features/history/historySlice';
+import { reportVisible } from '../../redux/features/history/historyThunks';
+import type { RootState } from '../../redux/types';
+import type { IdRange } from '../../types/message';
 import type { TextFormat } from '../../types/text';
-import { IconButton } from '../IconButton';
-import { ChevronDown } from '../icons';
 import { HistoryStatus } from './HistoryStatus';
+import { JumpButtons } from './JumpButtons';
 import { MessageList, type MessageListHandle } from './MessageList';
 import { MessageRow } from './MessageRow';
 
-export interface HistoryHandle {
-  goToLatest(): void;
-}
-
 interface Props {
-  ref: Ref<HistoryHandle>;
   chatId: number;
   onMenu(id: number): void;
   onLink(link: TextFormat): void;
 }
 
-const LatestButton = memo(
-  ({ chatId, onPress }: { chatId: number; onPress(): void }) => {
-    const { t } = useTranslation();
-    const styles = useStyles();
-    const { colors } = useTheme();
-    const isAway = useStoreSelector(state =>
-      selectIsAwayFromLatest(state, chatId),
-    );
-    if (!isAway) return null;
-    return (
-      <View style={styles.corner}>
-        <IconButton
-          icon={ChevronDown}
-          label={t('chat.toLatest')}
-          color={colors.text}
-          size={22}
-          onPress={onPress}
-          discStyle={styles.floating}
-        />
-      </View>
-    );
-  },
-);
-
-export const History = memo(({ ref, chatId, onMenu, onLink }: Props) => {
-  const styles = useStyles();
+function Messages({
+  ref,
+  chatId,
+  swipe,
+  onMenu,
+  onLink,
+}: Props & { ref: Ref<MessageListHandle>; swipe: Swipe }) {
   const dispatch = useStoreDispatch();
-  const list = useRef<MessageListHandle>(null);
-  const ids = useStoreSelector(state => selectMessageIds(state, chatId));
-  const hasNewer = useStoreSelector(
-    state => selectWindow(state, chatId)?.hasNewer ?? false,
+  const shown = useStoreSelector(state => {
+    const { ids, run, hasNewer, destination } =
+      selectWindow(state, chatId) ?? {};
+    return {
+      ids,
+      run,
+      hasNewer,
+      destination,
+      isForeground: state.device.isForeground,
+    };
+  }, shallowEqual);
+
+  // Under another screen the list keeps its layout, but nobody sees it.
+  const isWatched = useIsFocused() && shown.isForeground;
+  useLayoutEffect(() => {
+    dispatch(watchingChanged({ chatId, isWatched }));
+  }, [dispatch, chatId, isWatched]);
+
+  const onVisible = useCallback(
+    (range: IdRange) => dispatch(reportVisible(chatId, range)),
+    [dispatch, chatId],
   );
-
-  const goToLatest = useCallback(() => {
-    dispatch(showLatest(chatId));
-    list.current?.scrollToNewest();
-  }, [dispatch, chatId]);
-  useImperativeHandle(ref, () => ({ goToLatest }), [goToLatest]);
-
   const renderRow = useCallback(
     (id: number, previousId?: number) => (
       <MessageRow
@@ -89,32 +68,54 @@ export const History = memo(({ ref, chatId, onMenu, onLink }: Props) => {
     [chatId, onMenu, onLink],
   );
 
+  if (!shown.ids?.length) return <HistoryStatus chatId={chatId} />;
   return (
-    <View style={styles.history}>
-      {ids.length === 0 ? (
-        <HistoryStatus chatId={chatId} />
-      ) : (
-        <MessageList
-          ref={list}
-          ids={ids}
-          renderRow={renderRow}
-          followsNewest={!hasNewer}
-          onVisible={range => dispatch(reportVisible(chatId, range))}
-          above={<HistoryStatus chatId={chatId} />}
-        />
-      )}
-      <LatestButton chatId={chatId} onPress={goToLatest} />
-    </View>
+    <MessageList
+      // Another run shares no rows with this one, so there is no place to hold.
+      key={shown.run}
+      ref={ref}
+      ids={shown.ids}
+      renderRow={renderRow}
+      followsNewest={!shown.hasNewer}
+      destination={shown.destination}
+      swipe={swipe}
+      onVisible={isWatched ? onVisible : undefined}
+      above={<HistoryStatus chatId={chatId} />}
+    />
   );
-});
+}
 
-const useStyles = themedStyles(colors => ({
-  history: { flex: 1, justifyContent: 'center' },
-  corner: { position: 'absolute', right: gutter.chat - 2, bottom: gutter.chat },
-  floating: {
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    boxShadow: `0 2px 8px ${colors.shadow}`,
+export const History = memo(
+  ({ onReply, ...props }: Props & { onReply?(id: number): void }) => {
+    const { chatId } = props;
+    const store = useStore<RootState>();
+    const list = useRef<MessageListHandle>(null);
+    const answerableAt = useCallback(
+      (y: number) => {
+        const message = selectMessage(
+          store.getState(),
+          chatId,
+          list.current?.rowAt(y),
+        );
+        return message?.sendState === 'sent' &&
+          message.content.type !== 'service'
+          ? message.id
+          : undefined;
+      },
+      [store, chatId],
+    );
+    const { gesture, swipe } = useSwipeToReply(answerableAt, onReply);
+    return (
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.history}>
+          <Messages ref={list} swipe={swipe} {...props} />
+          <JumpButtons chatId={chatId} />
+        </View>
+      </GestureDetector>
+    );
   },
-}));
+);
+
+const styles = StyleSheet.create({
+  history: { flex: 1, justifyContent: 'center' },
+});

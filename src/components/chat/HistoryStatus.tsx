@@ -8,7 +8,7 @@ import { useLasting } from '../../hooks/useLasting';
 import { describeFailure } from '../../i18n/describe';
 import { selectWriteBarrier } from '../../redux/features/chats/chatsSelectors';
 import { selectWindow } from '../../redux/features/history/historySelectors';
-import { retryHistory } from '../../redux/features/history/historyThunks';
+import { historyRetried } from '../../redux/features/history/historySlice';
 import { useTheme } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { ErrorState } from '../ErrorState';
@@ -37,7 +37,7 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
       <ErrorState
         title={t('chat.failed')}
         reason={describeFailure(t, failure)}
-        onRetry={() => dispatch(retryHistory(chatId))}
+        onRetry={() => dispatch(historyRetried({ chatId }))}
       />
     );
   }

@@ -12,7 +12,6 @@ import {
   View,
   type TextInputProps,
 } from 'react-native';
-import { MESSAGE_MAX_LENGTH } from '../../config/limits';
 import { describeFailure } from '../../i18n/describe';
 import { MIN_TOUCH_SIZE, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -22,24 +21,42 @@ import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
 import { SendHorizontal } from '../icons';
 
+/** Each new one focuses the input. */
+export interface FocusRequest {
+  caret?: number;
+}
+
 interface Props {
   text: string;
+  /** In characters. Longer text is refused, and kept. */
+  limit: number;
   onChange(text: string): void;
+  /** Infinity at the end of the text. */
+  onCaret?(caret: number): void;
+  onFocus?(): void;
   onSubmit(): Promise<Failure | undefined>;
   /** Shown when blank text is submitted. Without it, Send is off while the text is blank. */
   blankError?: string;
+  allowsBlank?: boolean;
   isBusy?: boolean;
-  takesFocus?: boolean;
+  focus?: FocusRequest;
+  /** A button before the input. */
+  accessory?: ReactNode;
   children?: ReactNode;
 }
 
 export function InputBar({
   text,
+  limit,
   onChange,
+  onCaret,
+  onFocus,
   onSubmit,
   blankError,
+  allowsBlank,
   isBusy,
-  takesFocus,
+  focus,
+  accessory,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -51,16 +68,17 @@ export function InputBar({
     start: text.length,
     end: text.length,
   });
-  useEffect(() => setCaret(undefined), []);
+  useEffect(() => setCaret(undefined), [caret]);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   // Later than autoFocus, which a closing sheet would undo.
   useEffect(() => {
-    if (takesFocus) input.current?.focus();
-  }, [takesFocus]);
-  const isBlank = text.trim() === '';
+    if (focus) input.current?.focus();
+    if (focus?.caret) setCaret({ start: focus.caret, end: focus.caret });
+  }, [focus]);
+  const isBlank = !allowsBlank && text.trim() === '';
 
   async function submit() {
-    const excess = countCharacters(text.trim()) - MESSAGE_MAX_LENGTH;
+    const excess = countCharacters(text.trim()) - limit;
     if (excess > 0) return setError(t('composer.tooLong', { count: excess }));
     if (isBlank) return setError(blankError);
     setError(undefined);
@@ -75,6 +93,7 @@ export function InputBar({
         <ErrorText style={styles.error}>{error}</ErrorText>
       )}
       <View style={styles.controls}>
+        {accessory && <View style={styles.button}>{accessory}</View>}
         <TextInput
           multiline
           aria-label={t('composer.label')}
@@ -85,13 +104,17 @@ export function InputBar({
           readOnly={isBusy}
           value={text}
           selection={caret}
+          onFocus={onFocus}
+          onSelectionChange={({ nativeEvent: { selection } }) =>
+            onCaret?.(selection.end < text.length ? selection.end : Infinity)
+          }
           onChangeText={next => {
             setError(undefined);
             onChange(next);
           }}
           style={styles.input}
         />
-        <View style={styles.send}>
+        <View style={styles.button}>
           {isBusy ? (
             <ActivityIndicator
               aria-label={t('common.loading')}
@@ -132,7 +155,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.field,
     color: colors.text,
   },
-  send: {
+  button: {
     width: MIN_TOUCH_SIZE,
     height: ONE_LINE_HEIGHT,
     justifyContent: 'center',

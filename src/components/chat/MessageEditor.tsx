@@ -1,34 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
-import { selectMessage } from '../../redux/features/history/historySelectors';
+import { CAPTION_MAX_LENGTH, MESSAGE_MAX_LENGTH } from '../../config/limits';
+import { useStoreDispatch } from '../../hooks/store';
 import { editText } from '../../redux/features/history/messageThunks';
-import type { MessageRef } from '../../types/message';
+import type { Message } from '../../types/message';
+import { wordsIn } from '../../utils/runs';
 import { oneLine } from '../../utils/text';
 import { DiscardPrompt } from '../DiscardPrompt';
 import { InputBar } from './InputBar';
 import { QuoteBar } from './QuoteBar';
 
-interface Props extends MessageRef {
+interface Props {
+  /** As it was when the edit began. It need not stay among the loaded messages. */
+  message: Message;
   onDone(): void;
 }
 
-export function MessageEditor({ chatId, id, onDone }: Props) {
+const AT_ONCE = {};
+
+export function MessageEditor({ message, onDone }: Props) {
   const { t } = useTranslation('translation', { keyPrefix: 'composer' });
   const dispatch = useStoreDispatch();
-  const original = useStoreSelector(state => {
-    const content = selectMessage(state, chatId, id)?.content;
-    return content?.type === 'text' ? content.text : '';
-  });
+  const original = wordsIn(message.content)?.text ?? '';
+  const isCaption = message.content.type === 'attachment';
   const [text, setText] = useState(original);
   const [isSaving, setIsSaving] = useState(false);
 
   async function save() {
     setIsSaving(true);
     const failure =
-      text === original
-        ? undefined
-        : await dispatch(editText({ chatId, id }, text));
+      text === original ? undefined : await dispatch(editText(message, text));
     setIsSaving(false);
     if (!failure) onDone();
     return failure;
@@ -37,7 +38,9 @@ export function MessageEditor({ chatId, id, onDone }: Props) {
   return (
     <>
       <InputBar
-        takesFocus
+        focus={AT_ONCE}
+        limit={isCaption ? CAPTION_MAX_LENGTH : MESSAGE_MAX_LENGTH}
+        allowsBlank={isCaption}
         text={text}
         onChange={setText}
         onSubmit={save}

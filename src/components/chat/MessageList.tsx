@@ -5,8 +5,7 @@ import {
   memo,
   useDeferredValue,
   useImperativeHandle,
-  useRef,
-  type ComponentRef,
+  type ComponentProps,
   type ReactNode,
   type Ref,
 } from 'react';
@@ -17,11 +16,23 @@ import {
   View,
   type ScrollEvent,
 } from 'react-native';
-import { useVisibleRows, type RowViews } from '../../hooks/useVisibleRows';
-import type { IdRange } from '../../types/message';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { SCREENFUL_OF_ROWS } from '../../config/limits';
+import { useFlash } from '../../hooks/useFlash';
+import { useHoming } from '../../hooks/useHoming';
+import type { Swipe } from '../../hooks/useSwipeToReply';
+import {
+  useVisibleRows,
+  type RowView,
+  type RowViews,
+} from '../../hooks/useVisibleRows';
+import type { Destination, IdRange } from '../../types/message';
+import { countWhile } from '../../utils/countWhile';
+import { Flash, ReplyDisc } from './RowEffects';
 
 export interface MessageListHandle {
-  scrollToNewest(): void;
+  /** The id of the row this far below the top of the list. */
+  rowAt(depth: number): number | undefined;
 }
 
 interface MessageListProps {
@@ -31,95 +42,126 @@ interface MessageListProps {
   renderRow(id: number, previousId?: number): ReactNode;
   /** Whether a reader at the newest row is carried on to rows added after it. */
   followsNewest: boolean;
-  onVisible(range: IdRange): void;
+  /** The list goes to each new one. */
+  destination?: Destination;
+  swipe?: Swipe;
+  onVisible?(range: IdRange): void;
   above?: ReactNode;
 }
 
-/** Rows drawn at once; the rest follow without blocking the screen. */
-const FIRST_SCREEN_ROWS = 14;
 const HOLD = { minIndexForVisible: 0 };
 const FOLLOW = { ...HOLD, autoscrollToTopThreshold: 40 };
+// Android 13 can freeze on a view that is flipped on one axis only.
+const FLIP = Platform.OS === 'android' ? { scale: -1 } : { scaleY: -1 };
 
 interface CellProps extends Pick<MessageListProps, 'renderRow'> {
   id: number;
   previousId?: number;
   views: RowViews;
+  effect?: ReactNode;
+  style?: ComponentProps<typeof Animated.View>['style'];
 }
 
-const Cell = memo(({ id, previousId, renderRow, views }: CellProps) => (
-  <View
-    style={styles.flipped}
-    ref={view => {
-      if (view) views.set(id, view);
-      else views.delete(id);
-    }}
-  >
-    {renderRow(id, previousId)}
-  </View>
-));
+const Cell = memo(
+  ({ id, previousId, renderRow, views, effect, style }: CellProps) => (
+    <Animated.View
+      style={style ?? styles.flipped}
+      ref={(view: RowView | null) => {
+        if (view) views.set(id, view);
+        else views.delete(id);
+      }}
+    >
+      {effect}
+      {renderRow(id, previousId)}
+    </Animated.View>
+  ),
+);
 
 export function MessageList({
   ref,
   ids,
   renderRow,
   followsNewest,
+  destination,
+  swipe,
   onVisible,
   above,
 }: MessageListProps) {
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { viewport, views, measureSoon, measureAfresh } = useVisibleRows(
-    ids,
-    onVisible,
+  // A browser holds the reader's place at every offset but zero.
+  const minOffset = Platform.OS === 'web' && !followsNewest ? 1 : 0;
+  const rows = useVisibleRows(ids, onVisible);
+  const { scroller, steer, trackOffset } = useHoming(
+    destination,
+    rows,
+    minOffset,
   );
-  const oldestMounted = useDeferredValue(ids[0], Infinity);
-
-  useImperativeHandle(
-    ref,
-    () => ({
-      scrollToNewest: () =>
-        scroller.current?.scrollTo({ y: 0, animated: false }),
-    }),
-    [],
-  );
+  const flash = useFlash(destination);
+  const travel = swipe?.travel;
+  const pulled = useAnimatedStyle(() => ({
+    transform: [FLIP, { translateX: travel?.get() ?? 0 }],
+  }));
+  useImperativeHandle(ref, () => rows);
 
   function onScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {
-    measureSoon();
-    // A browser holds the reader's place at every offset but zero.
-    if (Platform.OS === 'web' && !followsNewest && contentOffset.y === 0) {
-      scroller.current?.scrollTo({ y: 1, animated: false });
-    }
+    trackOffset(contentOffset.y);
+    rows.measureSoon();
+    if (minOffset && contentOffset.y < minOffset)
+      scroller.current?.scrollTo({ y: minOffset, animated: false });
   }
 
+  function onResize() {
+    steer();
+    rows.measureAfresh();
+  }
+
+  // Rows beyond the first screenful follow without blocking it.
+  const oldestMounted = useDeferredValue(ids[0], Infinity);
+  const firstNeeded =
+    countWhile(ids, id => id <= (destination?.id ?? id)) - SCREENFUL_OF_ROWS;
   const cells = [];
   for (let index = ids.length - 1; index >= 0; index--) {
     const id = ids[index];
-    if (id < oldestMounted && cells.length >= FIRST_SCREEN_ROWS) break;
+    if (id < oldestMounted && index < firstNeeded) break;
+    const isSwiped = swipe?.id === id;
     cells.push(
       <Cell
         key={id}
         id={id}
         previousId={ids[index - 1]}
         renderRow={renderRow}
-        views={views}
+        views={rows.views}
+        style={isSwiped ? pulled : undefined}
+        effect={
+          isSwiped ? (
+            <ReplyDisc {...swipe} />
+          ) : (
+            flash?.id === id && <Flash jump={flash} />
+          )
+        }
       />,
     );
   }
 
   return (
-    <View ref={viewport} collapsable={false} style={styles.viewport}>
+    <View ref={rows.viewport} collapsable={false} style={styles.viewport}>
       <ScrollView
         ref={scroller}
         testID="history"
         style={styles.flipped}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          minOffset > 0 && styles.scrollable,
+        ]}
         maintainVisibleContentPosition={followsNewest ? FOLLOW : HOLD}
         // On Android the flip would put the bar on the left.
         showsVerticalScrollIndicator={Platform.OS !== 'android'}
+        keyboardShouldPersistTaps="handled"
         scrollsToTop={false}
         scrollEventThrottle={32}
         onScroll={onScroll}
-        onLayout={measureAfresh}
-        onContentSizeChange={measureAfresh}
+        onScrollBeginDrag={rows.resume}
+        onLayout={onResize}
+        onContentSizeChange={onResize}
       >
         {cells}
         <View style={styles.flipped}>{above}</View>
@@ -130,9 +172,7 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  content: { paddingTop: 4 },
-  // Android 13 can freeze on a view that is flipped on one axis only.
-  flipped: {
-    transform: Platform.OS === 'android' ? [{ scale: -1 }] : [{ scaleY: -1 }],
-  },
+  content: { paddingTop: 7 },
+  scrollable: { minHeight: '101%' },
+  flipped: { transform: [FLIP] },
 });

@@ -1,102 +1,123 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, Text, View } from 'react-native';
-import { useStoreDispatch } from '../../hooks/store';
-import { describeMessage } from '../../i18n/describe';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
+import { useLookup } from '../../hooks/useLookup';
+import { selectChat } from '../../redux/features/chats/chatsSelectors';
 import { copyText } from '../../redux/features/device/deviceThunks';
-import { deleteMessage } from '../../redux/features/history/messageThunks';
-import { gutter, radius, type } from '../../theme/tokens';
-import { themedStyles } from '../../theme/useTheme';
+import { fetchAllowedReactions } from '../../redux/features/history/interactionThunks';
+import { gutter } from '../../theme/tokens';
 import type { AiAction } from '../../types/ai';
 import type { Message, MessageAbilities } from '../../types/message';
 import { wordsIn } from '../../utils/runs';
-import { oneLine } from '../../utils/text';
 import { AssistantTiles } from '../assistant/AssistantTiles';
-import { Confirmation } from '../Confirmation';
-import { Copy, Pencil, Trash } from '../icons';
+import { ReportFlow } from '../chatInfo/ReportFlow';
+import * as icons from '../icons';
+import { MessageExcerpt } from './MessageExcerpt';
+import { DeletePrompt, PinPrompt, UnpinPrompt } from './MessagePrompts';
+import { ReactionTray } from './ReactionTray';
 import { Tile, TileRow } from './Tile';
 
 interface Props {
   message: Message;
   abilities: MessageAbilities;
-  onEdit(id: number): void;
+  /** Absent while the composer is taken or missing. */
+  onReply?(): void;
+  onEdit?(): void;
+  onForward(): void;
   onAssist(action: AiAction): void;
   onClose(): void;
 }
 
+const PROMPTS = { delete: DeletePrompt, pin: PinPrompt, unpin: UnpinPrompt };
+
 export function MessageMenu({
   message,
   abilities,
+  onReply,
   onEdit,
+  onForward,
   onAssist,
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const dispatch = useStoreDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { content } = message;
+  const [step, setStep] = useState<keyof typeof PROMPTS | 'react' | 'report'>();
+  const { chatId, id, content } = message;
+  const canReport = useStoreSelector(
+    state => selectChat(state, chatId)?.canReport && !message.isOutgoing,
+  );
+  const allowed = useLookup(fetchAllowedReactions, { chatId, id }).result ?? [];
   const words = wordsIn(content);
-  const closing = (action: () => void) => () => {
-    onClose();
-    action();
-  };
-  const deletions = [
-    {
-      isAllowed: abilities.canDeleteForEveryone,
-      label: t('menu.deleteForEveryone'),
-      forEveryone: true,
-    },
-    {
-      isAllowed: abilities.canDeleteForMe,
-      label: t('menu.deleteForMe'),
-      forEveryone: false,
-    },
-  ]
-    .filter(({ isAllowed }) => isAllowed)
-    .map(({ label, forEveryone }) => ({
-      label,
-      onPress: closing(() => dispatch(deleteMessage(message, forEveryone))),
-    }));
+  const takesText =
+    content.type === 'text' ||
+    (content.type === 'attachment' && content.takesCaption);
+  const pinning = message.isPinned ? 'unpin' : 'pin';
+  const reactions = { message, allowed, onDone: onClose };
 
-  if (isConfirming) {
-    return (
-      <Confirmation
-        title={t('menu.confirmDelete')}
-        warning={t('menu.deleteWarning')}
-        choices={deletions}
-        onCancel={onClose}
-      />
-    );
+  if (step === 'react') return <ReactionTray layout="grid" {...reactions} />;
+  if (step === 'report')
+    return <ReportFlow chatId={chatId} messageId={id} onClose={onClose} />;
+  if (step) {
+    const Prompt = PROMPTS[step];
+    return <Prompt message={message} abilities={abilities} onClose={onClose} />;
   }
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.preview}>
-        <Text numberOfLines={2} style={styles.previewText}>
-          {oneLine(describeMessage(t, message))}
-        </Text>
-      </View>
+      {allowed.length > 0 && <ReactionTray layout="row" {...reactions} />}
+      <MessageExcerpt message={message} />
       <TileRow>
+        {abilities.canReply && onReply && (
+          <Tile icon={icons.Reply} label={t('menu.reply')} onPress={onReply} />
+        )}
+        {abilities.canForward && (
+          <Tile
+            icon={icons.Forward}
+            label={t('menu.forward')}
+            onPress={onForward}
+          />
+        )}
         {abilities.canCopy && words && (
           <Tile
-            icon={Copy}
+            icon={icons.Copy}
             label={t('menu.copy')}
-            onPress={closing(() => dispatch(copyText(words.text)))}
+            onPress={() => {
+              onClose();
+              dispatch(copyText(words.text));
+            }}
           />
         )}
-        {abilities.canEdit && content.type === 'text' && (
+        {abilities.canEdit && takesText && onEdit && (
+          <Tile icon={icons.Pencil} label={t('menu.edit')} onPress={onEdit} />
+        )}
+        {abilities.canPin && (
           <Tile
-            icon={Pencil}
-            label={t('menu.edit')}
-            onPress={closing(() => onEdit(message.id))}
+            icon={message.isPinned ? icons.PinOff : icons.Pin}
+            label={t(`menu.${pinning}`)}
+            onPress={() => setStep(pinning)}
           />
         )}
-        {deletions.length > 0 && (
+        {allowed.length > 0 && (
+          <Tile
+            icon={icons.SmilePlus}
+            label={t('menu.react')}
+            onPress={() => setStep('react')}
+          />
+        )}
+        {canReport && (
           <Tile
             isDanger
-            icon={Trash}
+            icon={icons.Flag}
+            label={t('chatAction.report')}
+            onPress={() => setStep('report')}
+          />
+        )}
+        {(abilities.canDeleteForMe || abilities.canDeleteForEveryone) && (
+          <Tile
+            isDanger
+            icon={icons.Trash}
             label={t('menu.delete')}
-            onPress={() => setIsConfirming(true)}
+            onPress={() => setStep('delete')}
           />
         )}
       </TileRow>
@@ -105,17 +126,11 @@ export function MessageMenu({
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   content: {
     gap: 16,
     paddingHorizontal: gutter.list,
     paddingTop: 6,
     paddingBottom: 20,
   },
-  preview: {
-    padding: 12,
-    borderRadius: radius.medium,
-    backgroundColor: colors.field,
-  },
-  previewText: { ...type.preview, color: colors.text },
-}));
+});

@@ -1,21 +1,23 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-import { useStoreSelector } from '../../hooks/store';
-import { describeMessage } from '../../i18n/describe';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { isGroup, selectChat } from '../../redux/features/chats/chatsSelectors';
-import { selectMessage } from '../../redux/features/history/historySelectors';
-import { selectSenderName } from '../../redux/features/peers/peersSelectors';
-import { gutter, type } from '../../theme/tokens';
-import { themedStyles } from '../../theme/useTheme';
-import type { Message } from '../../types/message';
+import {
+  selectMessage,
+  selectWindow,
+} from '../../redux/features/history/historySelectors';
+import { jumpTo } from '../../redux/features/history/historyThunks';
+import { selectSearch } from '../../redux/features/search/searchSelectors';
+import type { RootState } from '../../redux/types';
+import { gutter } from '../../theme/tokens';
 import type { TextFormat } from '../../types/text';
-import { formatDay } from '../../utils/time';
-import { Avatar } from '../Avatar';
+import { BotButtons } from './BotButtons';
 import { Bubble } from './Bubble';
 import { MessageFooter } from './MessageFooter';
+import { Reactions } from './Reactions';
+import { DaySeparator, Sender, ServiceLine, UnreadDivider } from './RowLabels';
 
 interface Props {
   chatId: number;
@@ -26,78 +28,69 @@ interface Props {
   onLink(link: TextFormat): void;
 }
 
-function DaySeparator({ date }: { date: number }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const today = useStoreSelector(state => state.device.today);
-  const nearby: Partial<string[]> = [t('chat.today'), t('chat.yesterday')];
-  return (
-    <Text style={styles.day}>
-      {nearby[differenceInCalendarDays(today, date)] ?? formatDay(date, today)}
-    </Text>
-  );
-}
-
-function Sender({ senderId }: { senderId: number }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const name = useStoreSelector(state =>
-    selectSenderName(state, senderId, 'fullName'),
-  );
-  return (
-    <View style={styles.sender}>
-      <Avatar name={name} size={20} />
-      <Text numberOfLines={1} style={styles.senderName}>
-        {name || t('common.deletedAccount')}
-      </Text>
-    </View>
-  );
-}
-
-function ServiceLine({ message }: { message: Message }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const name = useStoreSelector(state =>
-    selectSenderName(state, message.senderId, 'fullName'),
-  );
-  return (
-    <Text style={styles.service}>{describeMessage(t, message, name)}</Text>
-  );
+function selectRow(state: RootState, { chatId, id, previousId }: Props) {
+  const previous = selectMessage(state, chatId, previousId);
+  const search = selectSearch(state, chatId);
+  return {
+    message: selectMessage(state, chatId, id),
+    previousDate: previous?.date,
+    previousSpeaker:
+      previous?.content.type === 'service' ? undefined : previous?.senderId,
+    isInGroup: isGroup(selectChat(state, chatId)),
+    isFirstUnread: selectWindow(state, chatId)?.firstUnreadId === id,
+    query: search.ids.includes(id) ? search.query : undefined,
+    isCurrentMatch: search.ids[search.index] === id,
+  };
 }
 
 export const MessageRow = memo((props: Props) => {
-  const { chatId, id, previousId, onMenu, onLink } = props;
-  const styles = useStyles();
-  const message = useStoreSelector(state => selectMessage(state, chatId, id));
-  const previousDate = useStoreSelector(
-    state => selectMessage(state, chatId, previousId)?.date,
-  );
-  const previousSpeaker = useStoreSelector(state => {
-    const previous = selectMessage(state, chatId, previousId);
-    return previous?.content.type === 'service'
-      ? undefined
-      : previous?.senderId;
-  });
-  const isInGroup = useStoreSelector(state =>
-    isGroup(selectChat(state, chatId)),
+  const { chatId, id, onMenu, onLink } = props;
+  const dispatch = useStoreDispatch();
+  const { message, previousDate, ...row } = useStoreSelector(
+    state => selectRow(state, props),
+    shallowEqual,
   );
   if (!message) return null;
 
+  const { replyToId } = message;
+  const showOriginal = replyToId
+    ? () => dispatch(jumpTo({ chatId, id: replyToId }, { isFromQuote: true }))
+    : undefined;
   const startsDay =
     previousDate === undefined || !isSameDay(previousDate, message.date);
   const namesSender =
-    isInGroup &&
+    row.isInGroup &&
     !message.isOutgoing &&
-    (startsDay || previousSpeaker !== message.senderId);
+    (startsDay ||
+      row.isFirstUnread ||
+      row.previousSpeaker !== message.senderId);
   return (
     <View style={message.isOutgoing ? styles.outgoing : styles.incoming}>
+      {row.isFirstUnread && <UnreadDivider />}
       {startsDay && <DaySeparator date={message.date} />}
       {message.content.type === 'service' ? (
-        <ServiceLine message={message} />
+        <ServiceLine message={message} onPress={showOriginal} />
       ) : (
         <>
           {namesSender && <Sender senderId={message.senderId} />}
-          <Bubble message={message} onMenu={() => onMenu(id)} onLink={onLink} />
+          <Bubble
+            message={message}
+            query={row.query}
+            isCurrentMatch={row.isCurrentMatch}
+            onMenu={() => onMenu(id)}
+            onLink={onLink}
+            onQuote={showOriginal}
+          />
+          {message.buttons && (
+            <View style={styles.buttons}>
+              <BotButtons
+                message={message}
+                rows={message.buttons}
+                onLink={onLink}
+              />
+            </View>
+          )}
+          {message.reactions && <Reactions message={message} />}
           <MessageFooter message={message} />
         </>
       )}
@@ -105,30 +98,10 @@ export const MessageRow = memo((props: Props) => {
   );
 });
 
-const row = { paddingHorizontal: gutter.chat, paddingBottom: 6 };
-const centred = { alignSelf: 'center', textAlign: 'center' } as const;
+const padded = { paddingHorizontal: gutter.chat, paddingVertical: 3 };
 
-const useStyles = themedStyles(colors => ({
-  incoming: { ...row, alignItems: 'flex-start' },
-  outgoing: { ...row, alignItems: 'flex-end' },
-  day: {
-    ...type.captionStrong,
-    ...centred,
-    paddingVertical: 12,
-    color: colors.muted,
-  },
-  service: {
-    ...type.caption,
-    ...centred,
-    paddingVertical: 6,
-    color: colors.muted,
-  },
-  sender: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    maxWidth: '83%',
-    paddingVertical: 4,
-  },
-  senderName: { ...type.captionStrong, flexShrink: 1, color: colors.text },
-}));
+const styles = StyleSheet.create({
+  incoming: { ...padded, alignItems: 'flex-start' },
+  outgoing: { ...padded, alignItems: 'flex-end' },
+  buttons: { width: '83%' },
+});

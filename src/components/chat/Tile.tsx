@@ -57,9 +57,9 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: 16,
-    marginHorizontal: -12,
+    marginHorizontal: -11,
   },
-  tile: { alignItems: 'center', gap: 6, minWidth: 76, paddingHorizontal: 4 },
+  tile: { alignItems: 'center', gap: 6, minWidth: 74 },
   square: {
     width: 52,
     height: 52,

@@ -1,11 +1,15 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
+import { useChatActionSheet } from '../../hooks/useChatActions';
+import { useOpenChat } from '../../hooks/useOpenChat';
 import { describeFailure } from '../../i18n/describe';
 import { moreChatsWanted } from '../../redux/features/chats/chatsSlice';
 import { useTheme } from '../../theme/useTheme';
+import type { ChatListName } from '../../types/chat';
+import { ChatActionSheet } from '../chatInfo/ChatActionSheet';
 import { ErrorState } from '../ErrorState';
 import { Explanation } from '../Explanation';
 import { MessageCircle } from '../icons';
@@ -13,17 +17,25 @@ import { ChatListSkeleton } from './ChatListSkeleton';
 import { ChatRow } from './ChatRow';
 
 /** What stands in for the chats that are not there, or not there yet. */
-function Remainder({ isWholeList }: { isWholeList?: boolean }) {
+function Remainder({
+  list,
+  isWholeList,
+}: {
+  list: ChatListName;
+  isWholeList?: boolean;
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useStoreDispatch();
-  const { status, failure } = useStoreSelector(state => state.chats.paging);
+  const { status, failure } = useStoreSelector(
+    state => state.chats[list].paging,
+  );
   if (failure) {
     return (
       <ErrorState
         title={t('chatList.failed')}
         reason={describeFailure(t, failure)}
-        onRetry={() => dispatch(moreChatsWanted())}
+        onRetry={() => dispatch(moreChatsWanted(list))}
       />
     );
   }
@@ -35,42 +47,55 @@ function Remainder({ isWholeList }: { isWholeList?: boolean }) {
       picture={
         <MessageCircle size={44} strokeWidth={1.5} color={colors.primary} />
       }
-      title={t('chatList.empty')}
-      text={t('chatList.emptyHint')}
+      title={t('chatList.empty', { context: list })}
+      text={t('chatList.emptyHint', { context: list })}
     />
   );
 }
 
-function Footer() {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={{ paddingBottom: bottom }}>
-      <Remainder />
-    </View>
-  );
-}
-
-export function ChatList({ onOpen }: { onOpen(chatId: number): void }) {
+export function ChatList({
+  list,
+  above,
+}: {
+  list: ChatListName;
+  above?: ReactElement;
+}) {
   const dispatch = useStoreDispatch();
-  const listed = useStoreSelector(state => state.chats.listed);
+  const { bottom } = useSafeAreaInsets();
+  const ids = useStoreSelector(state => state.chats[list].ids);
+  const sheet = useChatActionSheet();
+  const openChat = useOpenChat();
   const loadMore = useCallback(() => {
-    dispatch(moreChatsWanted());
-  }, [dispatch]);
+    dispatch(moreChatsWanted(list));
+  }, [dispatch, list]);
   useEffect(loadMore, [loadMore]);
   const renderItem = useCallback(
-    ({ item }: { item: number }) => <ChatRow chatId={item} onOpen={onOpen} />,
-    [onOpen],
+    ({ item }: { item: number }) => (
+      <ChatRow chatId={item} onOpen={openChat} onHold={sheet.open} />
+    ),
+    [openChat, sheet.open],
   );
-  if (listed.length === 0) return <Remainder isWholeList />;
   return (
-    <FlatList
-      data={listed}
-      keyExtractor={String}
-      renderItem={renderItem}
-      initialNumToRender={12}
-      windowSize={7}
-      onEndReached={loadMore}
-      ListFooterComponent={Footer}
-    />
+    <>
+      {ids.length === 0 ? (
+        <>
+          {above}
+          <Remainder list={list} isWholeList />
+        </>
+      ) : (
+        <FlatList
+          data={ids}
+          keyExtractor={String}
+          renderItem={renderItem}
+          initialNumToRender={12}
+          windowSize={7}
+          onEndReached={loadMore}
+          ListHeaderComponent={above}
+          ListFooterComponent={<Remainder list={list} />}
+          ListFooterComponentStyle={{ paddingBottom: bottom }}
+        />
+      )}
+      <ChatActionSheet sheet={sheet} />
+    </>
   );
 }

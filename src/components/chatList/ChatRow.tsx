@@ -1,46 +1,30 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { UNREAD_BADGE_MAX } from '../../config/limits';
 import { useStoreSelector } from '../../hooks/store';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import {
   selectChat,
   selectDelivery,
+  selectIsMuted,
 } from '../../redux/features/chats/chatsSelectors';
-import { font, gutter, radius, type } from '../../theme/tokens';
+import { gutter, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { formatListTime } from '../../utils/time';
 import { Avatar } from '../Avatar';
+import { CountBadge } from '../CountBadge';
 import { DeliveryMark } from '../DeliveryMark';
-import { Lock, Pin } from '../icons';
+import { BellOff, Lock, Pin } from '../icons';
 import { Touchable } from '../Touchable';
 import { ChatPreview } from './ChatPreview';
 
 interface Props {
   chatId: number;
   onOpen(chatId: number): void;
+  onHold(chatId: number): void;
 }
 
-function UnreadBadge({ count }: { count: number }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View
-      role="img"
-      aria-label={
-        count ? t('chatList.unread', { count }) : t('chatList.markedUnread')
-      }
-      style={styles.badge}
-    >
-      <Text style={styles.count}>
-        {count > UNREAD_BADGE_MAX ? `${UNREAD_BADGE_MAX}+` : count || ''}
-      </Text>
-    </View>
-  );
-}
-
-export const ChatRow = memo(({ chatId, onOpen }: Props) => {
+export const ChatRow = memo(({ chatId, onOpen, onHold }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -49,6 +33,7 @@ export const ChatRow = memo(({ chatId, onOpen }: Props) => {
   const delivery = useStoreSelector(state =>
     selectDelivery(state, chat?.lastMessage),
   );
+  const isMuted = useStoreSelector(state => selectIsMuted(state, chat));
   const today = useStoreSelector(state => state.device.today);
   const uses24HourClock = useStoreSelector(
     state => state.device.uses24HourClock,
@@ -58,6 +43,7 @@ export const ChatRow = memo(({ chatId, onOpen }: Props) => {
     <Touchable
       accessibilityHint={t('chatList.openHint')}
       onPress={() => onOpen(chatId)}
+      onLongPress={() => onHold(chatId)}
       style={styles.row}
     >
       <Avatar {...identity} size={52} />
@@ -71,6 +57,11 @@ export const ChatRow = memo(({ chatId, onOpen }: Props) => {
           <Text numberOfLines={1} style={styles.name}>
             {identity.name}
           </Text>
+          {isMuted && (
+            <View role="img" aria-label={t('chatList.muted')}>
+              <BellOff size={12} color={colors.muted} />
+            </View>
+          )}
           {chat.isPinned && (
             <View role="img" aria-label={t('chatList.pinned')}>
               <Pin size={12} color={colors.muted} />
@@ -86,7 +77,7 @@ export const ChatRow = memo(({ chatId, onOpen }: Props) => {
         <View style={styles.line}>
           <ChatPreview chat={chat} />
           {(chat.unreadCount > 0 || chat.isMarkedUnread) && (
-            <UnreadBadge count={chat.unreadCount} />
+            <CountBadge count={chat.unreadCount} isMuted={isMuted} />
           )}
         </View>
       </View>
@@ -112,20 +103,4 @@ const useStyles = themedStyles(colors => ({
     textAlign: 'left',
   },
   time: { ...type.time, color: colors.muted },
-  badge: {
-    minWidth: 20,
-    minHeight: 20,
-    marginLeft: 4,
-    paddingHorizontal: 6,
-    borderRadius: radius.full,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primary,
-  },
-  count: {
-    ...type.time,
-    fontFamily: font.bold,
-    fontVariant: ['tabular-nums'],
-    color: colors.onPrimary,
-  },
 }));

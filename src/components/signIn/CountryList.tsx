@@ -6,6 +6,7 @@ import { gutter, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { Country } from '../../types/auth';
 import { flagOf, searchCountries } from '../../utils/countries';
+import { NothingFound } from '../NothingFound';
 import { SearchBox } from '../SearchBox';
 import { Touchable } from '../Touchable';
 
@@ -36,7 +37,7 @@ export function CountryList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListEmptyComponent={
-          <Text style={styles.noMatch}>{t('signIn.country.noMatch')}</Text>
+          <NothingFound>{t('signIn.country.noMatch')}</NothingFound>
         }
         renderItem={({ item }) => (
           <Touchable
@@ -65,10 +66,4 @@ const useStyles = themedStyles(colors => ({
   flag: { fontSize: 22, lineHeight: 28, color: colors.text },
   name: { ...type.label, flex: 1, color: colors.text },
   callingCode: { ...type.message, color: colors.muted },
-  noMatch: {
-    ...type.body,
-    padding: 40,
-    color: colors.muted,
-    textAlign: 'center',
-  },
 }));

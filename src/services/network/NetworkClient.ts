@@ -1,10 +1,21 @@
 import type { Country, SignInAnswer } from '../../types/auth';
-import type { Draft } from '../../types/chat';
+import type { BotAnswer, BotCommand } from '../../types/bot';
+import type {
+  ChatListName,
+  Draft,
+  Member,
+  MemberSearch,
+  Report,
+  ReportStep,
+} from '../../types/chat';
 import type { Connectivity } from '../../types/device';
 import type {
   HistoryRequest,
   MessageAbilities,
   MessageRef,
+  PinReach,
+  SearchPage,
+  SearchRequest,
 } from '../../types/message';
 import type { NetworkEvent } from '../../types/networkEvent';
 
@@ -32,25 +43,84 @@ export interface AuthClient {
 
 export interface ChatsClient {
   /** The chats arrive as events, possibly fewer than `limit`. */
-  loadChats(limit: number): Promise<{ hasMore: boolean }>;
+  loadChats(list: ChatListName, limit: number): Promise<{ hasMore: boolean }>;
+  /** Ids of the user's own chats. The server also knows those not loaded yet. */
+  searchChats(query: string, where: 'device' | 'server'): Promise<number[]>;
   openChat(chatId: number): Promise<void>;
   closeChat(chatId: number): Promise<void>;
   setDraft(chatId: number, draft: Draft): Promise<void>;
+  reportTyping(chatId: number): Promise<void>;
+}
+
+export interface ChatActionsClient {
+  setChatPinned(
+    chatId: number,
+    list: ChatListName,
+    isPinned: boolean,
+  ): Promise<void>;
+  setMuted(chatId: number, isMuted: boolean): Promise<void>;
+  moveChat(chatId: number, list: ChatListName): Promise<void>;
+  setMarkedUnread(chatId: number, isUnread: boolean): Promise<void>;
+  /** Reads a chat that is not open, up to and including this message. */
+  readUpTo(message: MessageRef): Promise<void>;
+  leaveChat(chatId: number): Promise<void>;
+  deleteChat(chatId: number, forEveryone: boolean): Promise<void>;
+  setBlocked(userId: number, isBlocked: boolean): Promise<void>;
+  report(report: Report): Promise<ReportStep>;
+}
+
+export interface PeersClient {
+  /** The id of the chat with a user id or a username. */
+  findChatWith(peer: number | string): Promise<number>;
+  /** A person's bio, or the description of a bot, group or channel. */
+  getAbout(chatId: number): Promise<string>;
+  getCommands(chatId: number): Promise<BotCommand[]>;
+  searchMembers(search: MemberSearch): Promise<Member[]>;
+}
+
+/** Messages arrive as events, so they keep their place among edits and deletions. */
+export interface HistoryClient {
+  getHistory(request: HistoryRequest, limit: number): Promise<void>;
+  getMessages(chatId: number, ids: number[]): Promise<void>;
+  findPins(chatId: number): Promise<void>;
+  searchMessages(request: SearchRequest): Promise<SearchPage>;
+  markViewed(chatId: number, ids: number[]): Promise<void>;
 }
 
 export interface MessagesClient {
-  /** The page arrives as an event, so it keeps its place among edits and deletions. */
-  getHistory(request: HistoryRequest, limit: number): Promise<void>;
-  sendMessage(chatId: number, text: string, replyToId?: number): Promise<void>;
+  sendMessage(
+    chatId: number,
+    message: Draft,
+    options?: { clearsDraft: boolean },
+  ): Promise<void>;
   resendMessage(message: MessageRef): Promise<void>;
+  /** Changes its text or caption. */
   editMessage(message: MessageRef, text: string): Promise<void>;
   deleteMessage(message: MessageRef, forEveryone: boolean): Promise<void>;
+  /** Its progress arrives as events, starting with 'forwardQueued'. */
+  forwardMessage(message: MessageRef, toChatId: number): Promise<void>;
   getAbilities(message: MessageRef): Promise<MessageAbilities>;
-  markViewed(chatId: number, ids: number[]): Promise<void>;
+}
+
+export interface InteractionsClient {
+  pinMessage(message: MessageRef, reach: PinReach): Promise<void>;
+  unpinMessage(message: MessageRef): Promise<void>;
+  getAllowedReactions(message: MessageRef): Promise<string[]>;
+  setReaction(
+    message: MessageRef,
+    emoji: string,
+    isChosen: boolean,
+  ): Promise<void>;
+  askBot(message: MessageRef, data: string): Promise<BotAnswer>;
+  dismissKeyboard(message: MessageRef): Promise<void>;
 }
 
 /** Telegram, in the app's own types. Calls reject with a `FailureError`. */
 export type NetworkClient = SessionClient &
   AuthClient &
   ChatsClient &
-  MessagesClient;
+  ChatActionsClient &
+  PeersClient &
+  HistoryClient &
+  MessagesClient &
+  InteractionsClient;

@@ -1,4 +1,9 @@
-import type { Chat, WriteBarrier } from '../../../types/chat';
+import type {
+  Chat,
+  ChatType,
+  MuteScope,
+  WriteBarrier,
+} from '../../../types/chat';
 import type { Message } from '../../../types/message';
 import { lookUp } from '../../../utils/table';
 import type { RootState } from '../../types';
@@ -11,6 +16,20 @@ export const selectChat = (state: RootState, chatId: number) =>
 
 export const isGroup = (chat?: Chat) =>
   chat?.type === 'group' || chat?.type === 'supergroup';
+
+const MUTE_SCOPES: Record<ChatType, MuteScope> = {
+  private: 'people',
+  secret: 'people',
+  group: 'groups',
+  supergroup: 'groups',
+  channel: 'channels',
+};
+
+export const selectIsMuted = (state: RootState, chat?: Chat) =>
+  Boolean(
+    chat &&
+    (chat.isMuted ?? state.chats.mutedByDefault[MUTE_SCOPES[chat.type]]),
+  );
 
 /** Nothing for an incoming message. */
 export function selectDelivery(
@@ -34,8 +53,17 @@ export function selectWriteBarrier(
   const chat = selectChat(state, chatId);
   if (selectUser(state, chat?.userId)?.kind === 'deleted')
     return 'deletedAccount';
+  if (chat?.userId && chat.isBlocked) return 'blocked';
   const standing = selectMembership(state, chatId)?.standing ?? 'member';
   if (standing === 'admin') return undefined;
   if (standing !== 'member') return standing;
   return isGroup(chat) && !chat?.membersMayWrite ? 'readOnly' : undefined;
+}
+
+export function selectListsMembers(state: RootState, chatId: number) {
+  const standing = selectMembership(state, chatId)?.standing;
+  return (
+    standing === 'admin' ||
+    (isGroup(selectChat(state, chatId)) && standing !== 'notMember')
+  );
 }

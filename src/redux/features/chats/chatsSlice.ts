@@ -1,7 +1,8 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { CHAT_PAGE_SIZE } from '../../../config/limits';
-import type { Chat } from '../../../types/chat';
+import type { Chat, ChatListName, MuteScope } from '../../../types/chat';
 import type { Failure } from '../../../types/failure';
+import type { ChatEvent, NetworkEvent } from '../../../types/networkEvent';
 import {
   emptyTable,
   lookUp,
@@ -11,48 +12,107 @@ import {
 import { mirrorReducer } from '../../networkEvents';
 import { withChatPlaced } from './chatOrder';
 
+export const CHAT_LISTS: ChatListName[] = ['main', 'archive'];
+
 interface Paging {
   status: 'idle' | 'loading' | 'complete';
   failure?: Failure;
 }
 
-interface ChatsState {
-  byId: Table<Chat>;
-  /** Ids in the main list, top first. */
-  listed: number[];
+interface ChatList {
+  /** Top first. */
+  ids: number[];
   /** How long the list should grow, given how far it has been scrolled. */
   wanted: number;
   paging: Paging;
 }
 
-export const moreChatsWanted = createAction('chats/moreWanted');
-export const chatPagingChanged = createAction<Paging>('chats/pagingChanged');
+interface ChatsState extends Record<ChatListName, ChatList> {
+  byId: Table<Chat>;
+  mutedByDefault: Partial<Record<MuteScope, boolean>>;
+  unreadInArchive: number;
+}
 
-const withChat = (state: ChatsState, chat: Chat): ChatsState => ({
-  ...state,
-  listed: withChatPlaced(state.listed, state.byId, chat),
-  byId: withRecord(state.byId, chat.id, chat),
-});
+export const moreChatsWanted = createAction<ChatListName>('chats/moreWanted');
+export const chatPagingChanged = createAction<{ list: ChatListName } & Paging>(
+  'chats/pagingChanged',
+);
+
+function withChat(state: ChatsState, chat: Chat): ChatsState {
+  const next = { ...state, byId: withRecord(state.byId, chat.id, chat) };
+  for (const list of CHAT_LISTS) {
+    const ids = withChatPlaced(list, state[list].ids, state.byId, chat);
+    if (ids !== state[list].ids) next[list] = { ...state[list], ids };
+  }
+  return next;
+}
+
+function changesTo(chat: Chat, event: ChatEvent): Partial<Chat> | undefined {
+  switch (event.type) {
+    case 'chatChanged':
+      return event.changes;
+    case 'chatPlaced': {
+      const { list, order } = event.placement;
+      // A move can report the new list before it reports leaving the old one.
+      return order === '0' && list !== chat.list ? undefined : event.placement;
+    }
+    case 'activity': {
+      const { senderId, kind } = event;
+      const others =
+        chat.activities?.filter(each => each.senderId !== senderId) ?? [];
+      return { activities: kind ? [...others, { senderId, kind }] : others };
+    }
+    default:
+      return undefined;
+  }
+}
+
+function onEvent(state: ChatsState, event: NetworkEvent): ChatsState {
+  if (event.type === 'chat') return withChat(state, event.chat);
+  if (event.type === 'unreadInArchive')
+    return { ...state, unreadInArchive: event.chatCount };
+  if (event.type === 'muteDefault') {
+    return {
+      ...state,
+      mutedByDefault: { ...state.mutedByDefault, [event.scope]: event.isMuted },
+    };
+  }
+  if (!('chatId' in event)) return state;
+  const chat = lookUp(state.byId, event.chatId);
+  const changes = chat && changesTo(chat, event);
+  return changes ? withChat(state, { ...chat, ...changes }) : state;
+}
+
+function onAction(state: ChatsState, action: UnknownAction): ChatsState {
+  if (moreChatsWanted.match(action)) {
+    const { ids, paging } = state[action.payload];
+    return {
+      ...state,
+      [action.payload]: {
+        ids,
+        wanted: ids.length + CHAT_PAGE_SIZE,
+        paging: { status: paging.status },
+      },
+    };
+  }
+  if (!chatPagingChanged.match(action)) return state;
+  const { list, ...paging } = action.payload;
+  // With nothing wanted, this is a late answer for an account that has closed.
+  return state[list].wanted > 0
+    ? { ...state, [list]: { ...state[list], paging } }
+    : state;
+}
+
+const UNLOADED: ChatList = { ids: [], wanted: 0, paging: { status: 'idle' } };
 
 export const chatsReducer = mirrorReducer<ChatsState>(
-  { byId: emptyTable, listed: [], wanted: 0, paging: { status: 'idle' } },
-  (state, event) => {
-    if (event.type === 'chat') return withChat(state, event.chat);
-    if (event.type !== 'chatChanged') return state;
-    const chat = lookUp(state.byId, event.chatId);
-    return chat ? withChat(state, { ...chat, ...event.changes }) : state;
+  {
+    byId: emptyTable,
+    main: UNLOADED,
+    archive: UNLOADED,
+    mutedByDefault: {},
+    unreadInArchive: 0,
   },
-  (state, action) => {
-    if (moreChatsWanted.match(action)) {
-      return {
-        ...state,
-        wanted: state.listed.length + CHAT_PAGE_SIZE,
-        paging: { status: state.paging.status },
-      };
-    }
-    // With nothing wanted, this is a late answer for an account that has closed.
-    return chatPagingChanged.match(action) && state.wanted > 0
-      ? { ...state, paging: action.payload }
-      : state;
-  },
+  onEvent,
+  onAction,
 );

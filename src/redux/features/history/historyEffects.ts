@@ -3,28 +3,23 @@ import { failureOf } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import type { Listen } from '../../types';
 import { selectWindow } from './historySelectors';
-import { windowStatusChanged } from './historySlice';
+import { pageFailed, pageRequested } from './historySlice';
 import { nextRequest } from './historyWindow';
 
 export const keepHistoryFilled = (listen: Listen) =>
   listen({
     predicate: (_, now, before) => now.history !== before.history,
     effect(_, { dispatch, getState, extra: { network } }) {
-      for (const request of Object.values(getState().history).map(
-        nextRequest,
-      )) {
+      for (const { chatId } of Object.values(getState().history)) {
+        // Read afresh, because each dispatch runs this effect again.
+        const request = nextRequest(getState().history[chatId]);
         if (!request) continue;
-        const { chatId } = request;
-        dispatch(windowStatusChanged({ chatId, isLoading: true }));
-        network.getHistory(request, HISTORY_PAGE_SIZE).catch(error => {
-          dispatch(
-            windowStatusChanged({
-              chatId,
-              isLoading: false,
-              failure: failureOf(error),
-            }),
+        dispatch(pageRequested(request));
+        network
+          .getHistory(request, HISTORY_PAGE_SIZE)
+          .catch(error =>
+            dispatch(pageFailed({ ...request, failure: failureOf(error) })),
           );
-        });
       }
     },
   });

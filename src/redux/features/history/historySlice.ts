@@ -1,58 +1,65 @@
-import { createAction } from '@reduxjs/toolkit';
-import type { Message } from '../../../types/message';
-import { mirrorReducer } from '../../networkEvents';
+import type { Failure } from '../../../types/failure';
+import type {
+  Destination,
+  HistoryRequest,
+  IdRange,
+  Message,
+} from '../../../types/message';
+import { chatAction, perOpenChat } from '../../openChats';
+import { applyToWindow, withAnswerTo } from './historyWindow';
 import {
-  applyToWindow,
-  windowAtLatest,
-  type HistoryWindow,
-} from './historyWindow';
+  openedWindow,
+  withJump,
+  withLatestShown,
+  withPageAround,
+  withVisible,
+  withWatching,
+} from './readingPlace';
 
-/** One window for each open chat, by chat id. */
-type HistoryState = Record<number, HistoryWindow>;
-
-type Status = Partial<Pick<HistoryWindow, 'visible' | 'isLoading' | 'failure'>>;
-
-export const latestShown = createAction<{
-  chatId: number;
-  lastMessage?: Message;
-}>('history/latestShown');
-export const windowStatusChanged = createAction<{ chatId: number } & Status>(
-  'history/statusChanged',
+export const pageRequested = chatAction<HistoryRequest>(
+  'history/pageRequested',
 );
-export const windowClosed = createAction<number>('history/closed');
+export const pageFailed = chatAction<HistoryRequest & { failure: Failure }>(
+  'history/pageFailed',
+);
+export const historyRetried = chatAction('history/retried');
+export const visibleChanged = chatAction<{ visible: IdRange }>(
+  'history/visibleChanged',
+);
+export const watchingChanged = chatAction<{ isWatched: boolean }>(
+  'history/watchingChanged',
+);
+export const jumpStarted = chatAction<{ jump: Destination }>(
+  'history/jumpStarted',
+);
+export const jumpAbandoned = chatAction('history/jumpAbandoned');
+export const latestShown = chatAction<{ lastMessage?: Message }>(
+  'history/latestShown',
+);
+export const dividerDismissed = chatAction('history/dividerDismissed');
 
-function update(
-  state: HistoryState,
-  chatId: number,
-  change: (window: HistoryWindow) => HistoryWindow,
-) {
-  if (!(chatId in state)) return state;
-  const window = change(state[chatId]);
-  return window === state[chatId] ? state : { ...state, [chatId]: window };
-}
-
-export const historyReducer = mirrorReducer<HistoryState>(
-  {},
-  (state, event) =>
-    'chatId' in event
-      ? update(state, event.chatId, window => applyToWindow(window, event))
-      : state,
-  (state, action) => {
-    if (latestShown.match(action)) {
-      const { chatId, lastMessage } = action.payload;
-      return { ...state, [chatId]: windowAtLatest(chatId, lastMessage) };
-    }
-    if (windowStatusChanged.match(action)) {
-      return update(state, action.payload.chatId, window => ({
-        ...window,
-        ...action.payload,
-      }));
-    }
-    if (windowClosed.match(action)) {
-      const rest = { ...state };
-      delete rest[action.payload];
-      return rest;
-    }
-    return state;
+export const historyReducer = perOpenChat(
+  openedWindow,
+  (window, event) =>
+    event.type === 'historyPage' && event.direction === 'around'
+      ? withPageAround(window, event.anchorId, event.messages)
+      : applyToWindow(window, event),
+  (window, action) => {
+    if (pageRequested.match(action))
+      return { ...window, pending: action.payload };
+    if (pageFailed.match(action))
+      return withAnswerTo(window, action.payload, action.payload.failure);
+    if (historyRetried.match(action)) return { ...window, failure: undefined };
+    if (visibleChanged.match(action))
+      return withVisible(window, action.payload.visible);
+    if (watchingChanged.match(action))
+      return withWatching(window, action.payload.isWatched);
+    if (jumpStarted.match(action)) return withJump(window, action.payload.jump);
+    if (latestShown.match(action))
+      return withLatestShown(window, action.payload.lastMessage);
+    if (jumpAbandoned.match(action)) return { ...window, seeking: undefined };
+    if (dividerDismissed.match(action))
+      return { ...window, firstUnreadId: undefined };
+    return window;
   },
 );

@@ -1,36 +1,85 @@
-import type { IdRange } from '../../../types/message';
+import { JUMP_PAGE_SIZE } from '../../../config/limits';
+import type { Destination, IdRange, MessageRef } from '../../../types/message';
+import { attempt } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
+import { chatClosed, chatOpened } from '../../openChats';
 import type { AppThunk } from '../../types';
 import { selectChat } from '../chats/chatsSelectors';
-import { selectWindow } from './historySelectors';
-import { latestShown, windowClosed, windowStatusChanged } from './historySlice';
+import { toastShown } from '../toasts/toastsSlice';
+import { selectMessageIds, selectWindow } from './historySelectors';
+import {
+  jumpAbandoned,
+  jumpStarted,
+  latestShown,
+  visibleChanged,
+} from './historySlice';
 
-/** Keeps what is loaded if it already reaches the latest message. */
 export const showLatest =
   (chatId: number): AppThunk =>
   (dispatch, getState) => {
-    if (selectWindow(getState(), chatId)?.hasNewer === false) return;
-    dispatch(
-      latestShown({
-        chatId,
-        lastMessage: selectChat(getState(), chatId)?.lastMessage,
-      }),
-    );
+    const lastMessage = selectChat(getState(), chatId)?.lastMessage;
+    dispatch(latestShown({ chatId, lastMessage }));
   };
 
-// Opening and closing only tune TDLib's updates; real trouble shows when the history loads.
+/** Loads the messages that a jump waits for. Until they come, the reader stays where they are. */
+const finishJump =
+  (chatId: number): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { network }) => {
+    const seeking = () => selectWindow(getState(), chatId)?.seeking;
+    const jump = seeking();
+    if (!jump) return;
+    const load = (isLocal: boolean) =>
+      attempt(
+        network.getHistory(
+          { chatId, direction: 'around', anchorId: jump.id, isLocal },
+          JUMP_PAGE_SIZE,
+        ),
+      );
+    // Without a connection TDLib would wait, however much of the page it has.
+    if (getState().auth.connection === 'connecting') await load(true);
+    const failure = seeking() === jump ? await load(false) : undefined;
+    if (seeking() !== jump) return;
+    if (selectMessageIds(getState(), chatId).length === 0) {
+      dispatch(showLatest(chatId));
+    } else {
+      dispatch(jumpAbandoned({ chatId }));
+      dispatch(toastShown({ failure: failure ?? { reason: 'messageGone' } }));
+    }
+  };
+
+const travel =
+  (chatId: number, jump: Destination): AppThunk<Promise<void>> =>
+  dispatch => {
+    dispatch(jumpStarted({ chatId, jump }));
+    return dispatch(finishJump(chatId));
+  };
+
+export const jumpTo = (
+  { chatId, id }: MessageRef,
+  options?: Pick<Destination, 'isFromQuote'>,
+) => travel(chatId, { kind: 'message', id, ...options });
+
+export const returnTo = ({ chatId, id }: MessageRef) =>
+  travel(chatId, { kind: 'return', id });
+
+// Trouble with any of these calls also shows when the history loads.
 export const openChat =
   (chatId: number): AppThunk =>
-  (dispatch, _, { network }) => {
+  (dispatch, getState, { network }) => {
+    const chat = selectChat(getState(), chatId);
     network.openChat(chatId).catch(ignore);
-    dispatch(showLatest(chatId));
+    dispatch(chatOpened({ chatId, chat }));
+    dispatch(finishJump(chatId));
+    if (chat?.type !== 'secret') network.findPins(chatId).catch(ignore);
+    if (chat?.isMarkedUnread)
+      network.setMarkedUnread(chatId, false).catch(ignore);
   };
 
 export const closeChat =
   (chatId: number): AppThunk =>
   (dispatch, _, { network }) => {
     network.closeChat(chatId).catch(ignore);
-    dispatch(windowClosed(chatId));
+    dispatch(chatClosed({ chatId }));
   };
 
 export const reportVisible =
@@ -39,8 +88,5 @@ export const reportVisible =
     const known = selectWindow(getState(), chatId)?.visible;
     if (known?.oldest === visible.oldest && known.newest === visible.newest)
       return;
-    dispatch(windowStatusChanged({ chatId, visible }));
+    dispatch(visibleChanged({ chatId, visible }));
   };
-
-export const retryHistory = (chatId: number) =>
-  windowStatusChanged({ chatId, failure: undefined });

@@ -1,7 +1,16 @@
 // The loaded part of a chat: always one gap-free run of its true history.
-import { HISTORY_MARGIN, HISTORY_WINDOW_SIZE } from '../../../config/limits';
+import {
+  HISTORY_MARGIN,
+  HISTORY_WINDOW_SIZE,
+  SCREENFUL_OF_ROWS,
+} from '../../../config/limits';
 import type { Failure } from '../../../types/failure';
-import type { HistoryRequest, IdRange, Message } from '../../../types/message';
+import type {
+  Destination,
+  HistoryRequest,
+  IdRange,
+  Message,
+} from '../../../types/message';
 import type { ChatEvent } from '../../../types/networkEvent';
 import { countWhile } from '../../../utils/countWhile';
 
@@ -12,31 +21,62 @@ export interface HistoryWindow {
   byId: Partial<Record<number, Message>>;
   hasOlder: boolean;
   hasNewer: boolean;
-  /** What is on screen. Until the list reports it, the reader is at the newest message. */
+  /** No message is newer than this. Infinity while that is unknown. */
+  latestId: number;
+  /** Counts the times that another run has taken this one's place. */
+  run: number;
+  /** What is on screen, once the list has said so. */
   visible?: IdRange;
-  isLoading: boolean;
+  pending?: HistoryRequest;
   failure?: Failure;
+  /** A jump that waits for its messages. */
+  seeking?: Destination;
+  /** Where the last jump led. */
+  destination?: Destination;
+  /** The places that jumps left, the latest last. */
+  trail: number[];
+  firstUnreadId?: number;
+  /** The newest message when a reader at the end stopped watching. */
+  leftAtId?: number;
 }
 
-export const windowAtLatest = (
-  chatId: number,
-  last?: Message,
-): HistoryWindow => ({
-  chatId,
-  ids: last ? [last.id] : [],
-  byId: last ? { [last.id]: last } : {},
-  hasOlder: true,
-  hasNewer: false,
-  isLoading: false,
-});
+/** Another run of the history, with no known link to the present one. */
+export const withRun = (
+  {
+    chatId,
+    latestId,
+    run,
+    trail,
+    firstUnreadId,
+  }: Pick<
+    HistoryWindow,
+    'chatId' | 'latestId' | 'run' | 'trail' | 'firstUnreadId'
+  >,
+  messages: Message[],
+  hasNewer: boolean,
+): HistoryWindow =>
+  merged(
+    {
+      chatId,
+      latestId,
+      run: run + 1,
+      trail,
+      firstUnreadId,
+      ids: [],
+      byId: {},
+      hasOlder: true,
+      hasNewer,
+    },
+    messages,
+  );
 
 /** How many loaded messages lie beyond each edge of the screen. */
-function margins({ ids, visible }: HistoryWindow) {
+function margins({ ids, visible, destination }: HistoryWindow) {
+  const place = destination?.id ?? Infinity;
+  const { oldest = place, newest = place } = visible ?? {};
   return {
-    older: visible ? countWhile(ids, id => id < visible.oldest) : ids.length,
-    newer: visible
-      ? ids.length - countWhile(ids, id => id <= visible.newest)
-      : 0,
+    older: countWhile(ids, id => id < oldest),
+    newer: ids.length - countWhile(ids, id => id <= newest),
   };
 }
 
@@ -47,7 +87,7 @@ function without(window: HistoryWindow, unwanted: number[]): HistoryWindow {
   const ids = window.ids.filter(id => byId[id]);
   // With no message left to page from, only the latest ones can be asked for.
   return ids.length === 0 && window.hasNewer
-    ? windowAtLatest(window.chatId)
+    ? withRun(window, [], false)
     : { ...window, ids, byId };
 }
 
@@ -72,11 +112,12 @@ function merged(window: HistoryWindow, messages: Message[]): HistoryWindow {
 }
 
 /** Ignores a message beyond an open end, where it would hide a gap. */
-function withArrival(window: HistoryWindow, message: Message) {
+function withArrival(before: HistoryWindow, message: Message) {
+  const window = { ...before, latestId: Math.max(before.latestId, message.id) };
   const { ids, hasOlder, hasNewer } = window;
   const isBeyond =
     (hasOlder && message.id < ids[0]) ||
-    (hasNewer && message.id > ids[ids.length - 1]);
+    (hasNewer && message.id > (ids.at(-1) ?? 0));
   return isBeyond ? window : merged(window, [message]);
 }
 
@@ -99,6 +140,17 @@ function withPage(
     ? { ...window, hasOlder: false }
     : { ...window, hasNewer: false };
 }
+
+/** An answer for a run that has been left behind settles nothing. */
+export const withAnswerTo = (
+  window: HistoryWindow,
+  request: HistoryRequest,
+  failure?: Failure,
+) =>
+  window.pending?.direction === request.direction &&
+  window.pending.anchorId === request.anchorId
+    ? { ...window, pending: undefined, failure }
+    : window;
 
 export function applyToWindow(
   window: HistoryWindow,
@@ -124,29 +176,29 @@ export function applyToWindow(
     case 'messagesDeleted':
       return without(window, event.ids);
     case 'historyPage':
-      return { ...withPage(window, event, event.messages), isLoading: false };
+      return withPage(withAnswerTo(window, event), event, event.messages);
     case 'chatChanged': {
+      if (!('lastMessage' in event.changes)) return window;
+      const latestId = event.changes.lastMessage?.id ?? Infinity;
       // After a long absence TDLib skips ahead without announcing each message.
-      const newest = window.ids.at(-1);
-      const hasSkipped =
-        'lastMessage' in event.changes &&
-        newest !== undefined &&
-        (event.changes.lastMessage?.id ?? Infinity) > newest;
-      return hasSkipped && !window.hasNewer
-        ? { ...window, hasNewer: true }
-        : window;
+      const hasSkipped = latestId > (window.ids.at(-1) ?? Infinity);
+      return { ...window, latestId, hasNewer: window.hasNewer || hasSkipped };
     }
+    default:
+      return window;
   }
 }
 
 /** The page to fetch now so that the reader does not reach an unloaded edge. */
 export function nextRequest(window: HistoryWindow): HistoryRequest | undefined {
-  if (window.isLoading || window.failure) return undefined;
-  const { chatId, ids } = window;
+  if (window.pending || window.failure || window.seeking) return undefined;
+  const { chatId, ids, destination, visible } = window;
   const { older, newer } = margins(window);
-  if (window.hasNewer && newer < HISTORY_MARGIN)
+  // While the list is on its way somewhere, more rows would only move the goal.
+  const margin = destination && !visible ? SCREENFUL_OF_ROWS : HISTORY_MARGIN;
+  if (window.hasNewer && newer < margin)
     return { chatId, direction: 'newer', anchorId: ids.at(-1) };
-  if (window.hasOlder && older < HISTORY_MARGIN)
+  if (window.hasOlder && older < margin)
     return { chatId, direction: 'older', anchorId: ids.at(0) };
   return undefined;
 }

@@ -1,19 +1,66 @@
-import { ANSWER_PATIENCE_MS } from '../../../config/limits';
+import { ANSWER_PATIENCE_MS, MESSAGE_MAX_LENGTH } from '../../../config/limits';
 import type { Draft } from '../../../types/chat';
 import type { Failure } from '../../../types/failure';
 import type { MessageAbilities, MessageRef } from '../../../types/message';
 import { attempt, withPatience } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
+import { joined, splitToFit } from '../../../utils/markedText';
 import type { AppThunk } from '../../types';
 import { toastOnFailure } from '../toasts/toastsThunks';
+import { dividerDismissed } from './historySlice';
+import { showLatest } from './historyThunks';
 
 type Attempt = AppThunk<Promise<Failure | undefined>>;
 
-/** Fails only when no bubble was made; a later failure shows on the bubble. */
-export const sendText =
-  (chatId: number, text: string, replyToId?: number): Attempt =>
-  (_dispatch, _, { network }) =>
-    attempt(network.sendMessage(chatId, text, replyToId));
+const followOwnMessage =
+  (chatId: number): AppThunk =>
+  dispatch => {
+    dispatch(dividerDismissed({ chatId }));
+    dispatch(showLatest(chatId));
+  };
+
+/**
+ * Text over the limit goes as several messages. Resolves with a refusal, and all
+ * that it left unsent, only where no bubble was made; a later failure shows on the bubble.
+ */
+export const sendDraft =
+  (
+    chatId: number,
+    draft: Draft,
+  ): AppThunk<Promise<{ failure: Failure; unsent: Draft } | undefined>> =>
+  async (dispatch, _, { network }) => {
+    dispatch(followOwnMessage(chatId));
+    const parts = splitToFit(draft, MESSAGE_MAX_LENGTH);
+    let isFirst = true;
+    for (const [index, part] of parts.entries()) {
+      if (part.text.trim() === '') continue;
+      const replyToId = isFirst ? draft.replyToId : undefined;
+      const failure = await attempt(
+        network.sendMessage(
+          chatId,
+          { ...part, replyToId },
+          { clearsDraft: isFirst },
+        ),
+      );
+      if (failure)
+        return {
+          failure,
+          unsent: { ...joined(parts.slice(index)), replyToId },
+        };
+      isFirst = false;
+    }
+    return undefined;
+  };
+
+/** For a tapped command or bot's key. The draft stays as it is. */
+export const sendTapped =
+  (chatId: number, message: Draft): AppThunk<Promise<boolean>> =>
+  dispatch => {
+    dispatch(followOwnMessage(chatId));
+    return dispatch(
+      toastOnFailure(({ network }) => network.sendMessage(chatId, message)),
+    );
+  };
 
 export const editText =
   (message: MessageRef, text: string): Attempt =>
@@ -22,11 +69,16 @@ export const editText =
       withPatience(network.editMessage(message, text), ANSWER_PATIENCE_MS),
     );
 
+/** Refused only where the user can no longer write, or has signed out. */
 export const saveDraft =
-  (chatId: number, draft: Draft): AppThunk =>
+  (chatId: number, draft: Draft): Attempt =>
+  (_dispatch, _, { network }) =>
+    attempt(network.setDraft(chatId, draft));
+
+export const reportTyping =
+  (chatId: number): AppThunk =>
   (_dispatch, _, { network }) => {
-    // Refused only where the user can no longer write, or has signed out.
-    network.setDraft(chatId, draft).catch(ignore);
+    network.reportTyping(chatId).catch(ignore);
   };
 
 export const retrySend = (message: MessageRef) =>

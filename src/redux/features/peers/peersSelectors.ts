@@ -1,3 +1,4 @@
+import type { Origin } from '../../../types/message';
 import { lookUp } from '../../../utils/table';
 import type { RootState } from '../../types';
 
@@ -13,9 +14,11 @@ export const selectMembership = (state: RootState, chatId: number) =>
 /** Empty for a deleted account. */
 export const selectSenderName = (
   state: RootState,
-  senderId: number,
+  sender: Origin,
   form: 'firstName' | 'fullName',
 ) =>
-  selectUser(state, senderId)?.[form] ??
-  lookUp(state.chats.byId, senderId)?.title ??
-  '';
+  typeof sender === 'string'
+    ? sender
+    : (selectUser(state, sender)?.[form] ??
+      lookUp(state.chats.byId, sender)?.title ??
+      '');

@@ -1,5 +1,10 @@
 import type { Membership, User } from '../../../types/chat';
-import { emptyTable, withRecord, type Table } from '../../../utils/table';
+import {
+  emptyTable,
+  lookUp,
+  withRecord,
+  type Table,
+} from '../../../utils/table';
 import { mirrorReducer } from '../../networkEvents';
 
 interface PeersState {
@@ -20,6 +25,12 @@ export const peersReducer = mirrorReducer<PeersState>(
           ...state,
           users: withRecord(state.users, event.user.id, event.user),
         };
+      case 'lastSeen': {
+        const user = lookUp(state.users, event.userId);
+        if (!user) return state;
+        const seen = { ...user, lastSeen: event.lastSeen };
+        return { ...state, users: withRecord(state.users, user.id, seen) };
+      }
       case 'membership': {
         const { membership } = event;
         return {

@@ -17,10 +17,17 @@ const REASONS: [RegExp, FailureReason][] = [
   [/^Wrong database encryption key/, 'databaseKeyLost'],
   [/^(YOU_BLOCKED_USER|USER_IS_BLOCKED)|was blocked/, 'blocked'],
   [
-    /^CHAT_WRITE_FORBIDDEN|no write access|^Need administrator rights/,
+    /^CHAT_WRITE_FORBIDDEN|no write access|^Need administrator rights|^Not enough rights to send text/,
     'writeForbidden',
   ],
   [/^MESSAGE_EDIT_TIME_EXPIRED|^Message can't be edited/, 'notEditable'],
+  [/^CHAT_FORWARDS_RESTRICTED|can't be forwarded/, 'notForwardable'],
+  [/^MESSAGE_ID_INVALID|^Message not found/, 'messageGone'],
+  [/^REACTION_INVALID|^The reaction isn't available/, 'reactionRefused'],
+  [/^PINNED_DIALOGS_TOO_MUCH|number of pinned chats/, 'tooManyPins'],
+  [/^USERNAME_(NOT_OCCUPIED|INVALID)|^Username is invalid/, 'noSuchUser'],
+  [/^Member list is inaccessible/, 'membersHidden'],
+  [/^BOT_RESPONSE_TIMEOUT|^The bot is not responding/, 'botSilent'],
 ];
 
 export function toFailure({ code, message }: Td.error): Failure {

@@ -1,7 +1,11 @@
 import type { NetworkClient } from '../NetworkClient';
 import { createAuthClient } from './auth';
+import { createChatActionsClient } from './chatActions';
 import { createChatsClient } from './chats';
+import { createHistoryClient } from './history';
+import { createInteractionsClient } from './interactions';
 import { createMessagesClient } from './messages';
+import { createPeersClient } from './peers';
 import { createSession, type TdlibSettings } from './session';
 
 export function createTdlibClient(settings: TdlibSettings): NetworkClient {
@@ -10,6 +14,10 @@ export function createTdlibClient(settings: TdlibSettings): NetworkClient {
     ...session,
     ...createAuthClient(request),
     ...createChatsClient(request),
+    ...createChatActionsClient(request),
+    ...createPeersClient(request),
+    ...createHistoryClient(request),
     ...createMessagesClient(request),
+    ...createInteractionsClient(request),
   };
 }

@@ -1,62 +1,55 @@
+import type * as Td from 'tdlib-types';
 import { carryRanges } from '../../../utils/carryRanges';
 import type { MessagesClient } from '../NetworkClient';
 import type { Request } from './connection';
-import { toMessage } from './toMessage';
+import { asReplyTo, asTarget } from './inputs';
+import { asFormattedText } from './markedText';
 
-export const asReplyTo = (message_id?: number) =>
-  message_id
-    ? ({ _: 'inputMessageReplyToMessage', message_id } as const)
-    : undefined;
+/** An edit replaces the formatting too, so what the old text had is sent again. */
+const reworded = (text: string, old?: Td.formattedText) =>
+  ({
+    _: 'formattedText',
+    text,
+    entities: old && carryRanges(old.entities, old.text, text),
+  }) as const;
 
 export const createMessagesClient = (request: Request): MessagesClient => ({
-  async getHistory(page, limit) {
-    await request(
-      {
-        _: 'getChatHistory',
-        chat_id: page.chatId,
-        from_message_id: page.anchorId,
-        offset: page.direction === 'newer' ? -limit : 0,
-        limit,
-      },
-      ({ messages }) => ({
-        type: 'historyPage',
-        ...page,
-        messages: messages.flatMap(message =>
-          message ? toMessage(message) : [],
-        ),
-      }),
-    );
-  },
-  async sendMessage(chat_id, text, replyToId) {
+  async sendMessage(chat_id, message, options) {
     await request({
       _: 'sendMessage',
       chat_id,
-      reply_to: asReplyTo(replyToId),
+      reply_to: asReplyTo(message.replyToId),
       input_message_content: {
         _: 'inputMessageText',
-        text: { _: 'formattedText', text },
-        clear_draft: true,
+        text: asFormattedText(message),
+        clear_draft: options?.clearsDraft,
       },
     });
   },
   async resendMessage({ chatId, id }) {
     await request({ _: 'resendMessages', chat_id: chatId, message_ids: [id] });
   },
-  async editMessage({ chatId, id }, text) {
-    const target = { chat_id: chatId, message_id: id };
-    // An edit replaces the formatting too, so what another app gave the text is sent again.
+  async editMessage(message, text) {
+    const target = asTarget(message);
     const { content } = await request({ _: 'getMessage', ...target });
+    if ('caption' in content) {
+      await request({
+        _: 'editMessageCaption',
+        ...target,
+        caption: reworded(text, content.caption),
+        show_caption_above_media:
+          'show_caption_above_media' in content &&
+          content.show_caption_above_media,
+      });
+      return;
+    }
     const old = content._ === 'messageText' ? content : undefined;
     await request({
       _: 'editMessageText',
       ...target,
       input_message_content: {
         _: 'inputMessageText',
-        text: {
-          _: 'formattedText',
-          text,
-          entities: old && carryRanges(old.text.entities, old.text.text, text),
-        },
+        text: reworded(text, old?.text),
         link_preview_options: old?.link_preview_options,
       },
     });
@@ -69,25 +62,34 @@ export const createMessagesClient = (request: Request): MessagesClient => ({
       revoke,
     });
   },
-  async getAbilities({ chatId, id }) {
+  async forwardMessage(message, chatId) {
+    await request(
+      {
+        _: 'forwardMessages',
+        chat_id: chatId,
+        from_chat_id: message.chatId,
+        message_ids: [message.id],
+      },
+      ({ messages: [copy] }) => ({
+        type: 'forwardQueued',
+        chatId,
+        id: copy?.id,
+      }),
+    );
+  },
+  async getAbilities(message) {
     const can = await request({
       _: 'getMessageProperties',
-      chat_id: chatId,
-      message_id: id,
+      ...asTarget(message),
     });
     return {
+      canReply: can.can_be_replied,
+      canForward: can.can_be_forwarded,
+      canPin: can.can_be_pinned,
       canEdit: can.can_be_edited,
       canCopy: can.can_be_saved,
       canDeleteForMe: can.can_be_deleted_only_for_self,
       canDeleteForEveryone: can.can_be_deleted_for_all_users,
     };
-  },
-  async markViewed(chat_id, message_ids) {
-    await request({
-      _: 'viewMessages',
-      chat_id,
-      message_ids,
-      source: { _: 'messageSourceChatHistory' },
-    });
   },
 });

@@ -6,7 +6,7 @@ const HAS_SCHEME = /^[a-z]+:\/\//i;
 
 const LITERAL = { isLiteral: true };
 const CODE = { ...LITERAL, isCode: true };
-const MENTION = { ...LITERAL, isMention: true };
+const CODE_BLOCK = { ...CODE, isCodeBlock: true };
 
 const FORMATS: Partial<Record<Td.TextEntityType['_'], TextFormat>> = {
   textEntityTypeBold: { isBold: true },
@@ -17,18 +17,16 @@ const FORMATS: Partial<Record<Td.TextEntityType['_'], TextFormat>> = {
   textEntityTypeBlockQuote: { isQuote: true },
   textEntityTypeExpandableBlockQuote: { isQuote: true },
   textEntityTypeCode: CODE,
-  textEntityTypePre: CODE,
-  textEntityTypePreCode: CODE,
-  textEntityTypeMention: MENTION,
-  textEntityTypeMentionName: MENTION,
-  textEntityTypeHashtag: LITERAL,
-  textEntityTypeCashtag: LITERAL,
-  textEntityTypeBotCommand: LITERAL,
+  textEntityTypePre: CODE_BLOCK,
+  textEntityTypePreCode: CODE_BLOCK,
   textEntityTypeBankCardNumber: LITERAL,
 };
 
-const linkTo = (href: string, format?: TextFormat) =>
+/** Every address from the network passes through here, so only these schemes can open. */
+export const linkTo = (href: string, format?: TextFormat) =>
   OPENABLE.test(href) ? { ...format, href } : undefined;
+
+export const hiddenLinkTo = (href: string) => linkTo(href, { hidesHref: true });
 
 function toFormat(
   type: Td.TextEntityType,
@@ -36,7 +34,7 @@ function toFormat(
 ): TextFormat | undefined {
   switch (type._) {
     case 'textEntityTypeTextUrl':
-      return linkTo(type.url, { hidesHref: true });
+      return hiddenLinkTo(type.url);
     case 'textEntityTypeUrl':
       return {
         ...LITERAL,
@@ -46,6 +44,15 @@ function toFormat(
       return { ...LITERAL, href: `mailto:${words}` };
     case 'textEntityTypePhoneNumber':
       return { ...LITERAL, href: `tel:${words.replace(/[^+\d]/g, '')}` };
+    case 'textEntityTypeMention':
+      return { ...LITERAL, mentions: words.slice(1) };
+    case 'textEntityTypeMentionName':
+      return { ...LITERAL, mentions: type.user_id };
+    case 'textEntityTypeHashtag':
+    case 'textEntityTypeCashtag':
+      return { ...LITERAL, hashtag: words };
+    case 'textEntityTypeBotCommand':
+      return { ...LITERAL, command: words };
     default:
       return FORMATS[type._];
   }

@@ -1,65 +1,44 @@
 import type * as Td from 'tdlib-types';
-import type {
-  AttachmentKind,
-  Message,
-  MessageContent,
-  ServiceNotice,
-} from '../../../types/message';
+import type { Message, Origin, Reaction } from '../../../types/message';
 import { toFailure } from './errors';
+import { toButtons, toKeyboard } from './toBotMarkup';
+import { toContent } from './toContent';
 import { toFormattedText } from './toFormattedText';
 
-type ByContent<Value> = Partial<Record<Td.MessageContent['_'], Value>>;
+export const toSenderId = (sender: Td.MessageSender) =>
+  sender._ === 'messageSenderUser' ? sender.user_id : sender.chat_id;
 
-const ATTACHMENTS: ByContent<AttachmentKind> = {
-  messagePhoto: 'photo',
-  messageVideo: 'video',
-  messageVideoNote: 'video',
-  messageAnimation: 'gif',
-  messageDocument: 'document',
-  messageAudio: 'audio',
-  messageVoiceNote: 'voice',
-  messageSticker: 'sticker',
-  messagePoll: 'poll',
-  messageLocation: 'location',
-  messageLiveLocation: 'location',
-  messageVenue: 'location',
-  messageContact: 'contact',
-  messageCall: 'call',
-};
-
-const NOTICES: ByContent<ServiceNotice> = {
-  messageBasicGroupChatCreate: 'created',
-  messageSupergroupChatCreate: 'created',
-  messageChatChangeTitle: 'renamed',
-  messageChatJoinByLink: 'joined',
-  messageChatJoinByRequest: 'joined',
-  messagePinMessage: 'pinned',
-  messageContactRegistered: 'registered',
-};
-
-function toNotice(content: Td.MessageContent, senderId?: number) {
-  if (content._ === 'messageChatAddMembers')
-    return content.member_user_ids[0] === senderId ? 'joined' : 'added';
-  if (content._ === 'messageChatDeleteMember')
-    return content.user_id === senderId ? 'left' : 'removed';
-  return NOTICES[content._];
+function toOrigin(origin: Td.MessageOrigin): Origin {
+  switch (origin._) {
+    case 'messageOriginUser':
+      return origin.sender_user_id;
+    case 'messageOriginHiddenUser':
+      return origin.sender_name;
+    case 'messageOriginChat':
+      return origin.sender_chat_id;
+    case 'messageOriginChannel':
+      return origin.chat_id;
+  }
 }
 
-export function toContent(
-  content: Td.MessageContent,
-  senderId?: number,
-): MessageContent {
-  if (content._ === 'messageText')
-    return { type: 'text', ...toFormattedText(content.text) };
-  if (content._ === 'messageAnimatedEmoji')
-    return { type: 'text', text: content.emoji };
-  const notice = toNotice(content, senderId);
-  if (notice) return { type: 'service', notice };
-  return {
-    type: 'attachment',
-    kind: ATTACHMENTS[content._] ?? 'unknown',
-    ...('caption' in content ? toFormattedText(content.caption) : { text: '' }),
-  };
+export function toReactions(info?: Td.messageInteractionInfo) {
+  const reactions: Reaction[] = [];
+  const others = { count: 0, isChosen: false };
+  for (const { type, total_count, is_chosen } of info?.reactions?.reactions ??
+    []) {
+    if (type._ === 'reactionTypeEmoji') {
+      reactions.push({
+        emoji: type.emoji,
+        count: total_count,
+        isChosen: is_chosen,
+      });
+    } else {
+      others.count += total_count;
+      others.isChosen ||= is_chosen;
+    }
+  }
+  if (others.count > 0) reactions.push(others);
+  return reactions.length > 0 ? reactions : undefined;
 }
 
 function toSendState(
@@ -78,15 +57,25 @@ function toSendState(
   };
 }
 
-const toReplyToId = ({ reply_to: reply, chat_id }: Td.message) =>
-  reply?._ === 'messageReplyToMessage' && reply.chat_id === chat_id
-    ? reply.message_id
-    : undefined;
+function toReply({
+  reply_to: reply,
+  chat_id,
+}: Td.message): Pick<Message, 'replyToId' | 'excerpt'> | undefined {
+  if (reply?._ !== 'messageReplyToMessage') return undefined;
+  const content = reply.quote
+    ? { type: 'text' as const, ...toFormattedText(reply.quote.text) }
+    : reply.content && toContent(reply.content);
+  return {
+    replyToId: (reply.chat_id === chat_id && reply.message_id) || undefined,
+    excerpt: content && {
+      content,
+      origin: reply.origin && toOrigin(reply.origin),
+    },
+  };
+}
 
 export function toMessage(message: Td.message): Message {
-  const { sender_id: sender } = message;
-  const senderId =
-    sender._ === 'messageSenderUser' ? sender.user_id : sender.chat_id;
+  const senderId = toSenderId(message.sender_id);
   const reason = message.restriction_info?.restriction_reason;
   return {
     id: message.id,
@@ -97,10 +86,16 @@ export function toMessage(message: Td.message): Message {
     isOutgoing: message.is_outgoing,
     isProtected: !message.can_be_saved,
     selfDestructs: message.self_destruct_type !== undefined,
+    isPinned: message.is_pinned,
     content: reason
       ? { type: 'restricted', reason }
       : toContent(message.content, senderId),
-    replyToId: toReplyToId(message),
+    forwardedFrom:
+      message.forward_info && toOrigin(message.forward_info.origin),
+    reactions: toReactions(message.interaction_info),
+    buttons: toButtons(message.reply_markup),
+    keyboard: toKeyboard(message.reply_markup),
+    ...toReply(message),
     ...toSendState(message.sending_state),
   };
 }

@@ -1,5 +1,5 @@
 import type * as Td from 'tdlib-types';
-import type { Membership, User } from '../../../types/chat';
+import type { LastSeen, Membership, User } from '../../../types/chat';
 
 const SUPERGROUP_ID_BASE = -1_000_000_000_000;
 const SECRET_CHAT_ID_BASE = -2_000_000_000_000;
@@ -20,6 +20,22 @@ const SECRET_STANDINGS: Record<
   secretChatStateClosed: 'secretClosed',
 };
 
+const LAST_SEEN: Record<
+  Exclude<Td.UserStatus['_'], 'userStatusOffline'>,
+  LastSeen
+> = {
+  userStatusOnline: 'online',
+  userStatusRecently: 'recently',
+  userStatusLastWeek: 'thisWeek',
+  userStatusLastMonth: 'thisMonth',
+  userStatusEmpty: 'longAgo',
+};
+
+export const toLastSeen = (status: Td.UserStatus) =>
+  status._ === 'userStatusOffline'
+    ? status.was_online * 1000
+    : LAST_SEEN[status._];
+
 export const toUser = (user: Td.user): User => ({
   id: user.id,
   kind: USER_KINDS[user.type._],
@@ -27,6 +43,7 @@ export const toUser = (user: Td.user): User => ({
   fullName: `${user.first_name} ${user.last_name}`.trim(),
   username: user.usernames?.active_usernames[0],
   phone: user.phone_number,
+  lastSeen: toLastSeen(user.status),
 });
 
 function toStanding(

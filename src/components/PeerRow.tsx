@@ -1,0 +1,82 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { gutter, type } from '../theme/tokens';
+import { themedStyles } from '../theme/useTheme';
+import { Avatar } from './Avatar';
+import { Touchable } from './Touchable';
+
+interface Props extends Pick<
+  ComponentProps<typeof Touchable>,
+  'onPress' | 'accessibilityHint'
+> {
+  name: string;
+  isSaved?: boolean;
+  detail?: string;
+  avatarSize?: number;
+  inset?: number;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
+  children?: ReactNode;
+}
+
+/** A person or a chat in a short list, with `children` at its far end. */
+export function PeerRow({
+  name,
+  isSaved,
+  detail,
+  avatarSize = 46,
+  inset = gutter.settings,
+  isChecked,
+  onPress,
+  accessibilityHint,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const frame = [
+    styles.row,
+    { paddingHorizontal: inset },
+    isChecked && styles.checked,
+  ];
+  const content = (
+    <>
+      <Avatar name={name} isSaved={isSaved} size={avatarSize} />
+      <View style={styles.words}>
+        <Text numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        {detail ? <Text style={styles.detail}>{detail}</Text> : null}
+      </View>
+      {children}
+    </>
+  );
+  if (!onPress)
+    return (
+      <View accessible style={frame}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      style={frame}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 8,
+  },
+  checked: { backgroundColor: colors.tint },
+  words: { flex: 1 },
+  name: { ...type.name, color: colors.text, textAlign: 'left' },
+  detail: { ...type.preview, color: colors.muted, textAlign: 'left' },
+}));

@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useDebounce } from 'use-debounce';
+import { SEARCH_DELAY_MS } from '../config/limits';
+import {
+  selectChat,
+  selectWriteBarrier,
+} from '../redux/features/chats/chatsSelectors';
+import { findChats } from '../redux/features/chats/chatsThunks';
+import { findChatWith } from '../redux/features/peers/peersThunks';
+import { useStoreDispatch, useStoreSelector } from './store';
+import { useChatIdentity } from './useChatIdentity';
+import { useLookup } from './useLookup';
+
+/** The chats that the user can write in and `typed` matches, Saved Messages first. */
+export function useForwardTargets(typed: string) {
+  const dispatch = useStoreDispatch();
+  const ownId = useStoreSelector(state => state.peers.ownId ?? 0);
+  const query = typed.trim().replace(/^@/, '');
+  const [settled] = useDebounce(query, SEARCH_DELAY_MS);
+  const near = useLookup(
+    findChats,
+    query ? { query, where: 'device' } : undefined,
+  );
+  const far = useLookup(
+    findChats,
+    query && query === settled ? { query, where: 'server' } : undefined,
+  );
+  const matchesSaved = useChatIdentity(ownId)
+    .name.toLowerCase()
+    .includes(query.toLowerCase());
+
+  // Saved Messages is not a chat until it is asked for.
+  useEffect(() => {
+    dispatch(findChatWith(ownId));
+  }, [dispatch, ownId]);
+
+  const ids = useStoreSelector(state => {
+    const { main, archive } = state.chats;
+    const found = query
+      ? [near.result ?? [], far.result ?? []]
+      : [main.ids, archive.ids];
+    return [...new Set([matchesSaved ? [ownId] : [], ...found].flat())].filter(
+      id => selectChat(state, id) && !selectWriteBarrier(state, id),
+    );
+  }, shallowEqual);
+  return { ids, isLoading: near.isLoading };
+}

@@ -1,0 +1,126 @@
+// Where the reader is in a chat's history: opening, jumps, and the way back.
+import type { Destination, IdRange, Message } from '../../../types/message';
+import type { OpenedChat } from '../../openChats';
+import { withRun, type HistoryWindow } from './historyWindow';
+
+const LATEST = { kind: 'latest', id: Infinity } as const;
+
+const headingFor = (
+  window: HistoryWindow,
+  destination: Destination,
+): HistoryWindow => ({
+  ...window,
+  destination,
+  seeking: undefined,
+  visible: undefined,
+});
+
+/** Nothing if the window lacks the jump's message. */
+function landed(window: HistoryWindow, jump: Destination) {
+  const { ids, byId } = window;
+  const nearest = ids.filter(id => id <= jump.id).at(-1) ?? ids.at(0);
+  if (!nearest || (jump.kind === 'message' && nearest !== jump.id))
+    return undefined;
+  if (jump.kind !== 'unread')
+    return headingFor(window, { ...jump, id: nearest });
+  const firstUnreadId = ids.find(id => id > jump.id && !byId[id]?.isOutgoing);
+  return headingFor(
+    { ...window, firstUnreadId },
+    { ...jump, id: firstUnreadId ?? nearest },
+  );
+}
+
+export function openedWindow({ chatId, chat }: OpenedChat): HistoryWindow {
+  const last = chat?.lastMessage;
+  const blank = { chatId, latestId: last?.id ?? Infinity, run: 0, trail: [] };
+  const atLatest = withRun(blank, last ? [last] : [], false);
+  if (!chat?.unreadCount) return atLatest;
+  const jump = { kind: 'unread', id: chat.readUpTo } as const;
+  const hasAllUnread = chat.unreadCount === 1 && !last?.isOutgoing;
+  return (
+    (hasAllUnread && landed(atLatest, jump)) || {
+      ...withRun(blank, [], true),
+      seeking: jump,
+    }
+  );
+}
+
+/** The trail once `jump` has been made. Only a chain of quotes leaves more than one place. */
+function trailAfter(
+  { trail, visible, destination, ids }: HistoryWindow,
+  jump: Destination,
+) {
+  if (jump.kind === 'return') return trail.slice(0, -1);
+  const here =
+    visible?.newest ?? Math.min(destination?.id ?? Infinity, ids.at(-1) ?? 0);
+  return here && (jump.isFromQuote || trail.length === 0)
+    ? [...trail, here]
+    : trail;
+}
+
+export function withJump(
+  window: HistoryWindow,
+  jump: Destination,
+): HistoryWindow {
+  const trail = trailAfter(window, jump);
+  return (
+    (window.byId[jump.id] && landed({ ...window, trail }, jump)) ?? {
+      ...window,
+      seeking: jump,
+    }
+  );
+}
+
+export function withPageAround(
+  window: HistoryWindow,
+  anchorId: number | undefined,
+  page: Message[],
+) {
+  const { seeking: jump, ids, latestId } = window;
+  if (!jump || jump.id !== anchorId) return window;
+  const hasNewer = page.every(({ id }) => id < latestId);
+  const run = withRun(
+    { ...window, trail: trailAfter(window, jump) },
+    page,
+    hasNewer,
+  );
+  return landed(run, { ...jump, isFromOlder: jump.id > ids[0] }) ?? window;
+}
+
+/** Keeps what is loaded if it already reaches the latest message. */
+export function withLatestShown(window: HistoryWindow, last?: Message) {
+  const run = window.hasNewer
+    ? withRun(window, last ? [last] : [], false)
+    : window;
+  return headingFor({ ...run, trail: [] }, { ...LATEST });
+}
+
+/** A place that the reader has scrolled back to, or past, needs no way back. */
+export function withVisible(
+  window: HistoryWindow,
+  visible: IdRange,
+): HistoryWindow {
+  const before = window.visible ?? visible;
+  const oldest = Math.min(before.oldest, visible.oldest);
+  const newest = Math.max(before.newest, visible.newest);
+  const trail = window.trail.filter(id => id < oldest || id > newest);
+  return { ...window, visible, trail };
+}
+
+/** Someone who left at the end comes back to the first message that they missed. */
+export function withWatching(
+  window: HistoryWindow,
+  isWatched: boolean,
+): HistoryWindow {
+  const { ids, byId, hasNewer, visible, leftAtId } = window;
+  if (!isWatched) {
+    const isAtEnd = !hasNewer && visible?.newest === ids.at(-1);
+    return { ...window, leftAtId: isAtEnd ? (ids.at(-1) ?? 0) : undefined };
+  }
+  if (leftAtId === undefined) return window;
+  const resumed = { ...window, leftAtId: undefined };
+  const hasMissed = ids.some(id => id > leftAtId && !byId[id]?.isOutgoing);
+  return (
+    (hasMissed && landed(resumed, { kind: 'unread', id: leftAtId })) || resumed
+  );
+}
