@@ -158,7 +158,6 @@ export interface SearchPage {
   ids: number[];
   /** An estimate, or -1. */
   total: number;
-  /** Absent on the last page. */
   nextCursor?: string;
 }
 

@@ -30,6 +30,9 @@ function alignRuns(before: string, after: string) {
   return runs;
 }
 
+const occursOnce = (words: string, text: string) =>
+  words !== '' && text.split(words, 3).length === 2;
+
 /** Moves ranges of `before` onto what became of their text in `after`. */
 export function carryRanges<T extends Range>(
   ranges: T[],
@@ -39,6 +42,10 @@ export function carryRanges<T extends Range>(
   const runs = ranges.length > 0 ? alignRuns(before, after) : [];
   return ranges.flatMap(range => {
     const [start, end] = [range.offset, range.offset + range.length];
+    // Words that survive among much rewriting are lost to the diff.
+    const words = before.slice(start, end);
+    if (occursOnce(words, before) && occursOnce(words, after))
+      return { ...range, offset: after.indexOf(words) };
     const covered = runs.filter(
       ({ from, to, isReplaced }) =>
         from < end &&

@@ -92,7 +92,10 @@ export function record(from: User, chat: Chat, content: Content) {
     deletedFor: new Set(),
   };
   chat.messages.push(message);
-  if (content.original) chat.outsiders.add(content.original.from);
+  if (content.original) {
+    chat.outsiders.add(content.original.from);
+    chat.sources.add(content.original.chat);
+  }
   return message;
 }
 

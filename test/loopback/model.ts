@@ -82,6 +82,8 @@ export interface Chat extends Box, ChatTraits {
   members: Set<User>;
   /** Past members and authors of forwarded messages, who must travel with the chat. */
   outsiders: Set<User>;
+  /** So must the chats that messages were forwarded from. */
+  sources: Set<Chat>;
   messages: Message[];
   readUpTo: Map<User, number>;
   drafts: Map<User, Out<tl.TypeDraftMessage>>;

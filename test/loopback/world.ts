@@ -72,6 +72,7 @@ export class World {
       creator: members[0],
       members: new Set(members),
       outsiders: new Set(),
+      sources: new Set(),
       messages: [],
       readUpTo: new Map(),
       drafts: new Map(),

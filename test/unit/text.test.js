@@ -18,6 +18,7 @@ test.each([
     ['Holmes'],
   ],
   ['🎉 big day', 'big', '🎉🎊 big days', ['big']],
+  ['see this', 'this', 'please look at this now, my friend', ['this']],
   ['a big day', 'big', 'a day', []],
 ])(
   'formatting in %j on %j survives the edit to %j',

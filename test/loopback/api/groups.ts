@@ -92,6 +92,11 @@ export const groups: Handlers = {
     };
   },
 
+  'messages.getChats'({ id: ids }, { world, me }) {
+    const chats = ids.map(id => world.chatById(id));
+    return { _: 'messages.chats', chats: peersView(me, chats).chats };
+  },
+
   'channels.getChannels'({ id }, { world, me }) {
     const chats = id.map(input => world.chat(input, me));
     return { _: 'messages.chats', chats: peersView(me, chats).chats };

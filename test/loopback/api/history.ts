@@ -14,7 +14,9 @@ import { peersView } from '../views/peers';
 import type { Call, Handlers } from './handlers';
 
 type PageQuery = In<
-  tl.messages.RawGetHistoryRequest | tl.messages.RawSearchRequest
+  | tl.messages.RawGetHistoryRequest
+  | tl.messages.RawGetSavedHistoryRequest
+  | tl.messages.RawSearchRequest
 >;
 
 /** Every message numbered in the caller's own box. */
@@ -77,6 +79,15 @@ const lookUp = (
 
 export const history: Handlers = {
   'messages.getHistory': (query, call) => page(query, call, () => true),
+
+  'messages.getSavedHistory'(query, call) {
+    const source = call.world.chat(query.peer, call.me);
+    return page(
+      { ...query, peer: { _: 'inputPeerSelf' } },
+      call,
+      message => (message.original ?? message).chat === source,
+    );
+  },
 
   'messages.search': (query, call) =>
     page(

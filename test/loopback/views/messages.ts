@@ -71,7 +71,7 @@ export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
     peerId: peerView(chat, me),
     fromId: post ? undefined : peerUser(from),
     out: from === me && !isSaved,
-    savedPeerId: isSaved ? peerUser(me) : undefined,
+    savedPeerId: isSaved ? peerView((original ?? message).chat, me) : undefined,
     post,
     date: message.date,
     replyTo:
@@ -91,8 +91,17 @@ export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
     reactions: message.reactions.size ? reactionsView(message, me) : undefined,
     fwdFrom: original && {
       _: 'messageFwdHeader',
-      fromId: peerUser(original.from),
+      ...(original.chat.kind === 'channel'
+        ? {
+            fromId: peerView(original.chat, me),
+            channelPost: idOf(original, me),
+          }
+        : { fromId: peerUser(original.from) }),
       date: original.date,
+      ...(isSaved && {
+        savedFromPeer: common.savedPeerId,
+        savedFromMsgId: idOf(original, me),
+      }),
     },
   };
 }

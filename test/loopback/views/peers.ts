@@ -79,7 +79,7 @@ export function peersView(me: User, chats: Chat[]) {
   ]);
   return {
     users: [...new Set(people)].map(user => userView(user, me)),
-    chats: [...new Set(chats)]
+    chats: [...new Set(chats.flatMap(chat => [chat, ...chat.sources]))]
       .filter(chat => chat.kind !== 'private')
       .map(chat => chatView(chat, me)),
   };

@@ -1,3 +1,4 @@
+import { SEARCH_PAGE_SIZE } from '../../../config/limits';
 import type { Failure } from '../../../types/failure';
 import type { SearchPage, SearchRequest } from '../../../types/message';
 import { chatAction, perOpenChat } from '../../openChats';
@@ -20,9 +21,14 @@ export const resultChosen = chatAction<{ index: number }>(
 );
 export const searchCleared = chatAction('search/cleared');
 
-function withPage(search: Search, { nextCursor, ...page }: SearchPage): Search {
+function withPage(search: Search, page: SearchPage): Search {
   const ids = [...search.ids, ...page.ids];
-  // Until the last page, the total is the server's guess.
+  // The total is a guess, and only an empty page is sure to lack a cursor.
+  const isLast =
+    page.total >= 0 &&
+    ids.length >= page.total &&
+    page.ids.length < SEARCH_PAGE_SIZE;
+  const nextCursor = isLast ? undefined : page.nextCursor;
   const total = nextCursor ? Math.max(page.total, ids.length) : ids.length;
   return { ...search, ids, total, nextCursor, pending: undefined };
 }

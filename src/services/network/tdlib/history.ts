@@ -20,7 +20,8 @@ function toSearchPage(
       ? found.next_offset
       : found.next_from_message_id;
   return {
-    ids: found.messages.map(message => message.id),
+    // Secret messages of the same second come in any order.
+    ids: found.messages.map(message => message.id).sort((a, b) => b - a),
     total: found.total_count,
     nextCursor: next ? String(next) : undefined,
   };

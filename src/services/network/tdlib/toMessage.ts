@@ -57,10 +57,12 @@ function toSendState(
   };
 }
 
-function toReply({
-  reply_to: reply,
-  chat_id,
-}: Td.message): Pick<Message, 'replyToId' | 'excerpt'> | undefined {
+function toReply(
+  message: Td.message,
+): Pick<Message, 'replyToId' | 'excerpt'> | undefined {
+  const { reply_to: reply, chat_id } = message;
+  if (message.content._ === 'messagePinMessage')
+    return { replyToId: message.content.message_id || undefined };
   if (reply?._ !== 'messageReplyToMessage') return undefined;
   const content = reply.quote
     ? { type: 'text' as const, ...toFormattedText(reply.quote.text) }
