@@ -11,6 +11,10 @@ function asDevice(page) {
     alert: page.getByRole('alert'),
     text: text =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
+    link: name => page.getByRole('link', { name, exact: true }),
+    checkbox: name => page.getByRole('checkbox', { name, exact: true }),
+    /** The row that is flashing. */
+    flashing: page.getByTestId('flash').locator('..'),
     mark: name => page.getByRole('img', { name, exact: true }),
     set: data => page.request.post('/dev/device', { data }),
     async answer(label, text) {
@@ -33,6 +37,7 @@ function asDevice(page) {
     },
     pick: name => page.getByRole('radio', { name, exact: true }).click(),
     hold: messageText => button(messageText).click({ delay: 700 }),
+    confirm: name => page.getByRole('dialog').locator(button(name)).click(),
     closeSheet: () => button('Close').click({ position: { x: 20, y: 20 } }),
     async choose(action, messageText) {
       await device.hold(messageText);
@@ -41,6 +46,11 @@ function asDevice(page) {
   };
   return device;
 }
+
+const seedFrom = user => seed => ({
+  from: user.id,
+  ...(typeof seed === 'string' ? { text: seed } : seed),
+});
 
 export const test = base.extend({
   /** Calls one of the loopback server's controls. */
@@ -99,6 +109,52 @@ export const test = base.extend({
       const device = await newDevice();
       await device.signIn(user);
       return device;
+    });
+  },
+
+  /**
+   * Opens one chat on Ann's device and on Ben's. Ann made it, and Ben wrote its
+   * `messages`, except in a channel.
+   */
+  async meet({ server, newUser, deviceOf }, provide) {
+    await provide(
+      async ({
+        kind = 'private',
+        messages = ['hi'],
+        guests = [],
+        ...traits
+      } = {}) => {
+        const users = [await newUser('Ann'), await newUser('Ben')];
+        const chatId = await server('addChat', {
+          kind,
+          title: 'Club',
+          members: [...users.map(user => user.id), ...guests],
+          messages: messages.map(seedFrom(users[kind === 'channel' ? 0 : 1])),
+          ...traits,
+        });
+        const enter = async (user, other) => {
+          const device = await deviceOf(user);
+          await device.openChat(kind === 'private' ? other : 'Club');
+          return { ...user, ...device };
+        };
+        return {
+          chatId,
+          ann: await enter(users[0], 'Ben'),
+          ben: await enter(users[1], 'Ann'),
+        };
+      },
+    );
+  },
+
+  /** Sends a raw TDLib request from another of a user's devices. */
+  async elsewhere({ request }, provide) {
+    await provide(async ({ phone }, type, fields) => {
+      const reply = await request.post(`/dev/as/${phone}`, {
+        data: { '@type': type, ...fields },
+      });
+      const result = await reply.json();
+      expect(result).not.toMatchObject({ '@type': 'error' });
+      return result;
     });
   },
 
