@@ -4,7 +4,7 @@ import { startApp } from '../../src/bootstrap/startApp';
 import type { AiMode } from '../aiRouting';
 import type { Network } from '../routes';
 import { createBrowserServices } from './browserServices';
-import './flippedWheel';
+import './mouseAsFinger';
 import { Panel } from './panel/Panel';
 
 declare const __NETWORK__: Network;

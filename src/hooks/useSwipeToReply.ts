@@ -29,6 +29,8 @@ export function useSwipeToReply(
   onReply?: (id: number) => void,
 ) {
   const travel = useSharedValue(0);
+  // A row that is still sliding home must finish, or it would be left out of line.
+  const phase = useSharedValue<'idle' | 'pulling' | 'returning'>('idle');
   const [id, setId] = useState<number>();
   const held = useRef<number>(undefined);
 
@@ -36,6 +38,7 @@ export function useSwipeToReply(
     function hold(y?: number) {
       held.current = y === undefined ? undefined : answerableAt(y);
       setId(held.current);
+      if (y === undefined) phase.set('idle');
     }
     const reply = () => held.current && onReply?.(held.current);
     return {
@@ -45,23 +48,26 @@ export function useSwipeToReply(
       hitSlop: { left: -SCREEN_EDGE },
       onActivate: ({ y }) => {
         'worklet';
+        if (phase.get() !== 'idle') return;
+        phase.set('pulling');
         scheduleOnRN(hold, y);
       },
       onUpdate: ({ translationX }) => {
         'worklet';
-        travel.set(clamp(translationX / 2, 0, MAX_TRAVEL));
+        if (phase.get() === 'pulling')
+          travel.set(clamp(translationX / 2, 0, MAX_TRAVEL));
       },
       onDeactivate: ({ canceled }) => {
         'worklet';
+        if (phase.get() !== 'pulling') return;
+        phase.set('returning');
         if (!canceled && travel.get() >= REPLY_TRAVEL) scheduleOnRN(reply);
         travel.set(
-          withTiming(0, { duration: motion.outMs }, hasFinished => {
-            if (hasFinished) scheduleOnRN(hold);
-          }),
+          withTiming(0, { duration: motion.outMs }, () => scheduleOnRN(hold)),
         );
       },
     };
-  }, [answerableAt, onReply, travel]);
+  }, [answerableAt, onReply, phase, travel]);
 
   return {
     gesture: usePanGesture(config),

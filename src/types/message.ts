@@ -168,6 +168,7 @@ export interface Destination {
   /** A jump of the kind 'unread' names the last message read, and leads to the next. */
   kind: 'message' | 'unread' | 'return' | 'latest';
   id: number;
+  unreadCount?: number;
   isFromQuote?: boolean;
   isFromOlder?: boolean;
 }

@@ -1,25 +1,42 @@
 // Changes to text that is being written, with its marks kept on their words.
-import type { MarkedText, TextMark, TextRange } from '../types/text';
-import { carryRanges } from './carryRanges';
+import type { MarkedText, TextMark } from '../types/text';
 import { cutText } from './text';
 
-const wordsAt = (text: string, { offset, length }: TextRange) =>
-  text.slice(offset, offset + length);
+/** Never before indentation, which Telegram would trim from the next part. */
+const BREAKS = [/^.*\n\n(?=\S)/s, /^.*\n(?=\S)/s, /^.*\S (?=\S)/s];
 
-/** A mention whose name has been changed is dropped: it would alert someone unseen. */
-export function retyped(before: MarkedText, text: string): MarkedText {
-  const old = (before.marks ?? []).map(mark => ({
-    offset: mark.offset,
-    length: mark.length,
-    mark,
-  }));
-  const marks = carryRanges(old, before.text, text).flatMap(
-    ({ mark, ...range }) =>
-      'userId' in mark && wordsAt(text, range) !== wordsAt(before.text, mark)
-        ? []
-        : { ...mark, ...range },
-  );
-  return { text, marks };
+const sharedLength = (a: string[], b: string[]) => {
+  const firstChange = a.findIndex((character, index) => character !== b[index]);
+  return a.slice(0, firstChange < 0 ? undefined : firstChange).join('').length;
+};
+
+/**
+ * After one keystroke, paste or cut. Formatting stretches over a change inside it.
+ * A mention whose name has changed is dropped: it would alert someone unseen.
+ */
+export function retyped(
+  { text: old, marks = [] }: MarkedText,
+  text: string,
+): MarkedText {
+  if (marks.length === 0) return { text };
+  // By whole characters, since two emoji can share a half.
+  const [was, now] = [[...old], [...text]];
+  const head = sharedLength(was, now);
+  const tail = sharedLength(was.reverse(), now.reverse());
+  const growth = text.length - old.length;
+  const tailStart = old.length - tail;
+  return {
+    text,
+    marks: marks.flatMap(mark => {
+      const end = mark.offset + mark.length;
+      if (end <= head) return mark;
+      if (mark.offset >= tailStart)
+        return { ...mark, offset: mark.offset + growth };
+      const offset = mark.offset < head ? mark.offset : tailStart + growth;
+      const length = (end > tailStart ? end + growth : head) - offset;
+      return 'userId' in mark || length <= 0 ? [] : { ...mark, offset, length };
+    }),
+  };
 }
 
 export function sliceOf(
@@ -59,12 +76,10 @@ export function splitToFit(whole: MarkedText, limit: number) {
     // A letter with thousands of accents fits nowhere whole.
     const fitting =
       cutText(ahead, limit) || [...ahead].slice(0, limit).join('');
-    const breaks = fitting === ahead ? [] : ['\n\n', '\n', ' '];
     const length =
-      breaks
-        .filter(gap => fitting.includes(gap, fitting.length / 2))
-        .map(gap => fitting.lastIndexOf(gap) + gap.length)
-        .at(0) ?? fitting.length;
+      (fitting === ahead ? [] : BREAKS)
+        .map(pattern => pattern.exec(fitting)?.[0].length ?? 0)
+        .find(each => each > fitting.length / 2) ?? fitting.length;
     parts.push(sliceOf(whole, from, from + length));
     from += length;
   }

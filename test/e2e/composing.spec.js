@@ -61,7 +61,8 @@ test('a draft, its reply and its formatting travel between devices', async ({
   });
   await expect(ann.field('Message')).toHaveValue('yes');
   await ann.choose('Reply', 'hi');
-  await ann.field('Message').fill('oh yes, gladly');
+  await ann.field('Message').fill('oh yes');
+  await ann.page.keyboard.type(', gladly');
   await laptop.button(/^Ben.*Draft: oh yes, gladly/).click();
   await expect(laptop.button('Cancel reply')).toBeVisible();
   await ann.button('Send').click();

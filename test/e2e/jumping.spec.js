@@ -198,3 +198,37 @@ for (const kind of ['private', 'group', 'supergroup', 'channel']) {
       await expect(each.button('Pinned message the rules')).toBeVisible();
   });
 }
+
+test('offline, unread messages that are not on the device stay unread, and a jump can be called off', async ({
+  device,
+  server,
+  newUser,
+}) => {
+  const [ann, ben] = [await newUser('Ann'), await newUser('Ben')];
+  await server('addChat', {
+    kind: 'private',
+    members: [ann.id, ben.id],
+    messages: mixedHeights(900).map((text, index) => ({
+      from: ben.id,
+      text,
+      answers: index === 600 ? 0 : undefined,
+    })),
+    unread: { [ann.id]: 300 },
+  });
+  await device.signIn(ann);
+  await device.mark('300 unread').waitFor();
+  await device.set({ online: false });
+  await device.text('Connecting…').waitFor();
+  await device.openChat('Ben');
+  await expect(device.field('Loading')).toBeVisible();
+  await expect(device.mark('300 unread')).toBeVisible();
+  await device.set({ online: true });
+  await expect(device.text('Unread messages')).toBeInViewport();
+
+  await device.link(/^Ben 1:/).waitFor();
+  await server('setLatency', 2500);
+  await device.link(/^Ben 1:/).click();
+  await device.button('Stop loading that message').click();
+  await device.page.waitForTimeout(3000);
+  await expect(device.text('Unread messages')).toBeInViewport();
+});

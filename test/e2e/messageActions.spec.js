@@ -49,7 +49,7 @@ test('a swipe to the right replies; a short or slanting one does not', async ({
   await expect(ben.button('Ben shall we walk? walk')).toBeVisible();
   await expect(ann.button('Cancel reply')).toBeHidden();
 
-  const { x, y } = await ben.link('Ben shall we walk?').boundingBox();
+  const { x, y } = await ben.text('walk').boundingBox();
   await ben.page.mouse.move(x + 10, y + 10);
   await ben.page.mouse.down();
   await ben.page.mouse.move(x + 130, y + 10, { steps: 12 });

@@ -5,7 +5,7 @@ import {
 } from '../../src/services/network/tdlib/markedText';
 import { tokenAt, withMention } from '../../src/utils/completion';
 import { joined, retyped, splitToFit } from '../../src/utils/markedText';
-import { anyFormattedText } from '../support/arbitraries';
+import { anyFormattedText, anyFragment } from '../support/arbitraries';
 
 /** For each UTF-16 unit, what it is marked with. */
 const coverage = ({ text, marks }) =>
@@ -51,6 +51,7 @@ test.each([
   ['just twelve.', ['just twelve.']],
   ['one two\nab cd ef', ['one two\n', 'ab cd ef']],
   ['one two three', ['one two ', 'three']],
+  ['if one x\n  then', ['if one ', 'x\n  then']],
   ['a bcdefghijklm', ['a bcdefghijk', 'lm']],
   ['abcdefghij👩‍👩‍👧', ['abcdefghij', '👩‍👩‍👧']],
   ['🎉'.repeat(12), ['🎉'.repeat(12)]],
@@ -82,5 +83,42 @@ test('a mention by name moves with its name, and goes when the name is changed',
   expect(retyped(written, 'So, 🎉 Zoë today').marks).toEqual([
     { offset: 7, length: 3, userId: 7 },
   ]);
+  const alone = { text: 'Zoë', marks: [{ offset: 0, length: 3, userId: 7 }] };
+  expect(retyped(alone, 'ZZoë').marks).toMatchObject([{ offset: 1 }]);
   expect(retyped(written, '🎉 Zoo today').marks).toEqual([]);
+});
+
+test('after any one change, formatting lies inside the text and on whole characters', () => {
+  fc.assert(
+    fc.property(
+      anyFormattedText,
+      fc.nat(60),
+      fc.nat(8),
+      fc.array(fc.oneof(anyFragment, fc.constant('🎊')), { maxLength: 2 }),
+      (source, at, cut, typed) => {
+        const text = [...source.text].toSpliced(at, cut, ...typed).join('');
+        for (const { offset, length } of retyped(toMarkedText(source), text)
+          .marks ?? []) {
+          const words = text.slice(offset, offset + length);
+          expect([offset >= 0, words.length, words.isWellFormed()]).toEqual([
+            true,
+            length,
+            true,
+          ]);
+        }
+      },
+    ),
+    { numRuns: 1000 },
+  );
+});
+
+test('formatting stretches over typing inside it, and does not pass to text that replaces it', () => {
+  const bold = {
+    text: 'big day',
+    marks: [{ offset: 0, length: 7, foreign: {} }],
+  };
+  expect(retyped(bold, 'big, day').marks).toMatchObject([
+    { offset: 0, length: 8 },
+  ]);
+  expect(retyped(bold, 'other words').marks).toEqual([]);
 });

@@ -25,12 +25,12 @@ function Bar({ pins }: { pins: Message[] }) {
   const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const [visitedId, setVisitedId] = useState(Infinity);
-  const [isAsking, setIsAsking] = useState(false);
+  const [askedAboutId, setAskedAboutId] = useState<number>();
+  const stopAsking = () => setAskedAboutId(undefined);
   const [newestId, setNewestId] = useState(pins[0].id);
   if (pins[0].id !== newestId) {
     setNewestId(pins[0].id);
     setVisitedId(Infinity);
-    setIsAsking(false);
   }
   const pin = pins.find(({ id }) => id < visitedId) ?? pins[0];
   const abilities = useLookup(fetchAbilities, {
@@ -66,15 +66,15 @@ function Bar({ pins }: { pins: Message[] }) {
           label={t('pins.unpinThis')}
           color={colors.muted}
           size={18}
-          onPress={() => setIsAsking(true)}
+          onPress={() => setAskedAboutId(pin.id)}
         />
       )}
       <Sheet
-        isOpen={isAsking}
+        isOpen={askedAboutId === pin.id}
         label={t('pins.confirmUnpin')}
-        onClose={() => setIsAsking(false)}
+        onClose={stopAsking}
       >
-        <UnpinPrompt message={pin} onClose={() => setIsAsking(false)} />
+        <UnpinPrompt message={pin} onClose={stopAsking} />
       </Sheet>
     </View>
   );

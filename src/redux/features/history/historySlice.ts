@@ -42,7 +42,7 @@ export const historyReducer = perOpenChat(
   openedWindow,
   (window, event) =>
     event.type === 'historyPage' && event.direction === 'around'
-      ? withPageAround(window, event.anchorId, event.messages)
+      ? withPageAround(window, event, event.messages)
       : applyToWindow(window, event),
   (window, action) => {
     if (pageRequested.match(action))

@@ -1,5 +1,10 @@
 // Where the reader is in a chat's history: opening, jumps, and the way back.
-import type { Destination, IdRange, Message } from '../../../types/message';
+import type {
+  Destination,
+  HistoryRequest,
+  IdRange,
+  Message,
+} from '../../../types/message';
 import type { OpenedChat } from '../../openChats';
 import { withRun, type HistoryWindow } from './historyWindow';
 
@@ -30,15 +35,26 @@ function landed(window: HistoryWindow, jump: Destination) {
   );
 }
 
+/** What is on the device may start after the place, and landing there would read all that lies between. */
+const reaches = (
+  cached: Message[],
+  { id, unreadCount = Infinity }: Destination,
+) =>
+  cached.some(message => message.id <= id) ||
+  cached.filter(message => !message.isOutgoing).length >= unreadCount;
+
 export function openedWindow({ chatId, chat }: OpenedChat): HistoryWindow {
   const last = chat?.lastMessage;
   const blank = { chatId, latestId: last?.id ?? Infinity, run: 0, trail: [] };
   const atLatest = withRun(blank, last ? [last] : [], false);
   if (!chat?.unreadCount) return atLatest;
-  const jump = { kind: 'unread', id: chat.readUpTo } as const;
-  const hasAllUnread = chat.unreadCount === 1 && !last?.isOutgoing;
+  const jump = {
+    kind: 'unread',
+    id: chat.readUpTo,
+    unreadCount: chat.unreadCount,
+  } as const;
   return (
-    (hasAllUnread && landed(atLatest, jump)) || {
+    (last && reaches([last], jump) && landed(atLatest, jump)) || {
       ...withRun(blank, [], true),
       seeking: jump,
     }
@@ -73,11 +89,12 @@ export function withJump(
 
 export function withPageAround(
   window: HistoryWindow,
-  anchorId: number | undefined,
+  { anchorId, isLocal }: HistoryRequest,
   page: Message[],
 ) {
   const { seeking: jump, ids, latestId } = window;
   if (!jump || jump.id !== anchorId) return window;
+  if (isLocal && !reaches(page, jump)) return window;
   const hasNewer = page.every(({ id }) => id < latestId);
   const run = withRun(
     { ...window, trail: trailAfter(window, jump) },

@@ -11,3 +11,20 @@ document.addEventListener(
   },
   { passive: false },
 );
+
+// A finger that has swiped does not also tap; a mouse would.
+const TAP_SLOP = 12;
+let pressedAt = 0;
+document.addEventListener(
+  'pointerdown',
+  event => (pressedAt = event.clientX),
+  true,
+);
+document.addEventListener(
+  'click',
+  event => {
+    if (event.detail > 0 && Math.abs(event.clientX - pressedAt) > TAP_SLOP)
+      event.stopPropagation();
+  },
+  true,
+);
