@@ -37,18 +37,6 @@ export const test = base.extend({
       return chat;
     });
   },
-
-  /** Runs a TDLib request on another device of `user`. */
-  async as({ request }, provide) {
-    await provide(async ({ phone }, type, fields) => {
-      const reply = await request.post(`/dev/as/${phone}`, {
-        data: { '@type': type, ...fields },
-      });
-      const result = await reply.json();
-      expect(result).not.toMatchObject({ '@type': 'error' });
-      return result;
-    });
-  },
 });
 
 export { expect };

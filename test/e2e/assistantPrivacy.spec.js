@@ -6,7 +6,7 @@ test('no name, title, id, link target or other message reaches any provider', as
   ai,
   server,
   newUser,
-  as,
+  elsewhere,
 }) => {
   const me = await newUser('CanaryMe');
   const sender = await newUser('CanaryFirst', {
@@ -41,8 +41,8 @@ test('no name, title, id, link target or other message reaches any provider', as
       { from: friend.id, text: 'CanaryAfter' },
     ],
   });
-  const { last_message } = await as(me, 'getChat', { chat_id: -chatId });
-  const { messages } = await as(me, 'getChatHistory', {
+  const { last_message } = await elsewhere(me, 'getChat', { chat_id: -chatId });
+  const { messages } = await elsewhere(me, 'getChatHistory', {
     chat_id: -chatId,
     from_message_id: last_message.id,
     limit: 1,
@@ -108,21 +108,21 @@ test('a protected chat has no AI actions', async ({
 test('a secret chat asks first, and its self-destructing messages never go', async ({
   device,
   ai,
-  as,
+  elsewhere,
   openAssistedChat,
 }) => {
   const { ann, ben } = await openAssistedChat();
   await device.button('Back').click();
-  const { id: chat_id, type } = await as(ben, 'createNewSecretChat', {
+  const { id: chat_id, type } = await elsewhere(ben, 'createNewSecretChat', {
     user_id: ann.id,
   });
   await expect
     .poll(() =>
-      as(ben, 'getSecretChat', { secret_chat_id: type.secret_chat_id }),
+      elsewhere(ben, 'getSecretChat', { secret_chat_id: type.secret_chat_id }),
     )
     .toMatchObject({ state: { '@type': 'secretChatStateReady' } });
   const say = text =>
-    as(ben, 'sendMessage', {
+    elsewhere(ben, 'sendMessage', {
       chat_id,
       input_message_content: { '@type': 'inputMessageText', text: { text } },
     });
@@ -137,7 +137,7 @@ test('a secret chat asks first, and its self-destructing messages never go', asy
   await expect(device.text(ANSWERS.translate.en)).toBeVisible();
   await device.closeSheet();
 
-  await as(ben, 'setChatMessageAutoDeleteTime', {
+  await elsewhere(ben, 'setChatMessageAutoDeleteTime', {
     chat_id,
     message_auto_delete_time: 3600,
   });
@@ -150,15 +150,15 @@ test('a secret chat asks first, and its self-destructing messages never go', asy
 test('an answer goes when the sender edits or deletes the message', async ({
   device,
   ai,
-  as,
+  elsewhere,
   openAssistedChat,
 }) => {
   const { ann, ben } = await openAssistedChat(['Alle otto']);
-  const { last_message } = await as(ben, 'getChat', { chat_id: ann.id });
+  const { last_message } = await elsewhere(ben, 'getChat', { chat_id: ann.id });
   const answer = device.text(ANSWERS.translate.en);
   await device.choose('Translate', 'Alle otto');
   await expect(answer).toBeVisible();
-  await as(ben, 'editMessageText', {
+  await elsewhere(ben, 'editMessageText', {
     chat_id: ann.id,
     message_id: last_message.id,
     input_message_content: {
@@ -171,7 +171,7 @@ test('an answer goes when the sender edits or deletes the message', async ({
 
   await device.button('Retry').click();
   await expect(answer).toBeVisible();
-  await as(ben, 'deleteMessages', {
+  await elsewhere(ben, 'deleteMessages', {
     chat_id: ann.id,
     message_ids: [last_message.id],
     revoke: true,

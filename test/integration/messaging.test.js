@@ -6,6 +6,7 @@ import {
 import { moreChatsWanted } from '../../src/redux/features/chats/chatsSlice';
 import { selectWindow } from '../../src/redux/features/history/historySelectors';
 import {
+  jumpTo,
   openChat,
   reportVisible,
 } from '../../src/redux/features/history/historyThunks';
@@ -282,3 +283,32 @@ test('a draft keeps its reply, with or without text, until that is cancelled', a
   ben.dispatch(saveDraft(ben.chatId, { text: '' }));
   await eventually(() => expect(stored()).toBeUndefined());
 });
+
+test.each(['private', 'supergroup'])(
+  'after jumps have left islands in a %s chat’s cache, paging down passes every message once',
+  async kind => {
+    const { ann } = await conversation(
+      kind,
+      range(1, 900).map(number => ({
+        text: String(number),
+        answers: number % 150 ? undefined : -150,
+      })),
+    );
+    const { chatId } = ann;
+    let reached = await ann.expectLast({ content: { text: '900' } });
+    while (reached.replyToId) {
+      await ann.dispatch(jumpTo({ chatId, id: reached.replyToId }));
+      reached = ann.window().byId[reached.replyToId];
+    }
+    expect(reached.content.text).toBe('150');
+
+    const seen = new Set();
+    await eventually(() => {
+      for (const text of ann.texts(chatId))
+        if (text >= 150) seen.add(Number(text));
+      ann.lookAt(ann.messages(chatId).at(-1));
+      expect(ann.window().hasNewer).toBe(false);
+    });
+    expect([...seen]).toEqual(range(150, 900));
+  },
+);

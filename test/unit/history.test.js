@@ -1,4 +1,5 @@
 import {
+  selectIsAwayFromLatest,
   selectMessage,
   selectMessageIds,
   selectWindow,
@@ -105,6 +106,16 @@ test('R13: what is on screen is reported as viewed, but only once the app is in 
   app.device.setForeground(true);
   await app.settle();
   expect(viewed()).toEqual([40, 41]);
+});
+
+test('one message below the screen is enough to be away from the latest', async () => {
+  await app.answer('getChatHistory', page(1, 40));
+  await lookAt(40);
+  await app.feed(arrival(41));
+  expect(selectIsAwayFromLatest(app.state(), FRIEND)).toBe(false);
+  await lookAt(40);
+  expect(selectIsAwayFromLatest(app.state(), FRIEND)).toBe(true);
+  expect(app.requests('viewMessages')).toHaveLength(1);
 });
 
 describe('R14: one send is one bubble', () => {

@@ -21,10 +21,5 @@ export const selectWords = (state: RootState, { chatId, id }: MessageRef) =>
 
 export function selectIsAwayFromLatest(state: RootState, chatId: number) {
   const window = selectWindow(state, chatId);
-  // One row of slack, for a new message that is on screen but not yet reported.
-  return (
-    Boolean(
-      window?.visible && window.visible.newest < (window.ids.at(-2) ?? 0),
-    ) || Boolean(window?.hasNewer)
-  );
+  return Boolean(window?.isScrolledUp || window?.hasNewer);
 }

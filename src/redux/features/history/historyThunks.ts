@@ -82,11 +82,5 @@ export const closeChat =
     dispatch(chatClosed({ chatId }));
   };
 
-export const reportVisible =
-  (chatId: number, visible: IdRange): AppThunk =>
-  (dispatch, getState) => {
-    const known = selectWindow(getState(), chatId)?.visible;
-    if (known?.oldest === visible.oldest && known.newest === visible.newest)
-      return;
-    dispatch(visibleChanged({ chatId, visible }));
-  };
+export const reportVisible = (chatId: number, visible: IdRange) =>
+  visibleChanged({ chatId, visible });

@@ -27,6 +27,8 @@ export interface HistoryWindow {
   run: number;
   /** What is on screen, once the list has said so. */
   visible?: IdRange;
+  /** There were rows below the screen when it last said so. */
+  isScrolledUp?: boolean;
   pending?: HistoryRequest;
   failure?: Failure;
   /** A jump that waits for its messages. */

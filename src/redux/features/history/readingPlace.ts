@@ -1,4 +1,5 @@
 // Where the reader is in a chat's history: opening, jumps, and the way back.
+import { shallowEqual } from 'react-redux';
 import type {
   Destination,
   HistoryRequest,
@@ -117,11 +118,16 @@ export function withVisible(
   window: HistoryWindow,
   visible: IdRange,
 ): HistoryWindow {
+  const isScrolledUp = visible.newest !== window.ids.at(-1);
+  if (shallowEqual(visible, window.visible))
+    return isScrolledUp === window.isScrolledUp
+      ? window
+      : { ...window, isScrolledUp };
   const before = window.visible ?? visible;
   const oldest = Math.min(before.oldest, visible.oldest);
   const newest = Math.max(before.newest, visible.newest);
   const trail = window.trail.filter(id => id < oldest || id > newest);
-  return { ...window, visible, trail };
+  return { ...window, visible, isScrolledUp, trail };
 }
 
 /** Someone who left at the end comes back to the first message that they missed. */
