@@ -33,6 +33,10 @@ function alignRuns(before: string, after: string) {
 const occursOnce = (words: string, text: string) =>
   words !== '' && text.split(words, 3).length === 2;
 
+/** The diff can match the first halves of two different emoji. */
+const startOfCharacter = (text: string, place: number) =>
+  (text.codePointAt(place - 1) ?? 0) > 0xffff ? place - 1 : place;
+
 /** Moves ranges of `before` onto what became of their text in `after`. */
 export function carryRanges<T extends Range>(
   ranges: T[],
@@ -54,8 +58,12 @@ export function carryRanges<T extends Range>(
     );
     if (covered.length === 0) return [];
     const [first, last] = [covered[0], covered[covered.length - 1]];
-    const offset = first.newFrom + Math.max(start - first.from, 0);
-    const length = last.newTo - Math.max(last.to - end, 0) - offset;
+    const offset = startOfCharacter(
+      after,
+      first.newFrom + Math.max(start - first.from, 0),
+    );
+    const length =
+      startOfCharacter(after, last.newTo - Math.max(last.to - end, 0)) - offset;
     return length > 0 ? { ...range, offset, length } : [];
   });
 }

@@ -103,3 +103,23 @@ test('the chat list loads more as it is scrolled', async ({
     await expect(device.text('Friend 110.')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 });
+
+test('a visit to the chat’s info keeps the place, and what arrives meanwhile stays unread', async ({
+  device,
+  openChatWithBen,
+}) => {
+  const { benWrites } = await openChatWithBen(texts);
+  await scrollTo(device.page, 370, 300);
+  const reading = device.button(/^370:/);
+  const { y } = await reading.boundingBox();
+  await device.button(/^Ben/).click();
+  for (const text of texts.slice(0, 20)) await benWrites(`news ${text}`);
+  await expect(device.page.getByText(/^news 20:/)).toHaveCount(2);
+  await device.button('Back').click();
+  await device.page.waitForTimeout(700);
+  expect(
+    Math.abs((await reading.boundingBox()).y - y),
+    'less than a row',
+  ).toBeLessThan(130);
+  await expect(device.mark('20 unread')).toBeVisible();
+});

@@ -2,6 +2,17 @@ import fc from 'fast-check';
 import { toFormattedText } from '../../src/services/network/tdlib/toFormattedText';
 import { plainTextOf, runsOf } from '../../src/utils/runs';
 import { anyFormattedText } from '../support/arbitraries';
+import { formatted } from '../support/factories';
+
+test('R20: offsets count UTF-16 units, so an emoji does not shift what is bold', () => {
+  const source = formatted('🎉 ', ['big', 'Bold'], ' day');
+  expect(source.entities).toMatchObject([{ offset: 3, length: 3 }]);
+  expect(toFormattedText(source).runs).toEqual([
+    { text: '🎉 ' },
+    { text: 'big', format: { isBold: true } },
+    { text: ' day' },
+  ]);
+});
 
 test('runs hold the whole text, and each character has the formats that cover it', () => {
   fc.assert(

@@ -41,7 +41,7 @@ test('carried formatting stays inside the text and never splits an emoji', () =>
         expect(piece.isWellFormed()).toBe(true);
       }
     }),
-    { numRuns: 2000 },
+    { numRuns: 2000, examples: [['', '🎉🎊', '🎉', '🎉🎉']] },
   );
 });
 

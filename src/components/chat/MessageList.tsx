@@ -5,6 +5,7 @@ import {
   memo,
   useDeferredValue,
   useImperativeHandle,
+  useState,
   type ComponentProps,
   type ReactNode,
   type Ref,
@@ -89,6 +90,8 @@ export function MessageList({
 }: MessageListProps) {
   // A browser holds the reader's place at every offset but zero.
   const minOffset = Platform.OS === 'web' && !followsNewest ? 1 : 0;
+  // It also lets go if this style changes, so the first render decides it.
+  const [isAlwaysScrollable] = useState(minOffset > 0);
   const rows = useVisibleRows(ids, onVisible);
   const { scroller, steer, trackOffset } = useHoming(
     destination,
@@ -150,7 +153,7 @@ export function MessageList({
         style={styles.flipped}
         contentContainerStyle={[
           styles.content,
-          minOffset > 0 && styles.scrollable,
+          isAlwaysScrollable && styles.scrollable,
         ]}
         maintainVisibleContentPosition={followsNewest ? FOLLOW : HOLD}
         // On Android the flip would put the bar on the left.

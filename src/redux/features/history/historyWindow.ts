@@ -38,7 +38,7 @@ export interface HistoryWindow {
   /** The places that jumps left, the latest last. */
   trail: number[];
   firstUnreadId?: number;
-  /** The newest message when a reader at the end stopped watching. */
+  /** The newest loaded message when the reader stopped watching. */
   leftAtId?: number;
 }
 

@@ -130,20 +130,23 @@ export function withVisible(
   return { ...window, visible, isScrolledUp, trail };
 }
 
-/** Someone who left at the end comes back to the first message that they missed. */
+/**
+ * Someone who left at the end comes back to the first message that they missed.
+ * Anyone else is put back, since a hidden list does not hold its place as it grows.
+ */
 export function withWatching(
   window: HistoryWindow,
   isWatched: boolean,
 ): HistoryWindow {
-  const { ids, byId, hasNewer, visible, leftAtId } = window;
-  if (!isWatched) {
-    const isAtEnd = !hasNewer && visible?.newest === ids.at(-1);
-    return { ...window, leftAtId: isAtEnd ? (ids.at(-1) ?? 0) : undefined };
-  }
-  if (leftAtId === undefined) return window;
-  const resumed = { ...window, leftAtId: undefined };
-  const hasMissed = ids.some(id => id > leftAtId && !byId[id]?.isOutgoing);
+  const newest = window.ids.at(-1) ?? 0;
+  if (!isWatched) return { ...window, leftAtId: newest };
+  const { leftAtId = newest, ...resumed } = window;
+  const seenId = window.visible?.newest;
+  if (seenId === undefined || newest === leftAtId) return resumed;
   return (
-    (hasMissed && landed(resumed, { kind: 'unread', id: leftAtId })) || resumed
+    landed(resumed, {
+      kind: seenId === leftAtId ? 'unread' : 'return',
+      id: seenId,
+    }) ?? resumed
   );
 }
