@@ -106,7 +106,8 @@ for (const kind of ['group', 'supergroup']) {
     await ann.field('Message').pressSequentially('ask @');
     await expect(ben.button('Club Ann is typing…')).toBeVisible();
     await ann.button('Tides @tides_bot').click();
-    await ann.page.keyboard.type('or @b');
+    await ann.page.keyboard.type('or @be');
+    await ann.button('Ben').waitFor();
     await expect(ann.button('Tides @tides_bot')).toBeHidden();
     await ann.button('Ben').click();
     await ann.page.keyboard.type('today');
@@ -115,7 +116,7 @@ for (const kind of ['group', 'supergroup']) {
     await expect(ben.link('Ben')).toBeVisible();
 
     await ann.field('Message').fill('/TO');
-    await expect(ann.button(/^\/harbour/)).toBeHidden();
+    await expect(ann.button(/^\//)).toHaveCount(1);
     await ann.button(/^\/today@tides_bot/).click();
     await expect(ben.button('5 m')).toBeVisible();
     await expect(ann.field('Message')).toHaveValue('');
