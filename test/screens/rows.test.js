@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { reportVisible } from '../../src/redux/features/history/historyThunks';
+import {
+  jumpTo,
+  reportVisible,
+} from '../../src/redux/features/history/historyThunks';
 import {
   FRIEND,
   formatted,
@@ -111,6 +114,18 @@ test('R11: an older page remounts no row and issues no scroll', async () => {
   expect(drawn.messages.sort()).toEqual(range(21, 61));
   expect(screen.getByText('message 65')).toBe(before);
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+test('a jump flashes its message for 1.2 s, and draws no row', async () => {
+  const app = await renderChat();
+  const drawn = await rowsDrawnBy(() =>
+    act(() => app.dispatch(jumpTo({ chatId: FRIEND, id: 80 }))),
+  );
+  expect(drawn.messages).toEqual([]);
+  await app.wait(1199);
+  expect(screen.getByTestId('flash').parent).toHaveTextContent(/^message 80/);
+  await app.wait(1);
+  expect(screen.queryByTestId('flash')).toBeNull();
 });
 
 test('every kind of content in the schema is put into words', async () => {
