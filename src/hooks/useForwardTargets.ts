@@ -8,6 +8,7 @@ import {
 } from '../redux/features/chats/chatsSelectors';
 import { findChats } from '../redux/features/chats/chatsThunks';
 import { findChatWith } from '../redux/features/peers/peersThunks';
+import { toNameQuery } from '../utils/text';
 import { useStoreDispatch, useStoreSelector } from './store';
 import { useChatIdentity } from './useChatIdentity';
 import { useLookup } from './useLookup';
@@ -16,7 +17,7 @@ import { useLookup } from './useLookup';
 export function useForwardTargets(typed: string) {
   const dispatch = useStoreDispatch();
   const ownId = useStoreSelector(state => state.peers.ownId ?? 0);
-  const query = typed.trim().replace(/^@/, '');
+  const query = toNameQuery(typed);
   const [settled] = useDebounce(query, SEARCH_DELAY_MS);
   const near = useLookup(
     findChats,

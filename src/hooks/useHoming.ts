@@ -52,13 +52,15 @@ export function useHoming(
 
   const setOff = useEffectEvent(() => {
     rows.pause();
-    const distance = offset.current - (goal() ?? NaN);
+    const end = goal();
+    if (end === undefined) return;
+    const distance = offset.current - end;
     // A long way is covered at once, and only the last screenful glides.
     if (glides && Math.abs(distance) > screenHeight()) {
-      const y = (goal() ?? 0) + Math.sign(distance) * screenHeight();
+      const y = end + Math.sign(distance) * screenHeight();
       scroller.current?.scrollTo({ y, animated: false });
     }
-    steer();
+    scroller.current?.scrollTo({ y: end, animated: glides });
   });
   const arrive = useEffectEvent(() => {
     steer(false);

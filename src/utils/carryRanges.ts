@@ -1,9 +1,5 @@
 import diff from 'fast-diff';
-
-interface Range {
-  offset: number;
-  length: number;
-}
+import type { TextRange } from '../types/text';
 
 /** A run of the old text, and the run of the new text that stands for it. */
 interface Run {
@@ -38,7 +34,7 @@ const startOfCharacter = (text: string, place: number) =>
   (text.codePointAt(place - 1) ?? 0) > 0xffff ? place - 1 : place;
 
 /** Moves ranges of `before` onto what became of their text in `after`. */
-export function carryRanges<T extends Range>(
+export function carryRanges<T extends TextRange>(
   ranges: T[],
   before: string,
   after: string,

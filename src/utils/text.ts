@@ -28,3 +28,6 @@ export const isRightToLeft = (text: string) =>
 /** Telegram's ❤ and its like lack the mark that stops phones drawing them as black type. */
 export const inColour = (emoji: string) =>
   emoji.replace(/[\u2600-\u27bf](?!\ufe0f)/g, '$&\ufe0f');
+
+/** A name or username as typed, in the form that Telegram searches for. */
+export const toNameQuery = (typed: string) => typed.trim().replace(/^@/, '');

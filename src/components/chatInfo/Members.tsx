@@ -18,6 +18,7 @@ import {
 import { type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { Member } from '../../types/chat';
+import { toNameQuery } from '../../utils/text';
 import { ErrorState } from '../ErrorState';
 import { NothingFound } from '../NothingFound';
 import { PeerRow } from '../PeerRow';
@@ -47,7 +48,7 @@ export function Members({ chatId }: { chatId: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [typed, setTyped] = useState('');
-  const [query] = useDebounce(typed.trim().replace(/^@/, ''), SEARCH_DELAY_MS);
+  const [query] = useDebounce(toNameQuery(typed), SEARCH_DELAY_MS);
   const isLarge = useStoreSelector(
     state =>
       (selectMembership(state, chatId)?.memberCount ?? 0) > MEMBERS_SHOWN,

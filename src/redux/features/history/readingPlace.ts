@@ -9,8 +9,6 @@ import type {
 import type { OpenedChat } from '../../openChats';
 import { withRun, type HistoryWindow } from './historyWindow';
 
-const LATEST = { kind: 'latest', id: Infinity } as const;
-
 const headingFor = (
   window: HistoryWindow,
   destination: Destination,
@@ -110,7 +108,7 @@ export function withLatestShown(window: HistoryWindow, last?: Message) {
   const run = window.hasNewer
     ? withRun(window, last ? [last] : [], false)
     : window;
-  return headingFor({ ...run, trail: [] }, { ...LATEST });
+  return headingFor({ ...run, trail: [] }, { kind: 'latest', id: Infinity });
 }
 
 /** A place that the reader has scrolled back to, or past, needs no way back. */
