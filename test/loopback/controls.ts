@@ -1,5 +1,6 @@
 // What tests and the preview can make the server do. Arguments and results are
 // plain JSON, because they cross from another process.
+import { serialize } from 'node:v8';
 import { signOut } from './api/auth';
 import { post, record } from './events';
 import {
@@ -136,6 +137,15 @@ export function createControls(server: LoopbackServer) {
     },
 
     setOutage: (isDown: boolean) => (isDown ? server.down() : server.up()),
+
+    /** Whether any call has held this text, as a string or among its bytes. */
+    hasSeen(text: string) {
+      const everything = serialize(server.calls);
+      return (
+        everything.includes(text) ||
+        everything.includes(Buffer.from(text, 'utf16le'))
+      );
+    },
 
     countCalls: (phone: string, method: string) =>
       server.calls.filter(

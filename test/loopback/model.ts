@@ -41,8 +41,8 @@ export interface User extends Profile, Box {
   pinnedChats: Chat[];
   /** The answer to each send, by its random id. */
   sends: Map<bigint, Update[]>;
-  qts: number;
-  secretLog: { qts: number; message: Out<tl.TypeEncryptedMessage> }[];
+  /** Until when each kind of chat is muted by default. */
+  mutes: Partial<Record<tl.TypeInputNotifyPeer['_'], number>>;
 }
 
 /** One permanent auth key. */
@@ -52,6 +52,10 @@ export interface Device {
   candidate?: User;
   checkPassword?: (id: bigint, A: Buffer, proof: Buffer) => boolean;
   updateSession?: Session;
+  /** Secret messages are numbered for each device, by their place here. */
+  secretLog: Out<tl.TypeEncryptedMessage>[];
+  /** Other news of its secret chats since it last caught up. */
+  secretNews: Update[];
 }
 
 export type ChatKind = 'private' | 'group' | 'supergroup' | 'channel';
@@ -105,6 +109,8 @@ export interface Saying {
     siteName?: string;
     title?: string;
     description?: string;
+    /** The sender chose it, so it travels with its address. */
+    isManual?: boolean;
   };
   /** A button without an address calls the bot back with its label. */
   buttons?: { text: string; url?: string }[][];
@@ -132,12 +138,19 @@ export interface Message extends Content {
 }
 
 export interface SecretChat {
-  id: number;
-  accessHash: bigint;
-  date: number;
-  adminId: number;
-  participantId: number;
+  info: {
+    id: number;
+    accessHash: bigint;
+    date: number;
+    adminId: number;
+    participantId: number;
+  };
+  gA: Buffer;
+  /** The device that asked, then the one that accepted. */
+  ends: Device[];
 }
+
+export const qtsOf = (device: Device) => device.secretLog.length + 1;
 
 export const hasOwnBox = (chat: Chat) =>
   chat.kind === 'channel' || chat.kind === 'supergroup';

@@ -54,8 +54,7 @@ export class World {
       blocked: new Set(),
       pinnedChats: [],
       sends: new Map(),
-      qts: 1,
-      secretLog: [],
+      mutes: {},
     };
     this.users.set(user.id, user);
     return user;

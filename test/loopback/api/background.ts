@@ -28,11 +28,6 @@ export const background: Handlers = {
   'account.getDefaultEmojiStatuses': noStatuses,
   'account.getDefaultGroupPhotoEmojis': noEmojis,
   'account.getDefaultProfilePhotoEmojis': noEmojis,
-  'account.getNotifySettings': () => ({
-    _: 'peerNotifySettings',
-    showPreviews: true,
-    muteUntil: 0,
-  }),
   'account.getReactionsNotifySettings': () => ({
     _: 'reactionsNotifySettings',
     sound: { _: 'notificationSoundDefault' },

@@ -16,11 +16,23 @@ function depart(chat: Chat, user: User) {
 }
 
 export const chatActions: Handlers = {
+  'account.getNotifySettings': ({ peer }, { world, me }) =>
+    peer._ === 'inputNotifyPeer'
+      ? notifySettingsView(world.chat(peer.peer, me), me)
+      : {
+          _: 'peerNotifySettings',
+          showPreviews: true,
+          muteUntil: me.mutes[peer._] ?? 0,
+        },
+
   'account.updateNotifySettings'(
     { peer: input, settings },
     { world, me, device },
   ) {
-    if (input._ !== 'inputNotifyPeer') return true;
+    if (input._ !== 'inputNotifyPeer') {
+      me.mutes[input._] = settings.muteUntil;
+      return true;
+    }
     const chat = world.chat(input.peer, me);
     choicesOf(chat, me).muteUntil = settings.muteUntil;
     const peer = { _: 'notifyPeer', peer: peerView(chat, me) } as const;

@@ -63,20 +63,20 @@ export const dialogs: Handlers = {
     };
   },
 
-  'messages.getPinnedDialogs': ({ folderId }, { me }) => ({
+  'messages.getPinnedDialogs': ({ folderId }, { me, device }) => ({
     _: 'messages.peerDialogs',
     ...dialogsView(me, inFolder(me.pinnedChats, me, folderId)),
-    state: stateView(me),
+    state: stateView(me, device),
   }),
 
-  'messages.getPeerDialogs'({ peers }, { world, me }) {
+  'messages.getPeerDialogs'({ peers }, { world, me, device }) {
     const chats = peers.flatMap(input =>
       'peer' in input ? world.chat(input.peer, me) : [],
     );
     return {
       _: 'messages.peerDialogs',
       ...dialogsView(me, chats),
-      state: stateView(me),
+      state: stateView(me, device),
     };
   },
 

@@ -2,11 +2,18 @@
 import { randomBytes } from 'node:crypto';
 import type { tl } from '@mtcute/core';
 import { now } from '../clock';
-import { push } from '../events';
-import type { Update } from '../model';
+import { updatesView } from '../events';
+import {
+  qtsOf,
+  type Device,
+  type SecretChat,
+  type Update,
+  type User,
+} from '../model';
 import { DH, randomLong } from '../mtproto/crypto';
 import type { Out } from '../mtproto/tl';
 import { refuse } from '../rpcError';
+import type { World } from '../world';
 import { storeUpload } from './files';
 import type { Call, Handlers } from './handlers';
 
@@ -16,15 +23,31 @@ interface Envelope {
   data: Buffer;
 }
 
-function find(chatId: number, { world, me }: Call) {
-  const info =
+function tell(device: Device, { world, me }: Call, update: Update) {
+  const { user } = device;
+  if (user)
+    device.updateSession?.push(
+      updatesView(user, world.privateChat(me, user), [update]),
+    );
+}
+
+function find(chatId: number, call: Call) {
+  const { world, device } = call;
+  const chat =
     world.secretChats.get(chatId) ?? refuse(400, 'ENCRYPTION_DECLINED');
-  const partner = world.userById(
-    info.adminId === me.id ? info.participantId : info.adminId,
-  );
-  const tell = (update: Update) =>
-    push(partner, world.privateChat(me, partner), update);
-  return { info, partner, tell };
+  const { info, ends } = chat;
+  // Until one accepts, the chat concerns every device of the person asked.
+  const asked =
+    ends.length < 2 ? world.userById(info.participantId).devices : [];
+  const others = [...ends, ...asked].filter(other => other !== device);
+  /** Also reaches a device that is away, once it catches up. */
+  function announce(update: Update, audience = others) {
+    for (const other of audience) {
+      other.secretNews.push(update);
+      tell(other, call, update);
+    }
+  }
+  return { ...chat, others, announce };
 }
 
 function relay(
@@ -32,11 +55,14 @@ function relay(
   call: Call,
   kind: Out<tl.TypeEncryptedMessage>,
 ) {
-  const { partner, tell } = find(chatId, call);
+  const [partner] = find(chatId, call).others;
   const message = { ...kind, randomId, chatId, date: now(), bytes: data };
-  const entry = { message, qts: ++partner.qts };
-  partner.secretLog.push(entry);
-  tell({ _: 'updateNewEncryptedMessage', ...entry });
+  partner.secretLog.push(message);
+  tell(partner, call, {
+    _: 'updateNewEncryptedMessage',
+    message,
+    qts: qtsOf(partner),
+  });
   return { _: 'messages.sentEncryptedMessage', date: message.date } as const;
 }
 
@@ -45,6 +71,19 @@ const changed = (chat: Out<tl.TypeEncryptedChat>): Update => ({
   chat,
   date: now(),
 });
+
+const discarded = (id: number, historyDeleted?: boolean) =>
+  changed({ _: 'encryptedChatDiscarded', id, historyDeleted });
+
+const invitation = ({ info, gA }: SecretChat) =>
+  changed({ _: 'encryptedChatRequested', ...info, gA });
+
+export const invitationsTo = (user: User, world: World) =>
+  [...world.secretChats.values()]
+    .filter(
+      ({ info, ends }) => info.participantId === user.id && ends.length < 2,
+    )
+    .map(invitation);
 
 export const secretChats: Handlers = {
   'messages.getDhConfig': ({ randomLength }) => ({
@@ -56,50 +95,59 @@ export const secretChats: Handlers = {
   'messages.receivedQueue': () => [],
 
   'messages.requestEncryption'({ userId, randomId: id, gA }, call) {
-    const { world, me } = call;
-    const participantId = world.user(userId, me).id;
-    world.secretChats.set(id, {
+    const { world, me, device } = call;
+    const partner = world.user(userId, me);
+    const info = {
       id,
       accessHash: randomLong(),
       date: now(),
       adminId: me.id,
-      participantId,
-    });
-    const { info, tell } = find(id, call);
-    tell(changed({ _: 'encryptedChatRequested', ...info, gA }));
+      participantId: partner.id,
+    };
+    const chat = { info, gA, ends: [device] };
+    world.secretChats.set(id, chat);
+    // So that the partner is told who is asking when they catch up.
+    world.privateChat(me, partner);
+    for (const other of partner.devices) tell(other, call, invitation(chat));
     return { _: 'encryptedChatWaiting', ...info };
   },
 
   'messages.acceptEncryption'({ peer, gB, keyFingerprint }, call) {
-    const { info, tell } = find(peer.chatId, call);
+    const { info, ends, others, announce } = find(peer.chatId, call);
+    if (ends.length > 1) refuse(400, 'ENCRYPTION_ALREADY_ACCEPTED');
+    ends.push(call.device);
     const chat = {
       _: 'encryptedChat',
       ...info,
       gAOrB: gB,
       keyFingerprint,
     } as const;
-    tell(changed(chat));
+    announce(changed(chat), others.slice(0, 1));
+    announce(discarded(info.id), others.slice(1));
     return chat;
   },
 
   'messages.discardEncryption'({ chatId, deleteHistory }, call) {
-    find(chatId, call).tell(
-      changed({
-        _: 'encryptedChatDiscarded',
-        id: chatId,
-        historyDeleted: deleteHistory,
-      }),
-    );
+    const { ends, announce } = find(chatId, call);
+    // A device that was too late to accept cannot end the chat for the one that did.
+    if (ends.length > 1 && !ends.includes(call.device)) return false;
+    announce(discarded(chatId, deleteHistory));
     return call.world.secretChats.delete(chatId);
   },
 
   'messages.readEncryptedHistory'({ peer: { chatId }, maxDate }, call) {
-    find(chatId, call).tell({
+    find(chatId, call).announce({
       _: 'updateEncryptedMessagesRead',
       chatId,
       maxDate,
       date: now(),
     });
+    return true;
+  },
+
+  'messages.setEncryptedTyping'({ peer: { chatId }, typing }, call) {
+    for (const other of typing ? find(chatId, call).others : [])
+      tell(other, call, { _: 'updateEncryptedChatTyping', chatId });
     return true;
   },
 

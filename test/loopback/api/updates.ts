@@ -1,9 +1,12 @@
 // Catching up after a gap.
-import type { Box, User } from '../model';
+import { qtsOf, type Box, type User } from '../model';
 import { now } from '../clock';
 import { stateView } from '../views/dialogs';
 import { peersView } from '../views/peers';
 import type { Handlers } from './handlers';
+import { invitationsTo } from './secretChats';
+
+const SETTLING_MS = 500;
 
 function missedEvents(box: Box, sincePts: number, me: User) {
   const missed = box.log
@@ -21,23 +24,30 @@ function missedEvents(box: Box, sincePts: number, me: User) {
 
 // TDLib keeps other sessions for files; updates go to the one that asks for them.
 export const updates: Handlers = {
-  'updates.getState'(_, { me, device, session }) {
+  'updates.getState'(_, { world, me, device, session }) {
     device.updateSession = session;
-    return stateView(me);
+    // Makes a new device catch up, and so find the secret chats that wait for one.
+    if (invitationsTo(me, world).length > 0)
+      setTimeout(() => session.push({ _: 'updatesTooLong' }), SETTLING_MS);
+    return stateView(me, device);
   },
 
   'updates.getDifference'({ pts, qts }, { world, me, device, session }) {
     device.updateSession = session;
-    if (pts === me.pts && qts >= me.qts)
+    const missed = missedEvents(me, pts, me);
+    const secretNews = [
+      ...invitationsTo(me, world),
+      ...device.secretNews.splice(0),
+    ];
+    if (pts === me.pts && qts >= qtsOf(device) && secretNews.length === 0)
       return { _: 'updates.differenceEmpty', date: now() };
     return {
       _: 'updates.difference',
-      ...missedEvents(me, pts, me),
+      ...missed,
+      otherUpdates: [...missed.otherUpdates, ...secretNews],
       ...peersView(me, world.chatsOf(me)),
-      newEncryptedMessages: me.secretLog
-        .filter(entry => entry.qts > qts)
-        .map(entry => entry.message),
-      state: stateView(me),
+      newEncryptedMessages: device.secretLog.slice(qts - 1),
+      state: stateView(me, device),
     };
   },
 

@@ -69,7 +69,9 @@ function unwrap(query: Query): Query {
 export function createEndpoint({ invoke, onBug }: Api) {
   const keys = new Map<bigint, KnownKey>();
   const handshake = createHandshake(key => {
-    const device = key.isTemporary ? undefined : {};
+    const device = key.isTemporary
+      ? undefined
+      : { secretLog: [], secretNews: [] };
     keys.set(key.id, { ...key, sessions: new Map(), device });
   });
 

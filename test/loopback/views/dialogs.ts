@@ -6,7 +6,9 @@ import {
   hasOwnBox,
   historyOf,
   idOf,
+  qtsOf,
   type Chat,
+  type Device,
   type Message,
   type User,
 } from '../model';
@@ -14,8 +16,13 @@ import type { Out } from '../mtproto/tl';
 import { messageView } from './messages';
 import { notifySettingsView, peerView, peersView } from './peers';
 
-export const stateView = (me: User) =>
-  ({ _: 'updates.state', pts: me.pts, qts: me.qts, date: now() }) as const;
+export const stateView = (me: User, device: Device) =>
+  ({
+    _: 'updates.state',
+    pts: me.pts,
+    qts: qtsOf(device),
+    date: now(),
+  }) as const;
 
 export function pinnedMessageId(chat: Chat, me: User) {
   const message = historyOf(chat, me).findLast(each => each.isPinned);

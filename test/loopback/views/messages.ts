@@ -52,6 +52,7 @@ function mediaView(
   const id = BigInt(crc32(page.url));
   return {
     _: 'messageMediaWebPage',
+    manual: page.isManual,
     webpage: {
       _: 'webPage',
       id,
