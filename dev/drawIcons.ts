@@ -75,6 +75,7 @@ function drawAndroid() {
   // A launcher shows the middle two thirds of an adaptive icon.
   writeVector('drawable/ic_launcher_foreground', 108, bird(144, day.onPrimary));
   writeVector('mipmap-anydpi/ic_launcher', 48, badge(104));
+  writeVector('drawable/ic_alert', 24, bird(72, day.onPrimary));
   for (const [suffix, palette] of [
     ['', day],
     ['-night', night],

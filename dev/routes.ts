@@ -1,7 +1,7 @@
 // The shapes that the preview's server and its page exchange.
 import { z } from 'zod';
 
-const permission = z.enum(['ask', 'granted', 'denied']);
+export const permission = z.enum(['ask', 'granted', 'denied']);
 
 export const deviceChange = z
   .strictObject({
@@ -16,6 +16,18 @@ export const deviceChange = z
 
 export type DeviceChange = z.infer<typeof deviceChange>;
 export type DeviceState = Required<DeviceChange>;
+
+/** What a page says of its phone: a change, or the alerts now shown. */
+export const deviceReport = deviceChange.extend({
+  alerts: z.array(z.unknown()).optional(),
+});
+export type DeviceReport = z.infer<typeof deviceReport>;
+
+export const testMessage = z.strictObject({
+  phone: z.string(),
+  secret: z.boolean().optional(),
+});
+export type TestMessage = z.infer<typeof testMessage>;
 
 export interface Account {
   phone: string;

@@ -4,6 +4,7 @@ import type { Server } from 'node:http';
 import { Router } from 'express';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { TdlibHost } from '../../test/tdlib/host';
+import { deviceReport } from '../routes';
 import { deviceOf, type Devices } from './devices';
 import { isOwnRequest } from './guard';
 
@@ -20,7 +21,21 @@ function relayDevice(socket: WebSocket, device: string, devices: Devices) {
   const report = () => socket.send(JSON.stringify(devices.stateOf(device)));
   report();
   devices.on('change', report);
-  socket.on('close', () => devices.off('change', report));
+  socket.on('message', data => {
+    try {
+      const { alerts, ...change } = deviceReport.parse(
+        JSON.parse(String(data)),
+      );
+      if (alerts) devices.alerts.set(device, alerts);
+      else devices.change(change, device);
+    } catch {
+      socket.close();
+    }
+  });
+  socket.on('close', () => {
+    devices.off('change', report);
+    devices.alerts.delete(device);
+  });
 }
 
 export const folderRoutes = (host: TdlibHost) =>

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { createAiStandIn } from '../../test/aiStandIn';
 import type { LoopbackHost } from '../../test/tdlib/host';
 import { signInRawClient, type RawClient } from '../../test/tdlib/rawClient';
-import { deviceChange, type Account } from '../routes';
+import { deviceChange, testMessage, type Account } from '../routes';
 import { deviceOf, type Devices } from './devices';
+import { sendTestMessage } from './testMessages';
 
 /** Slow enough to watch an answer stream. */
 const AI_PACE = { thinkingMs: 250, wordMs: 30 };
@@ -18,6 +19,7 @@ const control = z.enum([
   'addUser',
   'countCalls',
   'expireCode',
+  'hasSeen',
   'makeContacts',
   'post',
   'problems',
@@ -40,11 +42,16 @@ const explain: ErrorRequestHandler = (
   });
 };
 
+async function accountOf(host: LoopbackHost, phone: string) {
+  const account = await host.server.account(phone);
+  if (!account) throw new Error('No account has this phone number');
+  return account;
+}
+
 function otherDevices(host: LoopbackHost) {
   const clients = new Map<number, Promise<RawClient>>();
   return async (phone: string) => {
-    const account = await host.server.account(phone);
-    if (!account) throw new Error('No account has this phone number');
+    const account = await accountOf(host, phone);
     const signIn = () => signInRawClient(host, phone);
     const client =
       clients
@@ -62,37 +69,45 @@ export function devRoutes(
   devices: Devices,
 ) {
   const otherDeviceOf = otherDevices(host);
-  return (
-    express
-      .Router()
-      .use(express.json({ type: () => true, limit: '20mb' }))
-      .get('/accounts', (_, response) => response.json(accounts))
-      .get('/code', async (request, response) => {
-        const { phone } = phoneQuery.parse(request.query);
-        response.json({ code: (await host.server.latestCode(phone)) ?? null });
-      })
-      .post('/as/:phone', async (request, response) => {
-        const query = tdlibRequest.parse(request.body);
-        response.json(
-          await (await otherDeviceOf(request.params.phone)).send(query),
-        );
-      })
-      .post('/device', (request, response) => {
-        devices.change(deviceChange.parse(request.body), deviceOf(request));
-        response.json(devices.stateOf(deviceOf(request)));
-      })
-      .post('/server/:control', async (request, response) => {
-        const action = host.server[control.parse(request.params.control)];
-        const result: unknown = await Reflect.apply(
-          action,
-          undefined,
-          z.array(z.unknown()).parse(request.body),
-        );
-        response.json(result ?? null);
-      })
-      // The list stays empty: the app raises no alerts.
-      .get('/notifications', (_, response) => response.json([]))
-      .use('/ai', createAiStandIn(AI_PACE).router)
-      .use(explain)
-  );
+  return express
+    .Router()
+    .use(express.json({ type: () => true, limit: '20mb' }))
+    .get('/accounts', (_, response) => response.json(accounts))
+    .get('/code', async (request, response) => {
+      const { phone } = phoneQuery.parse(request.query);
+      response.json({ code: (await host.server.latestCode(phone)) ?? null });
+    })
+    .post('/as/:phone', async (request, response) => {
+      const query = tdlibRequest.parse(request.body);
+      response.json(
+        await (await otherDeviceOf(request.params.phone)).send(query),
+      );
+    })
+    .post('/device', (request, response) => {
+      devices.change(deviceChange.parse(request.body), deviceOf(request));
+      response.json(devices.stateOf(deviceOf(request)));
+    })
+    .post('/server/:control', async (request, response) => {
+      const action = host.server[control.parse(request.params.control)];
+      const result: unknown = await Reflect.apply(
+        action,
+        undefined,
+        z.array(z.unknown()).parse(request.body),
+      );
+      response.json(result ?? null);
+    })
+    .get('/notifications', (request, response) =>
+      response.json(devices.alertsOf(deviceOf(request))),
+    )
+    .post('/notifications', async (request, response) => {
+      const { phone, secret } = testMessage.parse(request.body);
+      const { userId } = await accountOf(host, phone);
+      const [friend] = accounts
+        .filter(each => each.userId !== userId)
+        .slice(-1);
+      const sender = await otherDeviceOf(friend.phone);
+      response.json(await sendTestMessage(sender, { phone, userId }, secret));
+    })
+    .use('/ai', createAiStandIn(AI_PACE).router)
+    .use(explain);
 }

@@ -20,6 +20,8 @@ const changed = (state: DeviceState, change: DeviceChange): DeviceState => ({
 });
 
 export class Devices extends EventEmitter<{ change: [] }> {
+  /** Those of each device whose page is open. */
+  readonly alerts = new Map<string, unknown[]>();
   private readonly own = new Map<string, DeviceState>();
   private common: DeviceState = {
     locked: false,
@@ -34,6 +36,13 @@ export class Devices extends EventEmitter<{ change: [] }> {
 
   stateOf(device = '') {
     return this.own.get(device) ?? this.common;
+  }
+
+  /** Without a device, those of all. */
+  alertsOf(device?: string) {
+    return device
+      ? (this.alerts.get(device) ?? [])
+      : [...this.alerts.values()].flat();
   }
 
   /** Without a device, changes all of them, later ones included. */

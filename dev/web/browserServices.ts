@@ -7,6 +7,7 @@ import type { Network } from '../routes';
 import { bridge } from './bridge';
 import { browserHttp } from './browserHttp';
 import { simulatedDevice } from './simulatedDevice';
+import { simulatedPush } from './simulatedPush';
 
 /** Kept apart by network, so that leaving a demo account cannot erase a real one's key. */
 const secretsFor = (network: Network): SecretStore => ({
@@ -20,6 +21,7 @@ export const createBrowserServices = (
   aiMode: AiMode,
 ): Services => ({
   ai: createAiClient(secretsFor(network), browserHttp(aiMode)),
+  push: simulatedPush,
   device: simulatedDevice,
   preferences: {
     getString: key => localStorage.getItem(key) ?? undefined,

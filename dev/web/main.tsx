@@ -6,17 +6,18 @@ import type { Network } from '../routes';
 import { createBrowserServices } from './browserServices';
 import './mouseAsFinger';
 import { Panel } from './panel/Panel';
+import { SystemLayer } from './system/SystemLayer';
 
 declare const __NETWORK__: Network;
 declare const __AI_MODE__: AiMode;
 
-const [phone, panel] = [...document.querySelectorAll('#phone, #panel')].map(
-  element => createRoot(element),
-);
+const [phone, system, panel] = [
+  ...document.querySelectorAll('#phone, #system, #panel'),
+].map(element => createRoot(element));
 
-phone.render(
-  <App store={startApp(createBrowserServices(__NETWORK__, __AI_MODE__))} />,
-);
+const store = startApp(createBrowserServices(__NETWORK__, __AI_MODE__));
+phone.render(<App store={store} />);
+system.render(<SystemLayer />);
 
 const isWide = matchMedia('(min-width: 820px)');
 const notice = (
@@ -25,7 +26,11 @@ const notice = (
 const drawPanel = () =>
   panel.render(
     isWide.matches &&
-      (__NETWORK__ === 'loopback' ? <Panel aiMode={__AI_MODE__} /> : notice),
+      (__NETWORK__ === 'loopback' ? (
+        <Panel store={store} aiMode={__AI_MODE__} />
+      ) : (
+        notice
+      )),
   );
 isWide.addEventListener('change', drawPanel);
 drawPanel();

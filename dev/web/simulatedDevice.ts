@@ -1,23 +1,6 @@
 import type { Device } from '../../src/services/device/Device';
-import { openSocket } from '../bridgeClient';
-import type { DeviceState } from '../routes';
-import { bridge } from './bridge';
-
-const listeners = new Set<(state: DeviceState) => void>();
-let state: DeviceState = { locked: false, online: true, permissions: {} };
-
-openSocket(bridge, 'device').onmessage = (event: MessageEvent<string>) => {
-  state = JSON.parse(event.data);
-  for (const listener of listeners) listener(state);
-};
-
-export function watchSimulatedDevice(listener: (state: DeviceState) => void) {
-  listeners.add(listener);
-  listener(state);
-  return () => {
-    listeners.delete(listener);
-  };
-}
+import { ignore } from '../../src/utils/ignore';
+import { changePhone, isInFront, watchPhone } from './phoneState';
 
 const { locale, hour12 } = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
@@ -33,11 +16,18 @@ export const simulatedDevice: Device = {
   async openLink(href) {
     open(href, '_blank', 'noreferrer');
   },
+  setShield: shield => changePhone({ shield }),
+  // A browser tells a page of none.
+  onScreenshot: ignore,
   watchConnectivity: listener =>
-    watchSimulatedDevice(({ online }) => listener(online ? 'wifi' : 'none')),
-  watchForeground(listener) {
-    const report = () => listener(!state.locked && !document.hidden);
-    watchSimulatedDevice(report);
-    document.addEventListener('visibilitychange', report);
-  },
+    watchPhone(
+      ({ online }) => online,
+      ({ online }) => listener(online ? 'wifi' : 'none'),
+    ),
+  // On a phone, a change of permission also ends with a return to the app.
+  watchForeground: listener =>
+    watchPhone(
+      phone => [isInFront(phone), phone.permissions],
+      phone => listener(isInFront(phone)),
+    ),
 };

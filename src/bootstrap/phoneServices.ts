@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { version } from '../../package.json';
 import { apiCredentials } from '../config/build';
+import { i18n } from '../i18n';
 import { createAiClient } from '../services/ai';
 import { streamingHttp } from '../services/ai/http';
 import { createKeychain } from '../services/device/keychain';
@@ -10,7 +11,9 @@ import { phone } from '../services/device/phone';
 import { phoneFolder } from '../services/device/phoneFolder';
 import { nativeTransport } from '../services/network/nativeTransport';
 import { createTdlibClient } from '../services/network/tdlib';
+import { createNotifeeGateway } from '../services/push/notifeeGateway';
 import type { Services } from '../services/Services';
+import { dayPalette } from '../theme/palettes';
 
 /** Telegram lists the session under this name. */
 function deviceModel() {
@@ -22,6 +25,12 @@ export function createPhoneServices(): Services {
   const secrets = createKeychain('linnet');
   return {
     ai: createAiClient(secrets, streamingHttp),
+    push: createNotifeeGateway({
+      color: dayPalette.primary,
+      you: i18n.t('common.you'),
+      channels: i18n.t('alerts.channels', { returnObjects: true }),
+      connected: i18n.t('alerts.connected', { returnObjects: true }),
+    }),
     device: phone,
     preferences: createMMKV(),
     network: createTdlibClient({

@@ -1,3 +1,4 @@
+import { watchAlerts } from '../redux/features/alerts/alertsThunks';
 import { startNetwork } from '../redux/features/auth/authThunks';
 import { watchDevice } from '../redux/features/device/deviceThunks';
 import { restoreSettings } from '../redux/features/settings/settingsThunks';
@@ -9,6 +10,7 @@ export function startApp(services: Services) {
   const store = createStore(services);
   store.dispatch(restoreSettings());
   store.dispatch(watchDevice());
+  store.dispatch(watchAlerts());
   store.dispatch(startNetwork());
   return store;
 }

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import { gutter, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Avatar } from './Avatar';
+import type { Icon } from './icons';
 import { Touchable } from './Touchable';
 
 interface Props extends Pick<
@@ -11,6 +12,7 @@ interface Props extends Pick<
 > {
   name: string;
   isSaved?: boolean;
+  icon?: Icon;
   detail?: string;
   avatarSize?: number;
   inset?: number;
@@ -23,6 +25,7 @@ interface Props extends Pick<
 export function PeerRow({
   name,
   isSaved,
+  icon,
   detail,
   avatarSize = 46,
   inset = gutter.settings,
@@ -39,7 +42,7 @@ export function PeerRow({
   ];
   const content = (
     <>
-      <Avatar name={name} isSaved={isSaved} size={avatarSize} />
+      <Avatar name={name} isSaved={isSaved} icon={icon} size={avatarSize} />
       <View style={styles.words}>
         <Text numberOfLines={1} style={styles.name}>
           {name}

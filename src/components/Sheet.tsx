@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
@@ -38,6 +39,12 @@ export function Sheet({ isOpen, label, onClose, size, children }: Props) {
       }),
     );
   }, [isOpen, presence]);
+  const navigation = useNavigation();
+  // A tapped alert opens its chat at any time, and a sheet would stay on top of it.
+  useEffect(
+    () => (isOpen ? navigation.addListener('blur', onClose) : undefined),
+    [navigation, isOpen, onClose],
+  );
   const fade = useAnimatedStyle(() => ({ opacity: presence.get() }));
   const rise = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - presence.get()) * RISE }],

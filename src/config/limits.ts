@@ -52,3 +52,12 @@ export const AI_OUTPUT_TOKENS = 16_000;
 export const AI_PATIENCE_MS = 30_000;
 export const AI_MODEL_PAGES_MAX = 10;
 export const AI_ANSWERS_KEPT = 100;
+
+const HOUR = 3600;
+/** In seconds. 0 turns the self-destruct timer off. */
+export const TIMER_CHOICES = [0, 5, 30, 60, HOUR, 24 * HOUR, 168 * HOUR];
+/** The pause after each time that TDLib is asked whether a timer has started. */
+export const TIMER_RECHECKS_MS = [50, 250, 1000, 0];
+
+/** Android drops an app's alerts beyond about 25. */
+export const ALERTED_CHATS_MAX = 20;

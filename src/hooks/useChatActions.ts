@@ -26,7 +26,7 @@ export type QuickAction =
   | 'markUnread'
   | 'unblock';
 /** These ask first. */
-export type GraveAction = 'report' | 'block' | 'leave' | 'delete';
+export type GraveAction = 'report' | 'block' | 'leave' | 'end' | 'delete';
 
 /** What can be done to a chat just now. */
 export function useChatActions(chatId: number) {
@@ -34,8 +34,8 @@ export function useChatActions(chatId: number) {
   const chat = useStoreSelector(state => selectChat(state, chatId));
   const isMuted = useStoreSelector(state => selectIsMuted(state, chat));
   const isSaved = useStoreSelector(state => state.peers.ownId === chatId);
-  const hasLeft = useStoreSelector(
-    state => selectMembership(state, chatId)?.standing === 'notMember',
+  const standing = useStoreSelector(
+    state => selectMembership(state, chatId)?.standing,
   );
   const quick: { name: QuickAction; run(): void }[] = [];
   const grave: GraveAction[] = [];
@@ -60,7 +60,8 @@ export function useChatActions(chatId: number) {
 
   if (chat.canReport || chat.canReportSpam) grave.push('report');
   if (userId && !isSaved && !chat.isBlocked) grave.push('block');
-  if (!userId && !hasLeft) grave.push('leave');
+  if (chat.type === 'secret' && standing !== 'secretClosed') grave.push('end');
+  if (!userId && standing !== 'notMember') grave.push('leave');
   else if (isListed) grave.push('delete');
   return { quick, grave };
 }

@@ -1,6 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
-import { selectChat } from '../redux/features/chats/chatsSelectors';
+import { describeTimer } from '../i18n/describe';
+import {
+  selectChat,
+  selectTimer,
+} from '../redux/features/chats/chatsSelectors';
 import {
   selectMembership,
   selectUser,
@@ -24,6 +28,7 @@ export function useChatStatus(chatId: number): string | undefined {
   const count = useStoreSelector(
     state => selectMembership(state, chatId)?.memberCount,
   );
+  const timer = useStoreSelector(state => selectTimer(state, chatId));
 
   function describe(lastSeen: LastSeen) {
     if (typeof lastSeen === 'string') return t(`lastSeen.${lastSeen}`);
@@ -40,7 +45,9 @@ export function useChatStatus(chatId: number): string | undefined {
   if (activity) return activity;
   switch (chatType) {
     case 'secret':
-      return t('chatList.secret');
+      return timer
+        ? t('secret.withTimer', { time: describeTimer(t, timer) })
+        : t('chatList.secret');
     case 'channel':
       return count ? t('chat.subscribers', { count }) : t('chat.channel');
     case 'group':

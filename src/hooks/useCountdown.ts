@@ -1,15 +1,24 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
+import { onTick } from '../utils/clock';
 import { secondsUntil } from '../utils/time';
 
-/** Whole seconds left until `time`, redrawing as each passes. */
-export function useCountdown(time = 0) {
-  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
-  const seconds = secondsUntil(time);
-  const isRunning = seconds > 0;
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    const timer = setTimeout(tick, (time - Date.now()) % 1000 || 1000);
-    return () => clearTimeout(timer);
-  }, [time, ticks, isRunning]);
-  return seconds;
+interface Options {
+  round?(seconds: number): number;
+  /** Stops the redrawing, not the time. */
+  isPaused?: boolean;
+}
+
+/** The seconds left until `time`, redrawing only when their rounded value changes. */
+export function useCountdown(
+  time = 0,
+  { round = Math.ceil, isPaused }: Options = {},
+) {
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const shown = round(secondsUntil(time));
+  const check = useEffectEvent(() => {
+    if (round(secondsUntil(time)) !== shown) redraw();
+  });
+  const isRunning = shown > 0 && !isPaused;
+  useEffect(() => (isRunning ? onTick(() => check()) : undefined), [isRunning]);
+  return shown;
 }

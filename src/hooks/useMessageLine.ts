@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { describeMessage } from '../i18n/describe';
-import { selectSenderName } from '../redux/features/peers/peersSelectors';
+import { selectNamesIn } from '../redux/features/peers/peersSelectors';
 import type { Message } from '../types/message';
 import { useStoreSelector } from './store';
 
@@ -11,18 +11,12 @@ export function useMessageLine(
   form: 'firstName' | 'fullName',
 ) {
   const { t } = useTranslation();
-  const names = useStoreSelector(state => {
-    const nameOf = (id: number) =>
-      selectSenderName(state, id, form) || t('common.deletedAccount');
-    const others =
-      message?.content.type === 'service' ? message.content.userIds : undefined;
-    return {
-      sender: message ? nameOf(message.senderId) : '',
-      others: others?.map(nameOf).join(', '),
-    };
-  }, shallowEqual);
+  const names = useStoreSelector(
+    state => message && selectNamesIn(state, message, form),
+    shallowEqual,
+  );
   return {
-    sender: names.sender,
-    line: message ? describeMessage(t, message, names) : '',
+    sender: names?.sender ?? '',
+    line: message && names ? describeMessage(t, message, names) : '',
   };
 }

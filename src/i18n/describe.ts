@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Failure } from '../types/failure';
 import type { Message, MessageContent } from '../types/message';
 import { withSpoilersMasked } from '../utils/runs';
-import { formatTimer, formatWait, secondsUntil } from '../utils/time';
+import { formatTimer, formatWait, secondsUntil, toSpan } from '../utils/time';
 
 export function describeFailure(
   t: TFunction,
@@ -14,6 +14,11 @@ export function describeFailure(
   return seconds > 0
     ? t('failure.floodWait', { wait: formatWait(seconds) })
     : t('failure.floodWaitOver');
+}
+
+export function describeTimer(t: TFunction, seconds: number) {
+  const { unit, count } = toSpan(seconds);
+  return seconds ? t(`timer.${unit}`, { count }) : t('timer.off');
 }
 
 /** Content as plain words, for a preview. */

@@ -1,6 +1,7 @@
 import { ai, aiSettings } from './enAi';
 import { chatWords } from './enChat';
 import { chatInfoWords } from './enChatInfo';
+import { privacyWords } from './enPrivacy';
 
 export const en = {
   appName: 'Linnet',
@@ -8,6 +9,7 @@ export const en = {
   aiSettings,
   ...chatWords,
   ...chatInfoWords,
+  ...privacyWords,
   common: {
     back: 'Back',
     cancel: 'Cancel',
@@ -135,6 +137,7 @@ export const en = {
     floodWait: 'Too many attempts. Try again in {{wait}}.',
     floodWaitOver: 'You can try again now.',
     noAnswer: 'Telegram has not answered. Check your connection and try again.',
+    needsConnection: 'This needs a connection. Try again once you are online.',
     blocked: 'One of you has blocked the other.',
     writeForbidden: 'You can’t write in this chat.',
     notEditable: 'This message can no longer be edited.',

@@ -2,7 +2,7 @@ export const chatWords = {
   chatList: {
     empty_main: 'No chats yet – start one',
     emptyHint_main:
-      'Chats you start in any Telegram app appear here, and so do messages people send you.',
+      'Tap the pencil to write to someone. Messages that people send you appear here too.',
     failed: 'Your chats didn’t load',
     savedMessages: 'Saved Messages',
     draft: 'Draft',
@@ -17,6 +17,18 @@ export const chatWords = {
     secret: 'Secret chat',
     markedUnread: 'Unread',
     unread: '{{count}} unread',
+  },
+  newChat: {
+    title: 'New chat',
+    placeholder: 'Name or username',
+    failed: 'Your contacts didn’t load',
+    noMatch: 'Nobody in your contacts or chats has this name.',
+    nobody:
+      'Your Telegram contacts, and the people you chat with, will be listed here.',
+    hint: {
+      private: 'Opens your chat with this person',
+      secret: 'Starts a secret chat with this person',
+    },
   },
   chat: {
     bot: 'Bot',
@@ -53,7 +65,8 @@ export const chatWords = {
       notMember: 'You are not a member of this chat.',
       deletedAccount: 'This account has been deleted.',
       blocked: 'You have blocked this account.',
-      secretPending: 'Waiting for the other person to come online.',
+      secretPending:
+        'Waiting for {{name}} to come online. You can write once their device has accepted.',
       secretClosed: 'This secret chat has ended.',
     },
   },

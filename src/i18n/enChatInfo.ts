@@ -30,7 +30,7 @@ export const chatInfoWords = {
     findMember: 'Find a member',
     noMember: 'No member has this name.',
     membersFailed: 'The members didn’t load',
-    memberHint: 'Opens your chat with this person',
+
     owner: 'Owner',
     admin: 'Admin',
   },
@@ -48,10 +48,12 @@ export const chatInfoWords = {
     unblock: 'Unblock',
     report: 'Report',
     leave: 'Leave',
+    end: 'End chat',
     delete: 'Delete',
     confirm: {
       block: 'Block {{name}}?',
       leave: 'Leave {{name}}?',
+      end: 'End this secret chat?',
       delete: 'Delete this chat?',
     },
     warning: {
@@ -59,6 +61,7 @@ export const chatInfoWords = {
         'They won’t be able to message or call you. You can unblock them in the chat.',
       leave:
         'You will stop getting its messages. To come back to a private chat, you need an invitation.',
+      end: 'Neither of you will be able to write in it again. Its messages stay until they are deleted.',
       delete: 'All its messages go with it. This can’t be undone.',
     },
   },

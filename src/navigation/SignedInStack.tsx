@@ -4,6 +4,11 @@ import { ArchiveScreen } from '../screens/ArchiveScreen';
 import { ChatInfoScreen } from '../screens/ChatInfoScreen';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ChatScreen } from '../screens/ChatScreen';
+import { NewChatScreen } from '../screens/NewChatScreen';
+import { NewSecretChatScreen } from '../screens/NewSecretChatScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { SecretKeyScreen } from '../screens/SecretKeyScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { SignedInRoutes } from '../types/navigation';
 
@@ -23,9 +28,14 @@ export function SignedInStack() {
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="ChatInfo" component={ChatInfoScreen} />
+      <Stack.Screen name="SecretKey" component={SecretKeyScreen} />
+      <Stack.Screen name="NewChat" component={NewChatScreen} />
+      <Stack.Screen name="NewSecretChat" component={NewSecretChatScreen} />
       <Stack.Screen name="Archive" component={ArchiveScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

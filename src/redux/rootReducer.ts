@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { answersReducer } from './features/ai/answersSlice';
+import { alertsReducer } from './features/alerts/alertsSlice';
 import { authSlice } from './features/auth/authSlice';
 import { chatsReducer } from './features/chats/chatsSlice';
 import { deviceSlice } from './features/device/deviceSlice';
@@ -12,6 +13,7 @@ import { settingsSlice } from './features/settings/settingsSlice';
 import { toastsSlice } from './features/toasts/toastsSlice';
 
 export const rootReducer = combineReducers({
+  alerts: alertsReducer,
   answers: answersReducer,
   auth: authSlice.reducer,
   chats: chatsReducer,

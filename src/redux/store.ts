@@ -1,12 +1,22 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
 import { fetchAnswers, loadAiAccount } from './features/ai/aiEffects';
+import {
+  dismissWatchedAlerts,
+  keepAlertsShown,
+  stayConnected,
+  withdrawStaleAlerts,
+} from './features/alerts/alertsEffects';
 import { keepChatListsFilled } from './features/chats/chatsEffects';
 import {
   keepHistoryFilled,
   reportViewedMessages,
 } from './features/history/historyEffects';
 import { keepReferencesLoaded } from './features/references/referencesEffects';
+import {
+  findStartedTimers,
+  shieldSecretChats,
+} from './features/secretChats/secretChatsEffects';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 
@@ -15,6 +25,13 @@ export function createStore(services: Services) {
     extra: services,
   });
   for (const register of [
+    // First, so that it sees each change before another effect dispatches the next.
+    keepAlertsShown,
+    dismissWatchedAlerts,
+    withdrawStaleAlerts,
+    stayConnected,
+    shieldSecretChats,
+    findStartedTimers,
     fetchAnswers,
     loadAiAccount,
     keepChatListsFilled,

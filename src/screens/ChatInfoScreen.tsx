@@ -3,6 +3,7 @@ import { ACTION_ICONS } from '../components/chatInfo/actionIcons';
 import { ChatActionSheet } from '../components/chatInfo/ChatActionSheet';
 import { ChatProfile } from '../components/chatInfo/ChatProfile';
 import { Members } from '../components/chatInfo/Members';
+import { SecretRows } from '../components/secretChat/SecretRows';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { SettingsRow } from '../components/settings/SettingsRow';
@@ -22,6 +23,10 @@ export function ChatInfoScreen({ navigation, route }: ScreenProps<'ChatInfo'>) {
   return (
     <SettingsPage title={t('chatInfo.title')}>
       <ChatProfile chatId={chatId} />
+      <SecretRows
+        chatId={chatId}
+        onKey={() => navigation.navigate('SecretKey', { chatId })}
+      />
       {quick.length > 0 && (
         <SettingsGroup holds="rows">
           {quick.map(({ name, run }, index) => (

@@ -1,11 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { LogOut, Moon, Smartphone, Sparkles, Sun } from '../components/icons';
+import {
+  Bell,
+  LogOut,
+  Moon,
+  ShieldCheck,
+  Smartphone,
+  Sparkles,
+  Sun,
+} from '../components/icons';
 import { AccountCard } from '../components/settings/AccountCard';
 import { DangerRow } from '../components/settings/DangerRow';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { SettingsRow } from '../components/settings/SettingsRow';
 import { useStoreDispatch, useStoreSelector } from '../hooks/store';
+import { selectAlertStatus } from '../redux/features/alerts/alertsSelectors';
 import { signOut } from '../redux/features/auth/authThunks';
 import { APPEARANCES } from '../redux/features/settings/settingsSlice';
 import { chooseAppearance } from '../redux/features/settings/settingsThunks';
@@ -20,11 +29,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { appearance: chosen, aiAccount } = useStoreSelector(
     state => state.settings,
   );
+  const alertStatus = useStoreSelector(selectAlertStatus);
   return (
     <SettingsPage title={t('settings.title')}>
       <AccountCard />
       <SettingsGroup holds="rows">
         <SettingsRow
+          icon={Bell}
+          label={t('alerts.title')}
+          summary={t(`alerts.status.${alertStatus}`)}
+          onPress={() => navigation.navigate('Notifications')}
+        />
+        <SettingsRow
+          hasDivider
           icon={Sparkles}
           label={t('ai.title')}
           summary={
@@ -33,6 +50,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               : t('aiSettings.off')
           }
           onPress={() => navigation.navigate('AiSettings')}
+        />
+        <SettingsRow
+          hasDivider
+          icon={ShieldCheck}
+          label={t('privacy.title')}
+          summary={t('privacy.summary')}
+          onPress={() => navigation.navigate('Privacy')}
         />
       </SettingsGroup>
       <SettingsGroup holds="choices" title={t('settings.appearance')}>

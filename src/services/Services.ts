@@ -1,6 +1,7 @@
 import type { AiClient } from './ai/AiClient';
 import type { Device } from './device/Device';
 import type { NetworkClient } from './network/NetworkClient';
+import type { PushGateway } from './push/PushGateway';
 
 /** Small, unencrypted and readable before the first frame. Never for secrets or messages. */
 export interface Preferences {
@@ -12,6 +13,7 @@ export interface Preferences {
 export interface Services {
   network: NetworkClient;
   ai: AiClient;
+  push: PushGateway;
   device: Device;
   preferences: Preferences;
 }

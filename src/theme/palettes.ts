@@ -31,3 +31,6 @@ export const nightPalette: Palette = {
   text: '#FFFFFF',
   accent: '#FF7FA8',
 };
+
+/** Telegram's own four, so that a key's picture looks the same in every app. */
+export const keyShades = ['#FFFFFF', '#D5E6F3', '#2D5775', '#2F99C9'];

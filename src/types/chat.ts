@@ -48,6 +48,8 @@ export interface Chat extends Placement {
   keyboardMessageId?: number;
   /** Who is typing or the like, the latest last. */
   activities?: Activity[];
+  /** In a secret chat, how long new messages last once read. 0 is for ever. */
+  timerSeconds?: number;
 }
 
 /** A number is when the user was last online, in epoch milliseconds. */
@@ -61,7 +63,8 @@ export interface Activity {
 
 export interface User {
   id: number;
-  kind: 'person' | 'bot' | 'deleted';
+  /** A 'service' is one of Telegram's own accounts. */
+  kind: 'person' | 'bot' | 'service' | 'deleted';
   firstName: string;
   fullName: string;
   username?: string;
@@ -86,6 +89,8 @@ export interface Membership {
   memberCount: number;
   /** A member writes if the chat lets members write; an admin always does. */
   standing: 'admin' | 'member' | WriteBarrier;
+  /** Of a secret chat's key, in base64. */
+  keyHash?: string;
 }
 
 export interface Member {

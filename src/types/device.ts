@@ -1,5 +1,13 @@
 export type Connectivity = 'none' | 'wifi' | 'mobile' | 'other';
 
+export type Permission = 'ask' | 'granted' | 'denied';
+
+/**
+ * 'switcher' hides the app from the app switcher. 'full' also keeps it from
+ * screenshots, recordings and the keyboard's memory, as far as the system allows.
+ */
+export type ShieldLevel = 'none' | 'switcher' | 'full';
+
 export interface DeviceLocale {
   /** An IETF language tag, such as de-AT. */
   languageTag: string;

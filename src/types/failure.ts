@@ -13,6 +13,7 @@ export type FailureReason =
   | 'libraryStopped'
   | 'floodWait'
   | 'noAnswer'
+  | 'needsConnection'
   | 'blocked'
   | 'writeForbidden'
   | 'notEditable'

@@ -91,6 +91,13 @@ export interface Reaction {
   isChosen: boolean;
 }
 
+export interface MessageTimer {
+  /** 0 for media that can be opened only once. */
+  seconds: number;
+  /** In epoch milliseconds, once it runs. */
+  endsAt?: number;
+}
+
 export interface Message {
   /** Unique and ascending within a chat. Changes when a send ends. */
   id: number;
@@ -103,7 +110,8 @@ export interface Message {
   isOutgoing: boolean;
   /** Its sender or chat forbids saving it. */
   isProtected: boolean;
-  selfDestructs: boolean;
+  /** Present on a message that self-destructs. */
+  timer?: MessageTimer;
   isPinned: boolean;
   content: MessageContent;
   /** The message of this chat that it answers. */

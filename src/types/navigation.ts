@@ -7,8 +7,13 @@ export type SignedInRoutes = {
   Archive: undefined;
   Chat: { chatId: number };
   ChatInfo: { chatId: number };
+  SecretKey: { chatId: number };
+  NewChat: undefined;
+  NewSecretChat: undefined;
   Settings: undefined;
+  Notifications: undefined;
   AiSettings: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Route extends keyof SignedInRoutes> =

@@ -1,3 +1,4 @@
+import type { AlertItem } from './alert';
 import type { AuthStep } from './auth';
 import type {
   Activity,
@@ -26,6 +27,7 @@ export type ChatEvent = { chatId: number } & (
   | { type: 'pinsFound'; ids: number[] }
   /** Without an id, the message could not be forwarded to this chat. */
   | { type: 'forwardQueued'; id?: number }
+  | { type: 'alertChanged'; added: AlertItem[]; removedIds: number[] }
 );
 
 export type NetworkEvent =
@@ -40,4 +42,7 @@ export type NetworkEvent =
   | { type: 'unreadInArchive'; chatCount: number }
   | { type: 'membership'; membership: Membership }
   | { type: 'chat'; chat: Chat }
+  /** What was still to be shown when the app last ran. */
+  | { type: 'alertsRestored'; groups: { chatId: number; items: AlertItem[] }[] }
+  | { type: 'alertEdited'; id: number; message?: Message }
   | ChatEvent;

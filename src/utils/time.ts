@@ -32,10 +32,31 @@ export function formatWait(seconds: number) {
 
 const DAY_SECONDS = 86_400;
 
-export const formatTimer = (seconds: number) =>
-  seconds % DAY_SECONDS
-    ? formatWait(seconds)
-    : formatDuration({ days: seconds / DAY_SECONDS });
+export function formatTimer(seconds: number) {
+  if (seconds % DAY_SECONDS) return formatWait(seconds);
+  const days = seconds / DAY_SECONDS;
+  return formatDuration(days % 7 ? { days } : { weeks: days / 7 });
+}
 
 export const secondsUntil = (time: number) =>
   Math.max(0, Math.ceil((time - Date.now()) / 1000));
+
+const SPANS = [
+  { unit: 'week', size: 7 * DAY_SECONDS },
+  { unit: 'day', size: DAY_SECONDS },
+  { unit: 'hour', size: 3600 },
+  { unit: 'minute', size: 60 },
+] as const;
+
+/** In its largest unit, rounded down. */
+export function toSpan(seconds: number) {
+  const { unit, size } =
+    SPANS.find(span => span.size <= seconds) ??
+    ({ unit: 'second', size: 1 } as const);
+  return { unit, size, count: Math.floor(seconds / size) };
+}
+
+export function roundToSpan(seconds: number) {
+  const { size, count } = toSpan(seconds);
+  return size * count;
+}

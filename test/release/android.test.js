@@ -41,13 +41,31 @@ test('with its libraries’ manifests, the app declares these permissions alone'
       .sort(),
   ).toEqual([
     'ACCESS_NETWORK_STATE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_SPECIAL_USE',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'READ_CONTACTS',
     'READ_EXTERNAL_STORAGE to API 28',
     'RECORD_AUDIO',
+    'VIBRATE',
+    'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE to API 28',
   ]);
+});
+
+test('the service that stays connected is the library’s, with a type that has no time limit', () => {
+  const { service } = manifest.application;
+  expect(service).toMatchObject({
+    foregroundServiceType: 'specialUse',
+    property: { name: 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE' },
+  });
+  expect(
+    readFileSync(
+      'node_modules/react-native-notify-kit/android/src/main/AndroidManifest.xml',
+      'utf8',
+    ),
+  ).toContain(`"${service.name}"`);
 });
 
 test('the database is in neither a backup nor a transfer', () => {
@@ -95,7 +113,7 @@ test('linnet:// links open the app', () => {
 });
 
 test('every XML file parses, and every resource that is named exists', () => {
-  const [defined, named] = [[], []];
+  const [defined, named] = [[], ['drawable/ic_alert']];
   for (const path of readdirSync(SOURCE, { recursive: true })) {
     if (!/\.(xml|kt)$/.test(path)) continue;
     const text = read(path);

@@ -75,11 +75,22 @@ test('Android links Tdlib as a pure C++ module, by the names it has', () => {
 });
 
 test('codegen accepts every library, and registers ours on iOS', () => {
-  execSync(`npx react-native codegen --outputPath "${folder}"`);
+  execSync(`npx react-native codegen --outputPath "${folder}"`, {
+    // It leaves its scratch folders behind.
+    env: { ...process.env, TMPDIR: folder },
+  });
   const generated = join(folder, 'build/generated/ios/ReactCodegen');
-  expect(read(generated, 'RCTModuleProviders.mm')).toContain(
+  for (const entry of [
     '@"Tdlib": @"TdlibProvider"',
+    '@"Shield": @"LinnetShield"',
+  ])
+    expect(read(generated, 'RCTModuleProviders.mm')).toContain(entry);
+  const fromCodegen = read('modules/shield/ios/LinnetShield.mm').match(
+    /NativeShield\w+|emit\w+/g,
   );
+  expect(fromCodegen).toHaveLength(4);
+  for (const name of fromCodegen)
+    expect(read(generated, 'ShieldSpec/ShieldSpec.h')).toContain(name);
   expect(
     read(generated, 'RCTModulesConformingToProtocolsProvider.mm'),
   ).toContain('@"NoRedirectsHandler"');

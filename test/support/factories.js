@@ -2,6 +2,7 @@ import { td } from './schema';
 
 export const ME = 5_000_000_001;
 export const FRIEND = 5_000_000_002;
+export const SECRET = -2_000_000_000_000 + 5;
 
 /** Each part is plain text, or `[text, entity type, its fields]`. */
 export function formatted(...parts) {
@@ -46,6 +47,41 @@ export const newChat = (id, order, fields) =>
       positions: [position(order)],
       ...fields,
     }),
+  });
+
+/** The state of a secret chat with Wren, then the chat itself. */
+export const secretChat = state => [
+  td('updateSecretChat', {
+    secret_chat: td('secretChat', {
+      id: 5,
+      state: td(`secretChatState${state}`),
+    }),
+  }),
+  newChat(SECRET, '9', {
+    title: 'Wren',
+    type: td('chatTypeSecret', { secret_chat_id: 5, user_id: FRIEND }),
+  }),
+];
+
+export const notification = (id, messageFields, fields) =>
+  td('notification', {
+    id,
+    date: 1_790_000_000 + id,
+    type: td('notificationTypeNewMessage', {
+      message: message(id, messageFields),
+      show_preview: true,
+      ...fields,
+    }),
+  });
+
+export const alertUpdate = (chat_id, added_notifications, fields) =>
+  td('updateNotificationGroup', {
+    notification_group_id: 1,
+    type: td('notificationGroupTypeMessages'),
+    chat_id,
+    notification_sound_id: '-1',
+    added_notifications,
+    ...fields,
   });
 
 export const authState = (name, fields) =>

@@ -10,6 +10,7 @@ import {
   NativeModules,
   Platform,
 } from 'react-native';
+import { nativeAlerts } from './nativeAlerts';
 import { withNativeModule } from './nativeModule';
 
 // MMKV brings its own stand-in for its Nitro half.
@@ -30,6 +31,8 @@ global.nativeCallSyncHook = () => {};
 
 Object.assign(NativeModules, {
   Tdlib: new Proxy({}, { get: (_, method) => native.tdlib[method] }),
+  Shield: { setLevel: jest.fn(), onScreenshot: jest.fn() },
+  NotifeeApiModule: nativeAlerts.module,
   ReactNativeFs: {
     getConstants: () => ({ DocumentDirectoryPath: 'Documents' }),
     exists: async path => existsSync(onDisk(path)),
@@ -67,6 +70,7 @@ export function withPhoneModules(network) {
   beforeEach(() => {
     jest.clearAllMocks();
     keychain.clear();
+    nativeAlerts.shown.clear();
     AppState.currentState = 'active';
   });
 

@@ -21,8 +21,8 @@ export async function press(...names) {
 }
 
 /** Ann, who has a chat with Ben. */
-export async function addAnn(network) {
-  const ann = await network.addUser();
+export async function addAnn(network, profile = {}) {
+  const ann = await network.addUser(profile);
   const ben = await network.addUser({ firstName: 'Ben' });
   const chatId = await network.server.addChat({
     kind: 'private',
@@ -30,14 +30,24 @@ export async function addAnn(network) {
     messages: [{ from: ben.id, text: 'Good morning' }],
   });
   return {
+    ...ann,
+    ben,
+    receive: text => network.server.post(chatId, { from: ben.id, text }),
     texts: () => network.server.texts(chatId, ben.id),
+    /** Resolves with the login code. */
     async signIn() {
       await type('Phone number', ann.phone);
       await press('Continue');
       await screen.findByLabelText('Login code');
-      await type('Login code', await network.server.latestCode(ann.phone));
+      const code = await network.server.latestCode(ann.phone);
+      await type('Login code', code);
       await press('Continue');
+      if (profile.password) {
+        await type('Password', profile.password);
+        await press('Continue');
+      }
       await button(/Ben/);
+      return code;
     },
     /** From the chat list. */
     async translateWith(key) {

@@ -62,6 +62,15 @@ export function withRealNetwork() {
       };
     },
 
+    /** A device runs one client, so this closes the app's. */
+    async quit({ deviceId }) {
+      const channel = await network.host.connect(deviceId, {
+        onBatch() {},
+        onLost() {},
+      });
+      await channel.close();
+    },
+
     async enterCode(app, { phone }) {
       await app.expectStep({ name: 'code' });
       return app.submit({
@@ -88,7 +97,10 @@ export function withRealNetwork() {
     network.server = network.host.server;
   });
   afterEach(async () =>
-    expect([...badRequests, ...(await network.server.problems())]).toEqual([]),
+    expect([
+      ...badRequests.splice(0),
+      ...(await network.server.problems()),
+    ]).toEqual([]),
   );
   afterAll(() => network.host.stop());
   return network;

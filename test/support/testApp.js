@@ -1,6 +1,7 @@
 import { startApp } from '../../src/bootstrap/startApp';
 import { createAiClient } from '../../src/services/ai';
 import { createTdlibClient } from '../../src/services/network/tdlib';
+import { memoryPush } from './memoryPush';
 import { memorySecrets } from './memorySecrets';
 import { scriptedHttp } from './scriptedHttp';
 
@@ -11,10 +12,11 @@ export function startTestApp(
     secrets = new Map(),
     preferences = new Map(),
     languageTag = 'en-GB',
+    push = memoryPush(),
     folder = { exists: async () => false, erase: async () => {} },
   } = {},
 ) {
-  const device = { copied: [], opened: [] };
+  const device = { copied: [], opened: [], shield: 'none' };
   const { http, calls: aiCalls } = scriptedHttp();
   const store = startApp({
     ai: createAiClient(memorySecrets(secrets), http),
@@ -22,10 +24,13 @@ export function startTestApp(
       getString: key => preferences.get(key),
       set: (key, value) => preferences.set(key, value),
     },
+    push: push.gateway,
     device: {
       locale: { languageTag, country: 'GB', uses24HourClock: true },
       copyText: async text => device.copied.push(text),
       openLink: async href => device.opened.push(href),
+      setShield: level => (device.shield = level),
+      onScreenshot: listener => (device.takeScreenshot = listener),
       watchConnectivity: listener =>
         (device.setConnectivity = listener)('wifi'),
       watchForeground: listener => (device.setForeground = listener)(true),
@@ -46,6 +51,7 @@ export function startTestApp(
     dispatch: store.dispatch,
     state: store.getState,
     device,
+    push,
     aiCalls,
     secrets,
     preferences,

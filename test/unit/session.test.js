@@ -30,11 +30,15 @@ test('what storage format 1 holds is opened as it is', async () => {
     preferences: new Map([
       ['v1.appearance', 'dark'],
       ['v1.aiLanguage', 'fr'],
+      ['v1.alerts', 'off'],
+      ['v1.alertText', 'off'],
+      ['v1.stayConnected', 'on'],
     ]),
   });
   expect(app.state().settings).toEqual({
     appearance: 'dark',
     aiLanguage: 'fr',
+    alerts: { isOn: false, showsText: false, staysConnected: true },
   });
   await app.feed(authState('Ready'));
   expect(app.state().settings.aiAccount).toEqual({

@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+import type { AppStore } from '../../../src/redux/store';
 import type { AiMode } from '../../aiRouting';
-import type { Account, DeviceChange, DeviceState } from '../../routes';
-import { watchSimulatedDevice } from '../simulatedDevice';
+import type { Account } from '../../routes';
+import { ThisDevice } from './ThisDevice';
 
 const CODE_POLL_MS = 1000;
 
 const get = async <Reply,>(path: string): Promise<Reply> =>
   (await fetch(`/dev/${path}`)).json();
-
-const changeDevice = (change: DeviceChange) =>
-  fetch('/dev/device', { method: 'POST', body: JSON.stringify(change) });
 
 function LatestCode({ phone }: { phone: string }) {
   const [code, setCode] = useState<string | null>(null);
@@ -61,32 +60,6 @@ function Accounts() {
   );
 }
 
-function Switches() {
-  const [device, setDevice] = useState<DeviceState>();
-  useEffect(() => watchSimulatedDevice(setDevice), []);
-  if (!device) return null;
-  return (
-    <>
-      <label>
-        Offline
-        <input
-          type="checkbox"
-          checked={!device.online}
-          onChange={() => changeDevice({ online: !device.online })}
-        />
-      </label>
-      <label>
-        Locked
-        <input
-          type="checkbox"
-          checked={device.locked}
-          onChange={() => changeDevice({ locked: !device.locked })}
-        />
-      </label>
-    </>
-  );
-}
-
 const OTHER_KEYS = {
   auto: 'A real key goes to its real provider.',
   'stand-in': 'Any other key is rejected, as LINNET_AI is stand-in.',
@@ -113,7 +86,7 @@ function AiKey({ mode }: { mode: AiMode }) {
   );
 }
 
-export function Panel({ aiMode }: { aiMode: AiMode }) {
+export function Panel({ store, aiMode }: { store: AppStore; aiMode: AiMode }) {
   const otherHost =
     location.hostname === 'localhost' ? '127.0.0.1' : 'localhost';
   return (
@@ -135,7 +108,9 @@ export function Panel({ aiMode }: { aiMode: AiMode }) {
       <h2>Demo key for the assistant</h2>
       <AiKey mode={aiMode} />
       <h2>This device</h2>
-      <Switches />
+      <Provider store={store}>
+        <ThisDevice />
+      </Provider>
     </>
   );
 }

@@ -72,6 +72,23 @@
     letter-spacing: 2px;
     user-select: all;
   }
+  menu {
+    display: flex;
+    gap: 4px;
+    margin: 0 0 8px;
+    padding: 0;
+    button {
+      flex: 1;
+      padding: 7px;
+      border: 0;
+      border-radius: 10px;
+      background: #db2061;
+      color: #fff;
+      font: inherit;
+      cursor: pointer;
+    }
+  }
+  select,
   input {
     accent-color: #db2061;
     font: inherit;

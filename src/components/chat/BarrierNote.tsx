@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { useStoreSelector } from '../../hooks/store';
 import { useChatActions } from '../../hooks/useChatActions';
+import { useChatIdentity } from '../../hooks/useChatIdentity';
+import { useStartChat } from '../../hooks/useStartChat';
+import { selectSecretPartner } from '../../redux/features/chats/chatsSelectors';
 import { type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { WriteBarrier } from '../../types/chat';
@@ -19,14 +23,29 @@ export function BarrierNote({
   const unblock = useChatActions(chatId).quick.find(
     ({ name }) => name === 'unblock',
   );
+  const identity = useChatIdentity(chatId);
+  const partnerId = useStoreSelector(state =>
+    selectSecretPartner(state, chatId),
+  );
+  const { start, busyUserId } = useStartChat('secret');
   return (
     <View style={styles.note}>
-      <Text style={styles.reason}>{t(`chat.barrier.${barrier}`)}</Text>
+      <Text style={[styles.reason, !unblock && !partnerId && styles.alone]}>
+        {t(`chat.barrier.${barrier}`, identity)}
+      </Text>
       {unblock && (
         <Button
           kind="link"
           label={t('chatAction.unblock')}
           onPress={unblock.run}
+        />
+      )}
+      {partnerId !== undefined && (
+        <Button
+          kind="link"
+          label={t('secret.again')}
+          isBusy={busyUserId !== undefined}
+          onPress={() => start(partnerId)}
         />
       )}
     </View>
@@ -37,14 +56,13 @@ const useStyles = themedStyles(colors => ({
   note: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: 16,
   },
   reason: {
     ...type.body,
-    flexShrink: 1,
+    flex: 1,
     paddingVertical: 16,
     color: colors.muted,
-    textAlign: 'center',
   },
+  alone: { textAlign: 'center' },
 }));

@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStoreSelector } from '../../hooks/store';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { useChatStatus } from '../../hooks/useChatStatus';
+import { selectIsSecret } from '../../redux/features/chats/chatsSelectors';
 import { font, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { IconButton } from '../IconButton';
-import { ChevronLeft, Search } from '../icons';
+import { ChevronLeft, Lock, Search } from '../icons';
+import { TimerButton } from '../secretChat/TimerButton';
 import { Touchable } from '../Touchable';
 
 export function HeaderBar({
@@ -53,6 +56,7 @@ export function ChatHeader({ chatId, onBack, onInfo, onSearch }: Props) {
   const { colors } = useTheme();
   const identity = useChatIdentity(chatId);
   const status = useChatStatus(chatId);
+  const isSecret = useStoreSelector(state => selectIsSecret(state, chatId));
   return (
     <HeaderBar backLabel={t('common.back')} onBack={onBack}>
       <Touchable
@@ -62,9 +66,16 @@ export function ChatHeader({ chatId, onBack, onInfo, onSearch }: Props) {
       >
         <Avatar {...identity} size={38} isRinged />
         <View style={styles.names}>
-          <Text role="heading" numberOfLines={1} style={styles.name}>
-            {identity.name}
-          </Text>
+          <View style={styles.title}>
+            {isSecret && (
+              <View>
+                <Lock size={13} strokeWidth={2.5} color={colors.onPrimary} />
+              </View>
+            )}
+            <Text role="heading" numberOfLines={1} style={styles.name}>
+              {identity.name}
+            </Text>
+          </View>
           {status !== undefined && (
             <Text numberOfLines={1} style={styles.status}>
               {status}
@@ -72,6 +83,7 @@ export function ChatHeader({ chatId, onBack, onInfo, onSearch }: Props) {
           )}
         </View>
       </Touchable>
+      {isSecret && <TimerButton chatId={chatId} />}
       <IconButton
         icon={Search}
         label={t('search.open')}
@@ -98,8 +110,10 @@ const useStyles = themedStyles(colors => ({
     alignSelf: 'stretch',
   },
   names: { flex: 1, marginLeft: 10, paddingVertical: 4 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: {
     ...type.name,
+    flexShrink: 1,
     fontFamily: font.bold,
     color: colors.onPrimary,
     textAlign: 'left',

@@ -11,7 +11,10 @@ import { SEND_MAX_LENGTH } from '../../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useDraft } from '../../hooks/useDraft';
 import { useQuote } from '../../hooks/useQuote';
-import { selectWriteBarrier } from '../../redux/features/chats/chatsSelectors';
+import {
+  selectIsSecret,
+  selectWriteBarrier,
+} from '../../redux/features/chats/chatsSelectors';
 import { dismissKeyboard } from '../../redux/features/history/interactionThunks';
 import { sendTapped } from '../../redux/features/history/messageThunks';
 import { selectKeyboardMessage } from '../../redux/features/references/referencesSelectors';
@@ -61,6 +64,7 @@ export function Composer({ ref, chatId, onLink }: Props) {
   const dispatch = useStoreDispatch();
   const { draft, ...editing } = useDraft(chatId);
   const barrier = useStoreSelector(state => selectWriteBarrier(state, chatId));
+  const isSecret = useStoreSelector(state => selectIsSecret(state, chatId));
   const botMessage = useStoreSelector(state =>
     barrier ? undefined : selectKeyboardMessage(state, chatId),
   );
@@ -119,6 +123,7 @@ export function Composer({ ref, chatId, onLink }: Props) {
         <InputBar
           text={draft.text}
           limit={SEND_MAX_LENGTH}
+          isSecret={isSecret}
           focus={focus}
           onChange={editing.type}
           onCaret={setCaret}

@@ -6,13 +6,17 @@ import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { useLasting } from '../../hooks/useLasting';
 import { describeFailure } from '../../i18n/describe';
-import { selectWriteBarrier } from '../../redux/features/chats/chatsSelectors';
+import {
+  selectIsSecret,
+  selectWriteBarrier,
+} from '../../redux/features/chats/chatsSelectors';
 import { selectWindow } from '../../redux/features/history/historySelectors';
 import { historyRetried } from '../../redux/features/history/historySlice';
 import { useTheme } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { ErrorState } from '../ErrorState';
 import { Explanation } from '../Explanation';
+import { SecretIntroduction } from '../secretChat/SecretIntroduction';
 
 /** What lies before the oldest loaded message: more to come, a failure, or an empty chat. */
 export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
@@ -30,6 +34,7 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
     state => selectWindow(state, chatId)?.ids.length === 0,
   );
   const barrier = useStoreSelector(state => selectWriteBarrier(state, chatId));
+  const isSecret = useStoreSelector(state => selectIsSecret(state, chatId));
   const isSlow = useLasting(hasOlder, SPINNER_DELAY_MS);
 
   if (failure) {
@@ -51,6 +56,7 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
         />
       )
     );
+  if (isEmpty && isSecret) return <SecretIntroduction />;
   return (
     isEmpty && (
       <Explanation

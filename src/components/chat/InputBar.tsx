@@ -39,11 +39,20 @@ interface Props {
   blankError?: string;
   allowsBlank?: boolean;
   isBusy?: boolean;
+  /** Keeps what is typed from the keyboard's dictionary and from autofill. */
+  isSecret?: boolean;
   focus?: FocusRequest;
   /** A button before the input. */
   accessory?: ReactNode;
   children?: ReactNode;
 }
+
+const UNLEARNED: TextInputProps = {
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+  importantForAutofill: 'no',
+};
 
 export function InputBar({
   text,
@@ -55,6 +64,7 @@ export function InputBar({
   blankError,
   allowsBlank,
   isBusy,
+  isSecret,
   focus,
   accessory,
   children,
@@ -96,6 +106,7 @@ export function InputBar({
         {accessory && <View style={styles.button}>{accessory}</View>}
         <TextInput
           multiline
+          {...(isSecret && UNLEARNED)}
           aria-label={t('composer.label')}
           placeholder={t('composer.label')}
           placeholderTextColor={colors.muted}

@@ -13,6 +13,7 @@ import { DeliveryMark } from '../DeliveryMark';
 import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
 import { RotateCw } from '../icons';
+import { Countdown } from '../secretChat/Countdown';
 
 function SendFailure({
   message,
@@ -57,6 +58,9 @@ export function MessageFooter({ message }: { message: Message }) {
     return <SendFailure message={message} failure={message.sendFailure} />;
   return (
     <View style={styles.footer}>
+      {message.timer?.seconds ? (
+        <Countdown chatId={message.chatId} id={message.id} {...message.timer} />
+      ) : null}
       {message.isEdited && <Text style={styles.note}>{t('chat.edited')}</Text>}
       <Text style={styles.note}>
         {formatClock(message.date, uses24HourClock)}

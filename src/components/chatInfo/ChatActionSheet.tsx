@@ -13,7 +13,7 @@ import {
   leaveChat,
   setBlocked,
 } from '../../redux/features/chats/chatsThunks';
-import { selectMembership } from '../../redux/features/peers/peersSelectors';
+import { endSecretChat } from '../../redux/features/secretChats/secretChatsThunks';
 import { gutter, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { ActionPrompt, type ActionChoice } from '../ActionPrompt';
@@ -74,11 +74,7 @@ function Question({
   const { name } = useChatIdentity(chatId);
   const chat = useStoreSelector(state => selectChat(state, chatId));
   // Until it has ended, a secret chat can only be deleted for both people.
-  const isLiveSecret = useStoreSelector(
-    state =>
-      chat?.type === 'secret' &&
-      selectMembership(state, chatId)?.standing !== 'secretClosed',
-  );
+  const isLiveSecret = useChatActions(chatId).grave.includes('end');
   if (action === 'report')
     return <ReportFlow chatId={chatId} onClose={sheet.close} />;
 
@@ -93,6 +89,7 @@ function Question({
       },
     ],
     leave: [{ label: t('chatAction.leave'), work: leaveChat(chatId) }],
+    end: [{ label: t('chatAction.end'), work: endSecretChat(chatId) }],
     delete: [
       !isLiveSecret && {
         label: t('menu.deleteForMe'),
@@ -110,7 +107,7 @@ function Question({
       warning={t(`chatAction.warning.${action}`)}
       choices={choices[action]}
       onClose={sheet.close}
-      onChosen={action === 'block' ? undefined : onGone}
+      onChosen={action === 'leave' || action === 'delete' ? onGone : undefined}
     />
   );
 }

@@ -7,10 +7,7 @@ import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useLookup } from '../../hooks/useLookup';
 import { useOpenChat } from '../../hooks/useOpenChat';
 import { describeFailure } from '../../i18n/describe';
-import {
-  selectMembership,
-  selectUser,
-} from '../../redux/features/peers/peersSelectors';
+import { selectMembership } from '../../redux/features/peers/peersSelectors';
 import {
   findChatWith,
   findMembers,
@@ -21,25 +18,23 @@ import type { Member } from '../../types/chat';
 import { toNameQuery } from '../../utils/text';
 import { ErrorState } from '../ErrorState';
 import { NothingFound } from '../NothingFound';
-import { PeerRow } from '../PeerRow';
 import { SearchBox } from '../SearchBox';
 import { SettingsGroup } from '../settings/SettingsGroup';
+import { UserRow } from '../UserRow';
 
 function MemberRow({ userId, role }: Member) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useStoreDispatch();
   const openChat = useOpenChat();
-  const user = useStoreSelector(state => selectUser(state, userId));
   return (
-    <PeerRow
-      name={user?.fullName || t('common.deletedAccount')}
-      detail={user?.username && `@${user.username}`}
-      accessibilityHint={t('chatInfo.memberHint')}
+    <UserRow
+      userId={userId}
+      accessibilityHint={t('newChat.hint.private')}
       onPress={() => dispatch(findChatWith(userId, openChat))}
     >
       {role && <Text style={styles.role}>{t(`chatInfo.${role}`)}</Text>}
-    </PeerRow>
+    </UserRow>
   );
 }
 

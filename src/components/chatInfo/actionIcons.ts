@@ -14,5 +14,6 @@ export const ACTION_ICONS: Record<QuickAction | GraveAction, icons.Icon> = {
   block: icons.Ban,
   report: icons.Flag,
   leave: icons.LogOut,
+  end: icons.X,
   delete: icons.Trash,
 };

@@ -56,9 +56,12 @@ function Remainder({
 export function ChatList({
   list,
   above,
+  clearance = 0,
 }: {
   list: ChatListName;
   above?: ReactElement;
+  /** Free space after the last row. */
+  clearance?: number;
 }) {
   const dispatch = useStoreDispatch();
   const { bottom } = useSafeAreaInsets();
@@ -92,7 +95,7 @@ export function ChatList({
           onEndReached={loadMore}
           ListHeaderComponent={above}
           ListFooterComponent={<Remainder list={list} />}
-          ListFooterComponentStyle={{ paddingBottom: bottom }}
+          ListFooterComponentStyle={{ paddingBottom: bottom + clearance }}
         />
       )}
       <ChatActionSheet sheet={sheet} />

@@ -8,10 +8,12 @@ interface Props {
   icon?: Icon;
   label: string;
   onPress(): void;
-  /** Makes the row the way to another screen, and says how things stand there. */
+  /** Explains a switch. Any other row with one leads to another screen. */
   summary?: string;
   /** Makes the row one of a set of choices. */
   isChosen?: boolean;
+  /** Makes the row a switch. */
+  isOn?: boolean;
   isDanger?: boolean;
   hasDivider?: boolean;
 }
@@ -22,6 +24,7 @@ export function SettingsRow({
   onPress,
   summary,
   isChosen,
+  isOn,
   isDanger,
   hasDivider,
 }: Props) {
@@ -29,10 +32,12 @@ export function SettingsRow({
   const { colors } = useTheme();
   const color = isDanger ? colors.danger : colors.text;
   const isChoice = isChosen !== undefined;
+  const isSwitch = isOn !== undefined;
+  const roleOfControl = isSwitch ? 'switch' : 'radio';
   return (
     <Touchable
-      role={isChoice ? 'radio' : 'button'}
-      aria-checked={isChosen}
+      role={isChoice || isSwitch ? roleOfControl : 'button'}
+      aria-checked={isChosen ?? isOn}
       aria-label={label}
       accessibilityHint={summary}
       onPress={onPress}
@@ -47,13 +52,21 @@ export function SettingsRow({
         <View style={styles.words}>
           <Text style={[type.label, { color }]}>{label}</Text>
           {summary !== undefined && (
-            <Text numberOfLines={1} style={styles.summary}>
+            <Text
+              numberOfLines={isSwitch ? undefined : 1}
+              style={styles.summary}
+            >
               {summary}
             </Text>
           )}
         </View>
-        {summary !== undefined && (
+        {summary !== undefined && !isSwitch && (
           <ChevronRight size={20} color={colors.outline} />
+        )}
+        {isSwitch && (
+          <View style={[styles.track, isOn && styles.on]}>
+            <View style={[styles.knob, isOn && styles.onKnob]} />
+          </View>
         )}
         {isChoice && (
           <View style={[styles.radio, isChosen && styles.chosen]}>
@@ -87,6 +100,21 @@ const useStyles = themedStyles(colors => ({
   },
   words: { flex: 1 },
   summary: { ...type.caption, color: colors.muted },
+  track: {
+    width: 46,
+    marginLeft: 16,
+    padding: 3,
+    borderRadius: radius.full,
+    backgroundColor: colors.outline,
+  },
+  on: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  knob: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+  onKnob: { backgroundColor: colors.onPrimary },
   radio: {
     width: 22,
     height: 22,

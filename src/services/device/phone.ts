@@ -1,3 +1,4 @@
+import Shield from '@linnet/shield';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, Linking } from 'react-native';
@@ -21,6 +22,8 @@ export const phone: Device = {
     Clipboard.setString(text);
   },
   openLink: href => Linking.openURL(href),
+  setShield: level => Shield.setLevel(level),
+  onScreenshot: listener => Shield.onScreenshot(listener),
   watchConnectivity(listener) {
     // By default netinfo polls a Google address to test the connection.
     NetInfo.configure({ reachabilityShouldRun: () => false });

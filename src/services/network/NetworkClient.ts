@@ -1,3 +1,4 @@
+import type { AlertItem } from '../../types/alert';
 import type { Country, SignInAnswer } from '../../types/auth';
 import type { BotAnswer, BotCommand } from '../../types/bot';
 import type {
@@ -5,6 +6,7 @@ import type {
   Draft,
   Member,
   MemberSearch,
+  MuteScope,
   Report,
   ReportStep,
 } from '../../types/chat';
@@ -44,6 +46,7 @@ export interface AuthClient {
 export interface ChatsClient {
   /** The chats arrive as events, possibly fewer than `limit`. */
   loadChats(list: ChatListName, limit: number): Promise<{ hasMore: boolean }>;
+  loadChat(chatId: number): Promise<void>;
   /** Ids of the user's own chats. The server also knows those not loaded yet. */
   searchChats(query: string, where: 'device' | 'server'): Promise<number[]>;
   openChat(chatId: number): Promise<void>;
@@ -58,7 +61,6 @@ export interface ChatActionsClient {
     list: ChatListName,
     isPinned: boolean,
   ): Promise<void>;
-  setMuted(chatId: number, isMuted: boolean): Promise<void>;
   moveChat(chatId: number, list: ChatListName): Promise<void>;
   setMarkedUnread(chatId: number, isUnread: boolean): Promise<void>;
   /** Reads a chat that is not open, up to and including this message. */
@@ -69,7 +71,24 @@ export interface ChatActionsClient {
   report(report: Report): Promise<ReportStep>;
 }
 
+export interface SecretChatsClient {
+  /** Resolves with the chat's id. It is pending until the other person's device accepts. */
+  startSecretChat(userId: number): Promise<number>;
+  endSecretChat(chatId: number): Promise<void>;
+  setTimer(chatId: number, seconds: number): Promise<void>;
+  reportScreenshot(chatId: number, shownIds: number[]): Promise<void>;
+}
+
+export interface AlertsClient {
+  setMuted(chatId: number, isMuted: boolean): Promise<void>;
+  setMutedByDefault(scope: MuteScope, isMuted: boolean): Promise<void>;
+  /** Takes them oldest first. They will not be announced again. */
+  dismissAlerts(items: AlertItem[]): Promise<void>;
+}
+
 export interface PeersClient {
+  /** User ids. An empty query finds them all. */
+  searchContacts(query: string): Promise<number[]>;
   /** The id of the chat with a user id or a username. */
   findChatWith(peer: number | string): Promise<number>;
   /** A person's bio, or the description of a bot, group or channel. */
@@ -120,6 +139,8 @@ export type NetworkClient = SessionClient &
   AuthClient &
   ChatsClient &
   ChatActionsClient &
+  SecretChatsClient &
+  AlertsClient &
   PeersClient &
   HistoryClient &
   MessagesClient &

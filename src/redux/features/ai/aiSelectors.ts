@@ -21,7 +21,7 @@ export function selectAiAccess(state: RootState, ref: MessageRef): AiAccess {
   const message = selectMessage(state, ref.chatId, ref.id);
   if (!state.settings.aiAccount || !chat || !selectWords(state, ref))
     return 'absent';
-  if (message?.selfDestructs) return 'selfDestructs';
+  if (message?.timer) return 'selfDestructs';
   if (message?.isProtected || chat.isProtected) return 'protected';
   if (!state.device.isOnline) return 'offline';
   return chat.type === 'secret' ? 'onConsent' : 'open';

@@ -7,12 +7,24 @@ import type {
 import type { Message } from '../../../types/message';
 import { lookUp } from '../../../utils/table';
 import type { RootState } from '../../types';
-import { selectMembership, selectUser } from '../peers/peersSelectors';
+import {
+  selectIsOtherPerson,
+  selectMembership,
+  selectUser,
+} from '../peers/peersSelectors';
 
 export type Delivery = Message['sendState'] | 'read';
 
 export const selectChat = (state: RootState, chatId: number) =>
   lookUp(state.chats.byId, chatId);
+
+export const selectIsSecret = (state: RootState, chatId: number) =>
+  selectChat(state, chatId)?.type === 'secret';
+
+export const selectTimer = (state: RootState, chatId: number) =>
+  selectMembership(state, chatId)?.standing === 'secretClosed'
+    ? 0
+    : (selectChat(state, chatId)?.timerSeconds ?? 0);
 
 export const isGroup = (chat?: Chat) =>
   chat?.type === 'group' || chat?.type === 'supergroup';
@@ -58,6 +70,17 @@ export function selectWriteBarrier(
   if (standing === 'admin') return undefined;
   if (standing !== 'member') return standing;
   return isGroup(chat) && !chat?.membersMayWrite ? 'readOnly' : undefined;
+}
+
+/** The person with whom this chat offers a new secret one. */
+export function selectSecretPartner(state: RootState, chatId: number) {
+  const chat = selectChat(state, chatId);
+  const barrier = selectWriteBarrier(state, chatId);
+  const offers =
+    chat?.type === 'secret' ? barrier === 'secretClosed' : !barrier;
+  return offers && selectIsOtherPerson(state, chat?.userId)
+    ? chat?.userId
+    : undefined;
 }
 
 export function selectListsMembers(state: RootState, chatId: number) {

@@ -29,6 +29,7 @@ interface ChatList {
 
 interface ChatsState extends Record<ChatListName, ChatList> {
   byId: Table<Chat>;
+  listedSecretIds: number[];
   mutedByDefault: Partial<Record<MuteScope, boolean>>;
   unreadInArchive: number;
 }
@@ -44,6 +45,10 @@ function withChat(state: ChatsState, chat: Chat): ChatsState {
     const ids = withChatPlaced(list, state[list].ids, state.byId, chat);
     if (ids !== state[list].ids) next[list] = { ...state[list], ids };
   }
+  if (chat.type === 'secret') {
+    const others = state.listedSecretIds.filter(id => id !== chat.id);
+    next.listedSecretIds = chat.order === '0' ? others : [...others, chat.id];
+  }
   return next;
 }
 
@@ -56,6 +61,10 @@ function changesTo(chat: Chat, event: ChatEvent): Partial<Chat> | undefined {
       // A move can report the new list before it reports leaving the old one.
       return order === '0' && list !== chat.list ? undefined : event.placement;
     }
+    case 'messagesDeleted':
+      return event.ids.includes(chat.lastMessage?.id ?? 0)
+        ? { lastMessage: undefined }
+        : undefined;
     case 'activity': {
       const { senderId, kind } = event;
       const others =
@@ -110,6 +119,7 @@ export const chatsReducer = mirrorReducer<ChatsState>(
     byId: emptyTable,
     main: UNLOADED,
     archive: UNLOADED,
+    listedSecretIds: [],
     mutedByDefault: {},
     unreadInArchive: 0,
   },

@@ -2,6 +2,7 @@ import { ANSWER_PATIENCE_MS } from '../../../config/limits';
 import type {
   Chat,
   ChatListName,
+  MuteScope,
   Report,
   ReportStep,
 } from '../../../types/chat';
@@ -14,6 +15,9 @@ export const toggleChatPin = ({ id, list, isPinned }: Chat) =>
 
 export const setMuted = (chatId: number, isMuted: boolean) =>
   toastOnFailure(({ network }) => network.setMuted(chatId, isMuted));
+
+export const setMutedByDefault = (scope: MuteScope, isMuted: boolean) =>
+  toastOnFailure(({ network }) => network.setMutedByDefault(scope, isMuted));
 
 export const moveChat = (chatId: number, list: ChatListName) =>
   toastOnFailure(({ network }) => network.moveChat(chatId, list));

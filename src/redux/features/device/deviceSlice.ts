@@ -1,8 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Permission } from '../../../types/device';
 
 const initialState = {
   isForeground: false,
   isOnline: true,
+  /** Taken as granted until the system answers, so that no invitation flashes by. */
+  alertPermission: 'granted' as Permission,
   country: '',
   uses24HourClock: true,
   /** The start of today, in epoch milliseconds. Relative dates redraw when it moves. */

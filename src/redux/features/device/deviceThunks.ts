@@ -1,6 +1,8 @@
 import { startOfToday } from 'date-fns/startOfToday';
 import type { AppThunk } from '../../types';
+import { checkAlertPermission } from '../alerts/alertsThunks';
 import { retryKeychain } from '../auth/authThunks';
+import { reportScreenshot } from '../secretChats/secretChatsThunks';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { deviceChanged } from './deviceSlice';
 
@@ -26,6 +28,9 @@ export const watchDevice =
       network.setForeground(isForeground);
       dispatch(deviceChanged({ isForeground }));
       dispatch(refreshToday());
-      if (isForeground) dispatch(retryKeychain());
+      if (!isForeground) return;
+      dispatch(retryKeychain());
+      dispatch(checkAlertPermission());
     });
+    device.onScreenshot(() => dispatch(reportScreenshot()));
   };

@@ -2,7 +2,7 @@ import { HISTORY_PAGE_SIZE } from '../../../config/limits';
 import { failureOf } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import type { Listen } from '../../types';
-import { selectWindow } from './historySelectors';
+import { selectVisibleIds, selectWindow } from './historySelectors';
 import { pageFailed, pageRequested } from './historySlice';
 import { nextRequest } from './historyWindow';
 
@@ -32,16 +32,12 @@ export const reportViewedMessages = (listen: Listen) =>
       (now.history !== before.history || !before.device.isForeground),
     effect(_, { getState, getOriginalState, extra: { network } }) {
       const before = getOriginalState();
-      for (const { chatId, ids, visible } of Object.values(
-        getState().history,
-      )) {
+      for (const { chatId, visible } of Object.values(getState().history)) {
         const isReported =
           before.device.isForeground &&
           selectWindow(before, chatId)?.visible === visible;
         if (!visible || isReported) continue;
-        const viewed = ids.filter(
-          id => id >= visible.oldest && id <= visible.newest,
-        );
+        const viewed = selectVisibleIds(getState(), chatId);
         network.markViewed(chatId, viewed).catch(ignore);
       }
     },

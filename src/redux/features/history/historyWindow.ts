@@ -177,6 +177,12 @@ export function applyToWindow(
     }
     case 'messagesDeleted':
       return without(window, event.ids);
+    case 'messagesFetched': {
+      const started = event.messages.filter(
+        ({ id, timer }) => timer?.endsAt && window.byId[id],
+      );
+      return started.length > 0 ? merged(window, started) : window;
+    }
     case 'historyPage':
       return withPage(withAnswerTo(window, event), event, event.messages);
     case 'chatChanged': {

@@ -4,6 +4,7 @@ import type { Member, MemberSearch } from '../../../types/chat';
 import { withPatience } from '../../../utils/failure';
 import type { AppThunk } from '../../types';
 import { toastOnFailure } from '../toasts/toastsThunks';
+import { selectIsOtherPerson, selectSenderName } from './peersSelectors';
 
 /** `peer` is a user id or a username. */
 export const findChatWith = (
@@ -13,6 +14,29 @@ export const findChatWith = (
   toastOnFailure(({ network }) =>
     withPatience(network.findChatWith(peer), ANSWER_PATIENCE_MS).then(onFound),
   );
+
+/** Among contacts and the user's chats, in the order of their names. */
+export const findPeople =
+  (query: string): AppThunk<Promise<number[]>> =>
+  async (_dispatch, getState, { network }) => {
+    const { main, archive } = getState().chats;
+    const found = await withPatience(
+      Promise.all([
+        network.searchContacts(query),
+        // A private chat's id is its user's.
+        query
+          ? network.searchChats(query, 'device')
+          : [...main.ids, ...archive.ids],
+      ]),
+      ANSWER_PATIENCE_MS,
+    );
+    const state = getState();
+    const nameOf = (id: number) => selectSenderName(state, id, 'fullName');
+    const collator = new Intl.Collator();
+    return [...new Set(found.flat())]
+      .filter(id => selectIsOtherPerson(state, id))
+      .sort((a, b) => collator.compare(nameOf(a), nameOf(b)));
+  };
 
 export const fetchAbout =
   (chatId: number): AppThunk<Promise<string>> =>

@@ -1,17 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AiAccount, AiLanguage } from '../../../types/ai';
+import type { AlertSettings } from '../../../types/alert';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
 interface SettingsState {
   appearance: Appearance;
+  alerts: AlertSettings;
   aiLanguage: AiLanguage;
   /** The assistant is on while there is one. */
   aiAccount?: AiAccount;
 }
 
-const initialState: SettingsState = { appearance: 'system', aiLanguage: 'en' };
+const initialState: SettingsState = {
+  appearance: 'system',
+  alerts: { isOn: true, showsText: true, staysConnected: false },
+  aiLanguage: 'en',
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -19,6 +25,12 @@ export const settingsSlice = createSlice({
   reducers: {
     appearanceSet(state, { payload }: PayloadAction<Appearance>) {
       state.appearance = payload;
+    },
+    alertSettingsSet(
+      state,
+      { payload }: PayloadAction<Partial<AlertSettings>>,
+    ) {
+      Object.assign(state.alerts, payload);
     },
     aiLanguageSet(state, { payload }: PayloadAction<AiLanguage>) {
       state.aiLanguage = payload;
@@ -29,5 +41,5 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { appearanceSet, aiLanguageSet, aiAccountSet } =
+export const { appearanceSet, alertSettingsSet, aiLanguageSet, aiAccountSet } =
   settingsSlice.actions;

@@ -1,10 +1,9 @@
 import type * as Td from 'tdlib-types';
 import type { ReportStep } from '../../../types/chat';
 import type { ChatActionsClient } from '../NetworkClient';
+import { isSecretChat } from './chatIds';
 import type { Request } from './connection';
 import { asChatList } from './inputs';
-
-const FOREVER = 2 ** 31 - 1;
 
 function toReportStep(result: Td.ReportChatResult): ReportStep {
   switch (result._) {
@@ -34,19 +33,6 @@ export const createChatActionsClient = (
       is_pinned,
     });
   },
-  async setMuted(chat_id, isMuted) {
-    // The settings are replaced as a whole.
-    const chat = await request({ _: 'getChat', chat_id });
-    await request({
-      _: 'setChatNotificationSettings',
-      chat_id,
-      notification_settings: {
-        ...chat.notification_settings,
-        use_default_mute_for: false,
-        mute_for: isMuted ? FOREVER : 0,
-      },
-    });
-  },
   async moveChat(chat_id, list) {
     await request({ _: 'addChatToList', chat_id, chat_list: asChatList(list) });
   },
@@ -70,13 +56,15 @@ export const createChatActionsClient = (
     await request({ _: 'leaveChat', chat_id });
   },
   async deleteChat(chat_id, revoke) {
-    // TDLib's own deleteChat would end a group for all its members.
-    await request({
-      _: 'deleteChatHistory',
-      chat_id,
-      remove_from_chat_list: true,
-      revoke,
-    });
+    // TDLib's own deleteChat ends a chat for all, as only a secret one should.
+    await (revoke && isSecretChat(chat_id)
+      ? request({ _: 'deleteChat', chat_id })
+      : request({
+          _: 'deleteChatHistory',
+          chat_id,
+          remove_from_chat_list: true,
+          revoke,
+        }));
   },
   async setBlocked(user_id, isBlocked) {
     await request({

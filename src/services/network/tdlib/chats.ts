@@ -18,6 +18,9 @@ export const createChatsClient = (request: Request): ChatsClient => ({
       throw error;
     }
   },
+  async loadChat(chat_id) {
+    await request({ _: 'getChat', chat_id });
+  },
   async searchChats(query, where) {
     const { chat_ids } = await request({
       _: where === 'device' ? 'searchChats' : 'searchChatsOnServer',

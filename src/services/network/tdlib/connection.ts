@@ -25,6 +25,9 @@ interface Handlers {
   onLost(error: unknown): void;
 }
 
+/** So that a reply can be sent back as part of another request. */
+const NO_ENVELOPE = { '@extra': undefined, '@client_id': undefined };
+
 const isError = (reply: Reply): reply is Reply & Td.error =>
   reply._ === 'error';
 
@@ -51,7 +54,7 @@ export function connect(
   function settle(reply: Reply) {
     const caller = waiting.get(reply['@extra']);
     waiting.delete(reply['@extra']);
-    if (!isError(reply)) return caller?.succeed(reply);
+    if (!isError(reply)) return caller?.succeed({ ...reply, ...NO_ENVELOPE });
     caller?.fail(new TdError(reply));
     return undefined;
   }

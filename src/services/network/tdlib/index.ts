@@ -1,4 +1,5 @@
 import type { NetworkClient } from '../NetworkClient';
+import { createAlertsClient } from './alerts';
 import { createAuthClient } from './auth';
 import { createChatActionsClient } from './chatActions';
 import { createChatsClient } from './chats';
@@ -6,6 +7,7 @@ import { createHistoryClient } from './history';
 import { createInteractionsClient } from './interactions';
 import { createMessagesClient } from './messages';
 import { createPeersClient } from './peers';
+import { createSecretChatsClient } from './secretChats';
 import { createSession, type TdlibSettings } from './session';
 
 export function createTdlibClient(settings: TdlibSettings): NetworkClient {
@@ -15,6 +17,8 @@ export function createTdlibClient(settings: TdlibSettings): NetworkClient {
     ...createAuthClient(request),
     ...createChatsClient(request),
     ...createChatActionsClient(request),
+    ...createSecretChatsClient(request),
+    ...createAlertsClient(request),
     ...createPeersClient(request),
     ...createHistoryClient(request),
     ...createMessagesClient(request),

@@ -1,6 +1,7 @@
 import type * as Td from 'tdlib-types';
 import { carryRanges } from '../../../utils/carryRanges';
 import type { MessagesClient } from '../NetworkClient';
+import { isSecretChat } from './chatIds';
 import type { Request } from './connection';
 import { asReplyTo, asTarget } from './inputs';
 import { asFormattedText } from './markedText';
@@ -13,6 +14,9 @@ const reworded = (text: string, old?: Td.formattedText) =>
     entities: old && carryRanges(old.entities, old.text, text),
   }) as const;
 
+/** Telegram's server makes the previews, and would learn a secret chat's links. */
+const NO_PREVIEW = { _: 'linkPreviewOptions', is_disabled: true } as const;
+
 export const createMessagesClient = (request: Request): MessagesClient => ({
   async sendMessage(chat_id, message, options) {
     await request({
@@ -23,6 +27,7 @@ export const createMessagesClient = (request: Request): MessagesClient => ({
         _: 'inputMessageText',
         text: asFormattedText(message),
         clear_draft: options?.clearsDraft,
+        link_preview_options: isSecretChat(chat_id) ? NO_PREVIEW : undefined,
       },
     });
   },
@@ -63,6 +68,30 @@ export const createMessagesClient = (request: Request): MessagesClient => ({
     });
   },
   async forwardMessage(message, chatId) {
+    const queued = (copy: Td.message | null) =>
+      ({ type: 'forwardQueued', chatId, id: copy?.id }) as const;
+    if (isSecretChat(chatId)) {
+      const { content, can_be_saved } = await request({
+        _: 'getMessage',
+        ...asTarget(message),
+      });
+      // TDLib's own copy keeps the preview, which the other device then asks the server for.
+      if (can_be_saved && content._ === 'messageText') {
+        await request(
+          {
+            _: 'sendMessage',
+            chat_id: chatId,
+            input_message_content: {
+              _: 'inputMessageText',
+              text: content.text,
+              link_preview_options: NO_PREVIEW,
+            },
+          },
+          queued,
+        );
+        return;
+      }
+    }
     await request(
       {
         _: 'forwardMessages',
@@ -70,11 +99,7 @@ export const createMessagesClient = (request: Request): MessagesClient => ({
         from_chat_id: message.chatId,
         message_ids: [message.id],
       },
-      ({ messages: [copy] }) => ({
-        type: 'forwardQueued',
-        chatId,
-        id: copy?.id,
-      }),
+      ({ messages: [copy] }) => queued(copy),
     );
   },
   async getAbilities(message) {

@@ -1,5 +1,6 @@
 // Keeps a TDLib client running: a closed one answers nothing, so signing out needs a new one.
 import type * as Td from 'tdlib-types';
+import { ALERTED_CHATS_MAX } from '../../../config/limits';
 import type { Connectivity } from '../../../types/device';
 import type { NetworkEvent } from '../../../types/networkEvent';
 import { FailureError, failureOf } from '../../../utils/failure';
@@ -45,6 +46,13 @@ export function createSession(settings: TdlibSettings) {
   function reportPresence() {
     const value = { _: 'optionValueBoolean', value: isForeground } as const;
     request({ _: 'setOption', name: 'online', value }).catch(ignore);
+  }
+  function requestAlerts() {
+    request({
+      _: 'setOption',
+      name: 'notification_group_count_max',
+      value: { _: 'optionValueInteger', value: String(ALERTED_CHATS_MAX) },
+    }).catch(ignore);
   }
 
   function stop(error: unknown) {
@@ -93,6 +101,7 @@ export function createSession(settings: TdlibSettings) {
     });
     connection?.end();
     connection = client;
+    requestAlerts();
     reportConnectivity();
     reportPresence();
     openDatabase(client, isAfresh).catch(

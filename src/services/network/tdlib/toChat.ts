@@ -75,4 +75,5 @@ export const toChat = (chat: Td.chat): Chat => ({
   canReport: chat.can_be_reported,
   canReportSpam: offersSpamReport(chat.action_bar),
   keyboardMessageId: chat.reply_markup_message_id || undefined,
+  timerSeconds: chat.message_auto_delete_time,
 });

@@ -85,6 +85,10 @@ export function toChatEvent(update: Td.Update): NetworkEvent | undefined {
       return chatChanged(update, {
         isMuted: toIsMuted(update.notification_settings),
       });
+    case 'updateChatMessageAutoDeleteTime':
+      return chatChanged(update, {
+        timerSeconds: update.message_auto_delete_time,
+      });
     case 'updateChatBlockList':
       return chatChanged(update, { isBlocked: toIsBlocked(update.block_list) });
     case 'updateChatActionBar':

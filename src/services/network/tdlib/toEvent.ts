@@ -3,6 +3,7 @@ import type {
   ConnectionState,
   NetworkEvent,
 } from '../../../types/networkEvent';
+import { toAlertEvent } from './toAlertEvent';
 import { toAuthStep } from './toAuthStep';
 import { toChatEvent } from './toChatEvent';
 import { toMessageEvent } from './toMessageEvent';
@@ -57,6 +58,8 @@ export function toEvent(update: Td.Update): NetworkEvent | undefined {
       };
 
     default:
-      return toChatEvent(update) ?? toMessageEvent(update);
+      return (
+        toChatEvent(update) ?? toMessageEvent(update) ?? toAlertEvent(update)
+      );
   }
 }

@@ -57,6 +57,18 @@ function toSendState(
   };
 }
 
+function toTimer({
+  self_destruct_type: kind,
+  self_destruct_in: secondsLeft,
+}: Td.message): Message['timer'] {
+  return (
+    kind && {
+      seconds: 'self_destruct_time' in kind ? kind.self_destruct_time : 0,
+      endsAt: secondsLeft ? Date.now() + secondsLeft * 1000 : undefined,
+    }
+  );
+}
+
 function toReply(
   message: Td.message,
 ): Pick<Message, 'replyToId' | 'excerpt'> | undefined {
@@ -87,7 +99,7 @@ export function toMessage(message: Td.message): Message {
     isEdited: message.edit_date > 0,
     isOutgoing: message.is_outgoing,
     isProtected: !message.can_be_saved,
-    selfDestructs: message.self_destruct_type !== undefined,
+    timer: toTimer(message),
     isPinned: message.is_pinned,
     content: reason
       ? { type: 'restricted', reason }

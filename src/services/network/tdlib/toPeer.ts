@@ -1,8 +1,6 @@
 import type * as Td from 'tdlib-types';
 import type { LastSeen, Membership, User } from '../../../types/chat';
-
-const SUPERGROUP_ID_BASE = -1_000_000_000_000;
-const SECRET_CHAT_ID_BASE = -2_000_000_000_000;
+import { chatOfSecret, chatOfSupergroup } from './chatIds';
 
 const USER_KINDS: Record<Td.UserType['_'], User['kind']> = {
   userTypeRegular: 'person',
@@ -38,7 +36,7 @@ export const toLastSeen = (status: Td.UserStatus) =>
 
 export const toUser = (user: Td.user): User => ({
   id: user.id,
-  kind: USER_KINDS[user.type._],
+  kind: user.is_support ? 'service' : USER_KINDS[user.type._],
   firstName: user.first_name,
   fullName: `${user.first_name} ${user.last_name}`.trim(),
   username: user.usernames?.active_usernames[0],
@@ -81,15 +79,16 @@ export function toMembership(
       };
     case 'supergroup':
       return {
-        chatId: SUPERGROUP_ID_BASE - peer.id,
+        chatId: chatOfSupergroup(peer.id),
         memberCount: peer.member_count,
         standing: toStanding(peer.status, peer.is_channel),
       };
     case 'secretChat':
       return {
-        chatId: SECRET_CHAT_ID_BASE + peer.id,
+        chatId: chatOfSecret(peer.id),
         memberCount: 0,
         standing: SECRET_STANDINGS[peer.state._],
+        keyHash: peer.key_hash,
       };
   }
 }

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Pencil } from '../icons';
+import { Touchable } from '../Touchable';
+
+const SIZE = 56;
+const MARGIN = 16;
+
+/** What a list leaves free at its end, so that the button covers no row for good. */
+export const NEW_CHAT_CLEARANCE = SIZE + MARGIN * 2;
+
+export function NewChatButton({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { bottom, right } = useSafeAreaInsets();
+  return (
+    <Touchable
+      aria-label={t('newChat.title')}
+      onPress={onPress}
+      style={[styles.button, { bottom, right }]}
+    >
+      <Pencil size={22} color={colors.onPrimary} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  button: {
+    position: 'absolute',
+    width: SIZE,
+    height: SIZE,
+    margin: MARGIN,
+    borderRadius: radius.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+}));
