@@ -17,6 +17,7 @@ function asDevice(page) {
     flashing: page.getByTestId('flash').locator('..'),
     mark: name => page.getByRole('img', { name, exact: true }),
     set: data => page.request.post('/dev/device', { data }),
+    alerts: async () => (await page.request.get('/dev/notifications')).json(),
     async answer(label, text) {
       await field(label).fill(text);
       await button('Continue').click();

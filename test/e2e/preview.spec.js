@@ -86,6 +86,7 @@ test('bad input to a /dev route is explained', async ({ request }) => {
     ['/dev/as/123', { '@type': 'getMe' }, 'No account'],
     ['/dev/as/123', {}, '@type'],
     ['/dev/device', { permissions: { contacts: 'maybe' } }, 'granted'],
+    ['/dev/notifications', { phone: '123' }, 'No account'],
     ['/dev/server/closeAll', [], 'setOutage'],
   ]) {
     const reply = await request.post(path, { data });

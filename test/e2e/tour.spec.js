@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+import { ANSWERS } from '../aiStandIn/answers';
+import { expect, test } from './assistantFixtures';
+
+const ROUTES = readFileSync('src/navigation/SignedInStack.tsx', 'utf8').match(
+  /(?<=name=")\w+/g,
+);
+
+test('a tour of every screen reaches nothing but the preview’s own server', async ({
+  device,
+  openAssistedChat,
+  server,
+  request,
+  baseURL,
+}) => {
+  const { page } = device;
+  const addresses = [];
+  page.context().on('request', sent => addresses.push(sent.url()));
+  page.on('websocket', socket => addresses.push(socket.url()));
+  await device.set({ permissions: { notifications: 'granted' } });
+  await page.reload();
+
+  const { ann, ben, chatId } = await openAssistedChat(['Ciao']);
+  const url = 'https://tracker.example/pixel.png';
+  await server('post', chatId, {
+    from: ben.id,
+    text: `<img src="${url}">`,
+    page: { url, title: 'A preview' },
+  });
+  await expect(device.text('A preview')).toBeVisible();
+  await device.send(`look at ${url}`);
+  await device.choose('Translate', 'Ciao');
+  await expect(device.text(ANSWERS.translate.en)).toBeVisible();
+  await device.closeSheet();
+  await device.choose('Forward', 'Ciao');
+  await expect(device.checkbox('Saved Messages')).toBeVisible();
+  await device.closeSheet();
+  await device.button('Search this chat').click();
+  await device.field('Search').fill('ciao');
+  await expect(device.text('1/1')).toBeVisible();
+  await request.post('/dev/notifications', {
+    data: { phone: ann.phone, secret: true },
+    failOnStatusCode: true,
+  });
+
+  const tour = [
+    ['Chat', ['Close search'], 'Ben'],
+    ['ChatInfo', [/^Ben/], 'Chat info'],
+    ['ChatList', ['Archive', 'Back', 'Back'], 'Linnet'],
+    ['Archive', [/^Archive/], 'Archive'],
+    [
+      'SecretKey',
+      ['Back', /^Secret chat/, /^Jonas/, 'Encryption key'],
+      'Encryption key',
+    ],
+    ['NewChat', ['Back', 'Back', 'Back', 'New chat'], 'New chat'],
+    ['NewSecretChat', ['New secret chat'], 'New secret chat'],
+    ['Settings', ['Back', 'Back', 'Settings'], 'Settings'],
+    ['Notifications', ['Notifications'], 'Notifications'],
+    ['AiSettings', ['Back', 'AI assistant'], 'AI assistant'],
+    ['Privacy', ['Back', 'Privacy note'], 'Linnet collects nothing'],
+  ];
+  for (const [, taps, name] of tour) {
+    for (const tap of taps) await device.button(tap).click();
+    await expect(
+      page.getByRole('heading', { name, exact: true }),
+    ).toBeVisible();
+  }
+  for (const tap of ['Back', 'Sign out']) await device.button(tap).click();
+  await device.confirm('Sign out');
+  await expect(device.field('Phone number')).toBeVisible();
+
+  expect(tour.map(([route]) => route).sort()).toEqual(ROUTES.sort());
+  expect(addresses).toEqual(
+    expect.arrayContaining(
+      ['/bridge/tdlib', '/dev/ai/', '.ttf'].map(part =>
+        expect.stringContaining(part),
+      ),
+    ),
+  );
+  const hosts = new Set(addresses.map(address => new URL(address).host));
+  expect([...hosts]).toEqual([new URL(baseURL).host]);
+});
