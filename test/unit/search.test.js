@@ -52,7 +52,6 @@ async function startSearching() {
     ...app,
     search: () => selectSearch(app.state(), FRIEND),
     async find(ids, fields) {
-      await app.answer('getChat', td('chat'));
       await app.answer(
         'searchChatMessages',
         td('foundChatMessages', {

@@ -38,6 +38,8 @@ const awaitingTimer = (state: RootState) =>
 export const findStartedTimers = (listen: Listen) =>
   listen({
     predicate(_, now, before) {
+      if (now.history === before.history && now.chats === before.chats)
+        return false;
       const waiting = awaitingTimer(now);
       const known = new Set(waiting.length > 0 ? awaitingTimer(before) : []);
       return waiting.some(message => !known.has(message));

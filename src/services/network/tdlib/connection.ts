@@ -54,7 +54,8 @@ export function connect(
   function settle(reply: Reply) {
     const caller = waiting.get(reply['@extra']);
     waiting.delete(reply['@extra']);
-    if (!isError(reply)) return caller?.succeed({ ...reply, ...NO_ENVELOPE });
+    if (!isError(reply))
+      return caller?.succeed(Object.assign(reply, NO_ENVELOPE));
     caller?.fail(new TdError(reply));
     return undefined;
   }

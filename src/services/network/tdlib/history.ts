@@ -2,6 +2,7 @@ import type * as Td from 'tdlib-types';
 import { PINS_MAX, SEARCH_PAGE_SIZE } from '../../../config/limits';
 import type { SearchPage } from '../../../types/message';
 import type { HistoryClient } from '../NetworkClient';
+import { isSecretChat } from './chatIds';
 import type { Request } from './connection';
 import { toMessage } from './toMessage';
 
@@ -65,11 +66,10 @@ export const createHistoryClient = (request: Request): HistoryClient => ({
     );
   },
   async searchMessages({ chatId: chat_id, query, cursor }) {
-    const { type } = await request({ _: 'getChat', chat_id });
     const search = { chat_id, query, limit: SEARCH_PAGE_SIZE };
     // A secret chat is searched on the device: its words must not reach the server.
     return toSearchPage(
-      await (type._ === 'chatTypeSecret'
+      await (isSecretChat(chat_id)
         ? request({ _: 'searchSecretMessages', ...search, offset: cursor })
         : request({
             _: 'searchChatMessages',
