@@ -192,3 +192,22 @@ test('a group names its senders and days; a channel has no composer', async ({
   await expect(device.text('Only admins can post here.')).toBeVisible();
   await expect(device.field('Message')).toHaveCount(0);
 });
+
+test('New chat opens a first chat with a contact, with the chat list behind it', async ({
+  server,
+  newUser,
+  deviceOf,
+}) => {
+  const users = [await newUser('Ann'), await newUser('Cy')];
+  await server(
+    'makeContacts',
+    users.map(user => user.id),
+  );
+  const ann = await deviceOf(users[0]);
+  await ann.button('New chat').click();
+  await ann.button('Cy').click();
+  await ann.send('hello');
+  await expect(ann.mark('Sent')).toBeVisible();
+  await ann.button('Back').click();
+  await expect(ann.button(/^Cy/)).toContainText('hello');
+});
