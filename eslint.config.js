@@ -97,7 +97,10 @@ module.exports = [
     files: ['src/services/network/tdlib/**'],
     rules: { 'no-restricted-imports': 'off' },
   },
-  { files: ['test/loopback/mtproto/**'], rules: { 'no-bitwise': 'off' } },
+  {
+    files: ['src/utils/media/**', 'test/loopback/mtproto/**'],
+    rules: { 'no-bitwise': 'off' },
+  },
   {
     files: ['test/**/*.js', 'scripts/**'],
     languageOptions: {

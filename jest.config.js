@@ -5,8 +5,10 @@ const common = {
 
 const SHIPPED_AS_SOURCE = [
   '@?react-native',
+  '@bam.tech',
   '@dr.pogodin',
   '@react-navigation',
+  'lottie-react-native',
   'lucide-react-native',
   '@reduxjs',
   'immer',

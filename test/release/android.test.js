@@ -129,3 +129,25 @@ test('every XML file parses, and every resource that is named exists', () => {
   expect(named).toContain('style/SplashTheme');
   expect(defined).toEqual(expect.arrayContaining(named));
 });
+
+test('the picture decoders match React Native’s, and sharing uses a provider that reaches TDLib’s files', () => {
+  const installed = path => readFileSync(`node_modules/${path}`, 'utf8');
+  const [, fresco] = /^fresco = "(.*)"/m.exec(
+    installed('react-native/gradle/libs.versions.toml'),
+  );
+  expect(read('../build.gradle').match(/(?<=fresco:).*(?=")/g)).toEqual([
+    `animated-gif:${fresco}`,
+    `webpsupport:${fresco}`,
+  ]);
+
+  const viewer = '@react-native-documents/viewer/android/src/main';
+  const [, authority] = /"\$packageName(.*)"/.exec(
+    read('main/java/app/linnet/messenger/MainApplication.kt'),
+  );
+  expect(installed(`${viewer}/AndroidManifest.xml`)).toContain(
+    `{applicationId}${authority}"`,
+  );
+  expect(installed(`${viewer}/res/xml/file_paths.xml`)).toMatch(
+    /<files-path[^>]*path="\/"/,
+  );
+});

@@ -25,6 +25,8 @@ export const ON_PHONES = new Set([
 export const HARMLESS = {
   // It defines this one itself.
   '@react-navigation/native': ['REACT_NAVIGATION_DEVTOOLS'],
+  // In its threaded functions, which Linnet does not call.
+  fflate: words('URL Worker postMessage'),
   // In its search for numbers inside text, which Linnet does not call.
   'libphonenumber-js': words(`
     Character CountryCodeSource MetadataManager NON_DIGITS_PATTERN formatNumber

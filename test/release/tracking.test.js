@@ -65,3 +65,16 @@ test('no native library brings one through Gradle or CocoaPods', () => {
   expect(declared.join()).toContain('androidx.work');
   expect(trackersAmong(declared)).toEqual([]);
 });
+
+test('the video player’s optional ad library stays off', () => {
+  const read = path => readFileSync(path, 'utf8');
+  expect(
+    read('node_modules/react-native-video/android/gradle.properties'),
+  ).toContain('useExoplayerIMA=false');
+  for (const path of [
+    'android/build.gradle',
+    'android/gradle.properties',
+    'ios/Podfile',
+  ])
+    expect(read(path)).not.toMatch(/ExoplayerIMA|GoogleIMA/);
+});
