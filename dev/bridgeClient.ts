@@ -13,6 +13,9 @@ export interface Bridge {
 const addressOf = ({ host, deviceId }: Bridge, name: string) =>
   `//${host}/bridge/${name}?device=${deviceId}`;
 
+export const fileOriginOf = ({ host, deviceId }: Bridge) =>
+  `http://${host}/bridge/files/${deviceId}`;
+
 export const openSocket = (bridge: Bridge, name: 'tdlib' | 'device') =>
   new WebSocket(`ws:${addressOf(bridge, name)}`);
 

@@ -3,14 +3,19 @@ import { z } from 'zod';
 
 export const permission = z.enum(['ask', 'granted', 'denied']);
 
+const systemPermission = z.enum([
+  'contacts',
+  'microphone',
+  'media',
+  'notifications',
+]);
+export type SystemPermission = z.infer<typeof systemPermission>;
+
 export const deviceChange = z
   .strictObject({
     locked: z.boolean(),
     online: z.boolean(),
-    permissions: z.partialRecord(
-      z.enum(['contacts', 'microphone', 'media', 'notifications']),
-      permission,
-    ),
+    permissions: z.partialRecord(systemPermission, permission),
   })
   .partial();
 

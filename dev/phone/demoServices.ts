@@ -7,7 +7,8 @@ import { streamingHttp } from '../../src/services/ai/http';
 import { createKeychain } from '../../src/services/device/keychain';
 import type { Services } from '../../src/services/Services';
 import { isForStandIn, toStandIn } from '../aiRouting';
-import { createBridgeClient } from '../bridgeClient';
+import { createBridgeClient, fileOriginOf } from '../bridgeClient';
+import { withRemoteFiles } from './demoFiles';
 
 const DEVICE_KEY = 'demo.device';
 
@@ -19,6 +20,7 @@ export function createPhoneServices(host = LINNET_PREVIEW): Services {
   const secrets = createKeychain('linnet.demo');
   return {
     ...services,
+    ...withRemoteFiles(services, fileOriginOf({ host, deviceId })),
     ai: createAiClient(secrets, (request, listener) =>
       streamingHttp(
         isForStandIn(request, 'auto') ? toStandIn(request, host) : request,

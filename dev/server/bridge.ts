@@ -6,6 +6,7 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import type { TdlibHost } from '../../test/tdlib/host';
 import { deviceReport } from '../routes';
 import { deviceOf, type Devices } from './devices';
+import { fileRoutes } from './fileRoutes';
 import { isOwnRequest } from './guard';
 
 function relayTdlib(socket: WebSocket, device: string, host: TdlibHost) {
@@ -39,12 +40,14 @@ function relayDevice(socket: WebSocket, device: string, devices: Devices) {
 }
 
 export const folderRoutes = (host: TdlibHost) =>
-  Router().all('/bridge/folder', async (request, response) => {
-    const device = deviceOf(request);
-    if (!device) return response.sendStatus(403);
-    if (request.method === 'DELETE') await host.eraseFolder(device);
-    return response.json(await host.hasFolder(device));
-  });
+  Router()
+    .use(fileRoutes(host))
+    .all('/bridge/folder', async (request, response) => {
+      const device = deviceOf(request);
+      if (!device) return response.sendStatus(403);
+      if (request.method === 'DELETE') await host.eraseFolder(device);
+      return response.json(await host.hasFolder(device));
+    });
 
 /** Upgrades that pass the guard and are not the bridge's go on to `others`. */
 export function attachBridge(

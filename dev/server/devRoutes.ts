@@ -15,7 +15,10 @@ const phoneQuery = z.object({ phone: z.string() });
 const tdlibRequest = z.looseObject({ '@type': z.string() });
 const control = z.enum([
   'account',
+  'addAvatar',
   'addChat',
+  'addFile',
+  'addStickerSet',
   'addUser',
   'countCalls',
   'expireCode',

@@ -3,15 +3,16 @@ import { useSyncExternalStore } from 'react';
 import type { Alert } from '../../src/types/alert';
 import type { Permission, ShieldLevel } from '../../src/types/device';
 import { openSocket } from '../bridgeClient';
-import type { DeviceReport, DeviceState } from '../routes';
+import type { DeviceReport, DeviceState, SystemPermission } from '../routes';
 import { bridge } from './bridge';
 
 interface PhoneState extends DeviceState {
   /** Newest first. */
   alerts: Alert[];
   bannerChatId?: number;
-  /** Present while the system asks whether to allow alerts. */
-  answerPermission?(answer: Permission): void;
+  /** Present while the system asks for a permission. */
+  question?: { name: SystemPermission; answer(permission: Permission): void };
+  isMicrophoneOn?: boolean;
   staysConnected: boolean;
   shield: ShieldLevel;
   isHidden: boolean;

@@ -1,6 +1,7 @@
 import type { Device } from '../../src/services/device/Device';
 import { ignore } from '../../src/utils/ignore';
 import { changePhone, isInFront, watchPhone } from './phoneState';
+import { askOnce, askUser, permissionFor } from './simulatedPermissions';
 
 const { locale, hour12 } = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
@@ -15,6 +16,11 @@ export const simulatedDevice: Device = {
   copyText: text => navigator.clipboard.writeText(text),
   async openLink(href) {
     open(href, '_blank', 'noreferrer');
+  },
+  hasPermission: async name => permissionFor(name) === 'granted',
+  requestPermission: async name => (await askOnce(name)) === 'granted',
+  async openSettings(name) {
+    await askUser(name);
   },
   setShield: shield => changePhone({ shield }),
   // A browser tells a page of none.

@@ -4,15 +4,15 @@ import type {
   PushGateway,
 } from '../../src/services/push/PushGateway';
 import type { Alert } from '../../src/types/alert';
-import type { Permission } from '../../src/types/device';
 import { changePhone, phoneState, tellServer } from './phoneState';
+import { askOnce, askUser, permissionFor } from './simulatedPermissions';
 
 const BANNER_MS = 4000;
 
 let listener: AlertListener | undefined;
 let bannerTimer: number | undefined;
 
-const permission = () => phoneState().permissions.notifications ?? 'ask';
+const permission = () => permissionFor('notifications');
 
 function keepAlerts(isKept: (chatId: number) => boolean, added: Alert[] = []) {
   const kept = phoneState().alerts.filter(({ chatId }) => isKept(chatId));
@@ -30,23 +30,11 @@ export function touchAlert(chatId: number, gesture: keyof AlertListener) {
   listener?.[gesture](chatId);
 }
 
-const askUser = () =>
-  new Promise<Permission>(resolve =>
-    changePhone({
-      answerPermission(notifications) {
-        changePhone({ answerPermission: undefined });
-        tellServer({ permissions: { notifications } });
-        resolve(notifications);
-      },
-    }),
-  );
-
 export const simulatedPush: PushGateway = {
   getPermission: async () => permission(),
-  requestPermission: async () =>
-    permission() === 'ask' ? askUser() : permission(),
+  requestPermission: () => askOnce('notifications'),
   async openSettings() {
-    await askUser();
+    await askUser('notifications');
   },
   async show(alert) {
     if (permission() !== 'granted') return;

@@ -1,12 +1,14 @@
 import type { ChatSeed, MessageSeed } from '../../test/loopback/controls';
 import { styled } from '../../test/loopback/styled';
 import { fieldLog } from './fieldLog';
+import type { FileName } from './media';
 import { weekendTides, type Person } from './people';
+import { sightings } from './sightings';
 
 export type Line = [
   minutesAgo: number,
   from: Person,
-  content: string | Omit<MessageSeed, 'from'>,
+  content: string | (Omit<MessageSeed, 'from'> & { fileName?: FileName }),
 ];
 
 interface Conversation extends Omit<
@@ -230,7 +232,10 @@ export const conversations: Conversation[] = [
       [
         3 * HOUR,
         'camille',
-        'A flock of about two hundred linnets is feeding on the saltmarsh, best seen from the second gate.',
+        {
+          fileName: 'mist',
+          text: 'A flock of about two hundred linnets is feeding on the saltmarsh, best seen from the second gate.',
+        },
       ],
     ],
   },
@@ -249,6 +254,7 @@ export const conversations: Conversation[] = [
       [12 * DAY, 'maya', 'Lens cloth, spare batteries, the green notebook'],
     ],
   },
+  { kind: 'group', title: 'Sightings', members: walkers, lines: sightings },
   {
     kind: 'supergroup',
     title: 'Field Log',

@@ -9,6 +9,8 @@ import { streamingHttp } from '../services/ai/http';
 import { createKeychain } from '../services/device/keychain';
 import { phone } from '../services/device/phone';
 import { phoneFolder } from '../services/device/phoneFolder';
+import { phoneFiles } from '../services/media/phoneFiles';
+import { phonePlayer, phoneRecorder } from '../services/media/phoneSounds';
 import { nativeTransport } from '../services/network/nativeTransport';
 import { createTdlibClient } from '../services/network/tdlib';
 import { createNotifeeGateway } from '../services/push/notifeeGateway';
@@ -32,6 +34,9 @@ export function createPhoneServices(): Services {
       connected: i18n.t('alerts.connected', { returnObjects: true }),
     }),
     device: phone,
+    files: phoneFiles,
+    recorder: phoneRecorder,
+    player: phonePlayer,
     preferences: createMMKV(),
     network: createTdlibClient({
       ...apiCredentials,

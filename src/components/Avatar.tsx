@@ -1,11 +1,17 @@
-import { Text, View } from 'react-native';
+import { Image, Text, View } from 'react-native';
+import { useStoreSelector } from '../hooks/store';
+import { useFile } from '../hooks/useFile';
+import { selectPhoto } from '../redux/features/peers/peersSelectors';
 import { font, radius } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import type { MediaFile } from '../types/media';
 import { Bookmark, UserRound, type Icon } from './icons';
 
 interface Props {
   name: string;
   size: number;
+  /** The user or chat whose photo covers the initial. */
+  peerId?: number;
   isSaved?: boolean;
   /** Makes it stand for an action, not a person. */
   icon?: Icon;
@@ -13,9 +19,22 @@ interface Props {
   isRinged?: boolean;
 }
 
-export function Avatar({ name, size, isSaved, icon, isRinged }: Props) {
+function Photo({ file }: { file: MediaFile }) {
+  const styles = useStyles();
+  const { uri } = useFile(file, true);
+  return (
+    uri !== undefined && (
+      <Image aria-hidden source={{ uri }} style={styles.photo} />
+    )
+  );
+}
+
+export function Avatar({ name, size, peerId, isSaved, icon, isRinged }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const photo = useStoreSelector(state =>
+    peerId && !isSaved ? selectPhoto(state, peerId) : undefined,
+  );
   const initial =
     icon || isSaved ? undefined : /[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase();
   const Glyph = icon ?? (isSaved ? Bookmark : UserRound);
@@ -45,6 +64,7 @@ export function Avatar({ name, size, isSaved, icon, isRinged }: Props) {
           size={size * 0.44}
         />
       )}
+      {photo && <Photo file={photo} />}
     </View>
   );
 }
@@ -56,6 +76,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  photo: { position: 'absolute', inset: 0, borderRadius: radius.full },
   tinted: { backgroundColor: colors.tint },
   ring: { borderWidth: 1.5, borderColor: colors.onPrimary },
   initial: { fontFamily: font.bold, color: colors.onPrimary },

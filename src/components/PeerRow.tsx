@@ -11,6 +11,7 @@ interface Props extends Pick<
   'onPress' | 'accessibilityHint'
 > {
   name: string;
+  peerId?: number;
   isSaved?: boolean;
   icon?: Icon;
   detail?: string;
@@ -24,6 +25,7 @@ interface Props extends Pick<
 /** A person or a chat in a short list, with `children` at its far end. */
 export function PeerRow({
   name,
+  peerId,
   isSaved,
   icon,
   detail,
@@ -42,7 +44,7 @@ export function PeerRow({
   ];
   const content = (
     <>
-      <Avatar name={name} isSaved={isSaved} icon={icon} size={avatarSize} />
+      <Avatar {...{ name, peerId, isSaved, icon }} size={avatarSize} />
       <View style={styles.words}>
         <Text numberOfLines={1} style={styles.name}>
           {name}

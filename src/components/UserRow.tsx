@@ -14,6 +14,7 @@ export function UserRow({ userId, ...row }: Props) {
   return (
     <PeerRow
       {...row}
+      peerId={userId}
       name={user?.fullName || t('common.deletedAccount')}
       detail={user?.username && `@${user.username}`}
     />

@@ -1,6 +1,7 @@
 // One import per icon: Metro would bundle the whole set from the package's index.
 export { default as Archive } from 'lucide-react-native/icons/archive';
 export { default as ArchiveRestore } from 'lucide-react-native/icons/archive-restore';
+export { default as ArrowDown } from 'lucide-react-native/icons/arrow-down';
 export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
 export { default as Ban } from 'lucide-react-native/icons/ban';
 export { default as Bell } from 'lucide-react-native/icons/bell';
@@ -19,6 +20,7 @@ export { default as CircleQuestionMark } from 'lucide-react-native/icons/circle-
 export { default as Clock } from 'lucide-react-native/icons/clock';
 export { default as Cloud } from 'lucide-react-native/icons/cloud';
 export { default as Copy } from 'lucide-react-native/icons/copy';
+export { default as Download } from 'lucide-react-native/icons/download';
 export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
 export { default as SmilePlus } from 'lucide-react-native/icons/face-slightly-smiling-plus';
 export { default as FileText } from 'lucide-react-native/icons/file-text';
@@ -26,6 +28,7 @@ export { default as Film } from 'lucide-react-native/icons/film';
 export { default as Flag } from 'lucide-react-native/icons/flag';
 export { default as Flame } from 'lucide-react-native/icons/flame';
 export { default as Forward } from 'lucide-react-native/icons/forward';
+export { default as HardDrive } from 'lucide-react-native/icons/hard-drive';
 export { default as Picture } from 'lucide-react-native/icons/image';
 export { default as Info } from 'lucide-react-native/icons/info';
 export { default as KeyRound } from 'lucide-react-native/icons/key-round';
@@ -42,16 +45,20 @@ export { default as MessageSquareReply } from 'lucide-react-native/icons/message
 export { default as Mic } from 'lucide-react-native/icons/mic';
 export { default as Moon } from 'lucide-react-native/icons/moon';
 export { default as Music } from 'lucide-react-native/icons/music';
+export { default as Paperclip } from 'lucide-react-native/icons/paperclip';
+export { default as Pause } from 'lucide-react-native/icons/pause';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';
 export { default as Phone } from 'lucide-react-native/icons/phone';
 export { default as Pin } from 'lucide-react-native/icons/pin';
 export { default as PinOff } from 'lucide-react-native/icons/pin-off';
+export { default as Play } from 'lucide-react-native/icons/play';
 export { default as Reply } from 'lucide-react-native/icons/reply';
 export { default as RotateCw } from 'lucide-react-native/icons/rotate-cw';
 export { default as Scissors } from 'lucide-react-native/icons/scissors';
 export { default as Search } from 'lucide-react-native/icons/search';
 export { default as SendHorizontal } from 'lucide-react-native/icons/send-horizontal';
 export { default as Settings } from 'lucide-react-native/icons/settings';
+export { default as Share } from 'lucide-react-native/icons/share-2';
 export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
 export { default as Smartphone } from 'lucide-react-native/icons/smartphone';
 export { default as Sparkles } from 'lucide-react-native/icons/sparkles';

@@ -61,3 +61,39 @@ export const TIMER_RECHECKS_MS = [50, 250, 1000, 0];
 
 /** Android drops an app's alerts beyond about 25. */
 export const ALERTED_CHATS_MAX = 20;
+
+const MEGABYTE = 1024 * 1024;
+/** On screen, media up to this size downloads by itself. */
+export const AUTO_DOWNLOAD_MAX_BYTES = 2 * MEGABYTE;
+/** TDLib's limit. Below it, the server decides. */
+export const FILE_MAX_BYTES = 4000 * MEGABYTE;
+export const FILE_NAME_MAX_LENGTH = 255;
+/** In one send. */
+export const ATTACHMENTS_MAX = 50;
+export const ALBUM_MAX_SIZE = 10;
+export const PHOTO_MAX_EDGE = 2560;
+/** Of a JPEG, out of 100. */
+export const PHOTO_QUALITY = 85;
+/** A bubble shows the smallest version of a photo that is at least this long. */
+export const STILL_MIN_EDGE = 640;
+export const SECRET_THUMBNAIL_EDGE = 90;
+
+export const VOICE_MIN_MS = 1000;
+export const VOICE_MAX_MS = 15 * 60_000;
+/** Of the screen's width. A longer slide to the left cancels a recording. */
+export const VOICE_CANCEL_SHARE = 0.4;
+/** How often the recorder and the player report. */
+export const SOUND_TICK_MS = 100;
+
+/** Telegram's own limits. A larger sticker is shown as its emoji. */
+export const STICKER_MAX_BYTES = 512 * 1024;
+export const ANIMATION_MAX_BYTES = 64 * 1024;
+/** In characters, once unpacked. */
+export const ANIMATION_MAX_LENGTH = 2_000_000;
+export const ANIMATIONS_KEPT = 16;
+/** What scrolls past in less than this is never unpacked or played. */
+export const ANIMATION_DELAY_MS = 200;
+
+export const POLL_QUESTION_MAX_LENGTH = 255;
+export const POLL_OPTION_MAX_LENGTH = 100;
+export const POLL_OPTIONS_MAX = 12;

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { selectChat } from '../redux/features/chats/chatsSelectors';
 import { useStoreSelector } from './store';
 
-/** What a chat is called on screen. */
+/** How a chat appears on screen. */
 export function useChatIdentity(chatId: number) {
   const { t } = useTranslation();
   const title = useStoreSelector(state => selectChat(state, chatId)?.title);
   const isSaved = useStoreSelector(state => state.peers.ownId === chatId);
   return {
+    peerId: chatId,
     isSaved,
     name: isSaved
       ? t('chatList.savedMessages')

@@ -1,13 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
 import { DRAFT_SAVE_DELAY_MS, TYPING_REPEAT_MS } from '../config/limits';
+import { sendComposed } from '../redux/features/attachments/attachmentsThunks';
 import { selectChat } from '../redux/features/chats/chatsSelectors';
 import {
   reportTyping,
   saveDraft,
-  sendDraft,
 } from '../redux/features/history/messageThunks';
 import type { Draft } from '../types/chat';
+import type { MessageRef } from '../types/message';
 import type { MarkedText } from '../types/text';
 import { joined, retyped } from '../utils/markedText';
 import { useStoreDispatch, useStoreSelector } from './store';
@@ -64,7 +65,7 @@ export function useDraft(chatId: number) {
     // The send itself clears the stored draft, and ends "typing".
     save.cancel();
     showTyping.cancel();
-    const refusal = await dispatch(sendDraft(chatId, draft));
+    const refusal = await dispatch(sendComposed(chatId, draft));
     if (refusal) {
       replace({
         ...joined([refusal.unsent, latest.current], '\n'),
@@ -75,6 +76,17 @@ export function useDraft(chatId: number) {
     followStoredAfter(cleared);
     return refusal?.failure;
   }
+
+  const cancelReply = () => replace({ ...draft, replyToId: undefined });
+  // A sticker or a voice note answers without passing through the draft.
+  const answered = useStoreSelector(state => state.attachments.answered);
+  const [answeredEarlier] = useState(answered);
+  const dropUsedReply = useEffectEvent((reply: MessageRef) => {
+    if (reply.chatId === chatId && reply.id === draft.replyToId) cancelReply();
+  });
+  useEffect(() => {
+    if (answered && answered !== answeredEarlier) dropUsedReply(answered);
+  }, [answered, answeredEarlier]);
 
   const write = (written: MarkedText) =>
     replace({ ...written, replyToId: draft.replyToId });
@@ -90,6 +102,6 @@ export function useDraft(chatId: number) {
     addReply: (replyToId: number, text = '') =>
       replace({ ...joined([draft, { text }], '\n'), replyToId }),
     clear: () => replace({ text: '' }),
-    cancelReply: () => replace({ ...draft, replyToId: undefined }),
+    cancelReply,
   };
 }

@@ -1,15 +1,16 @@
 import type { TFunction } from 'i18next';
 import type { Failure } from '../types/failure';
+import type { Media } from '../types/media';
 import type { Message, MessageContent } from '../types/message';
 import { withSpoilersMasked } from '../utils/runs';
 import { formatTimer, formatWait, secondsUntil, toSpan } from '../utils/time';
 
 export function describeFailure(
   t: TFunction,
-  { reason, detail, retryAt = 0 }: Failure,
+  { reason, detail, subject = '', retryAt = 0 }: Failure,
 ) {
   if (detail) return t('failure.detailed', { detail });
-  if (reason !== 'floodWait') return t(`failure.${reason}`);
+  if (reason !== 'floodWait') return t(`failure.${reason}`, { subject });
   const seconds = secondsUntil(retryAt);
   return seconds > 0
     ? t('failure.floodWait', { wait: formatWait(seconds) })
@@ -21,6 +22,12 @@ export function describeTimer(t: TFunction, seconds: number) {
   return seconds ? t(`timer.${unit}`, { count }) : t('timer.off');
 }
 
+function nameOf(media?: Media) {
+  if (media?.kind === 'poll') return media.question;
+  if (media?.kind === 'sticker') return media.emoji;
+  return media && 'name' in media ? media.name : '';
+}
+
 /** Content as plain words, for a preview. */
 export function describeContent(t: TFunction, content: MessageContent) {
   switch (content.type) {
@@ -29,7 +36,10 @@ export function describeContent(t: TFunction, content: MessageContent) {
     case 'restricted':
       return content.reason;
     case 'attachment':
-      return [t(`attachment.${content.kind}`), withSpoilersMasked(content)]
+      return [
+        t(`attachment.${content.kind}`),
+        withSpoilersMasked(content) || nameOf(content.media),
+      ]
         .filter(Boolean)
         .join(' · ');
     case 'service':

@@ -1,6 +1,7 @@
 import { ai, aiSettings } from './enAi';
 import { chatWords } from './enChat';
 import { chatInfoWords } from './enChatInfo';
+import { mediaFailures, mediaWords } from './enMedia';
 import { privacyWords } from './enPrivacy';
 
 export const en = {
@@ -9,6 +10,7 @@ export const en = {
   aiSettings,
   ...chatWords,
   ...chatInfoWords,
+  ...mediaWords,
   ...privacyWords,
   common: {
     back: 'Back',
@@ -119,6 +121,7 @@ export const en = {
     },
   },
   failure: {
+    ...mediaFailures,
     invalidNumber: 'Invalid number. Check the country and the digits.',
     bannedNumber: 'Telegram has banned this number.',
     tooManyAttempts: 'Too many attempts with this number. Try again tomorrow.',
@@ -159,6 +162,9 @@ export const en = {
     keySaved: 'Key saved',
     keyRemoved: 'Key removed',
     modelSaved: 'Model changed',
+    saved: 'Saved to your photos',
+    cacheCleared: 'Cache cleared',
+    microphoneAllowed: 'Now hold the microphone to record',
   },
   settings: {
     title: 'Settings',

@@ -118,6 +118,7 @@ export const chatWords = {
   attachment: {
     photo: 'Photo',
     video: 'Video',
+    roundVideo: 'Video message',
     gif: 'GIF',
     document: 'File',
     audio: 'Audio',

@@ -109,7 +109,7 @@ export const privacyWords = {
     },
     device: {
       heading: 'Messages on this device are encrypted',
-      text: 'Their key and your AI key are in its secure storage, and chats are left out of backups. Signing out erases the chats and their notifications. Your settings and AI key stay.',
+      text: 'Their key and your AI key are in its secure storage, and chats are left out of backups. Photos and other files rely on the phone’s own encryption, in a folder that other apps can’t open. Signing out erases the chats, their files and their notifications. Your settings and AI key stay.',
     },
   },
 } as const;

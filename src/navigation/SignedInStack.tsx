@@ -5,11 +5,14 @@ import { ChatInfoScreen } from '../screens/ChatInfoScreen';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
+import { NewPollScreen } from '../screens/NewPollScreen';
 import { NewSecretChatScreen } from '../screens/NewSecretChatScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SecretKeyScreen } from '../screens/SecretKeyScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { StorageScreen } from '../screens/StorageScreen';
+import { ViewerScreen } from '../screens/ViewerScreen';
 import type { SignedInRoutes } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
@@ -27,6 +30,13 @@ export function SignedInStack() {
         // A swipe to the right replies, so only one from the edge goes back.
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen
+        name="Viewer"
+        component={ViewerScreen}
+        // A swipe moves the zoomed picture.
+        options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="NewPoll" component={NewPollScreen} />
       <Stack.Screen name="ChatInfo" component={ChatInfoScreen} />
       <Stack.Screen name="SecretKey" component={SecretKeyScreen} />
       <Stack.Screen name="NewChat" component={NewChatScreen} />
@@ -35,6 +45,7 @@ export function SignedInStack() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Storage" component={StorageScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );

@@ -7,6 +7,10 @@ import {
   stayConnected,
   withdrawStaleAlerts,
 } from './features/alerts/alertsEffects';
+import {
+  handOverStagedFiles,
+  sweepStaging,
+} from './features/attachments/attachmentsEffects';
 import { keepChatListsFilled } from './features/chats/chatsEffects';
 import {
   keepHistoryFilled,
@@ -17,6 +21,10 @@ import {
   findStartedTimers,
   shieldSecretChats,
 } from './features/secretChats/secretChatsEffects';
+import {
+  recordVoiceNotes,
+  stopEndedPlayback,
+} from './features/sound/soundEffects';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 
@@ -38,6 +46,10 @@ export function createStore(services: Services) {
     keepHistoryFilled,
     keepReferencesLoaded,
     reportViewedMessages,
+    handOverStagedFiles,
+    sweepStaging,
+    recordVoiceNotes,
+    stopEndedPlayback,
   ]) {
     register(effects.startListening);
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Bell,
+  HardDrive,
   LogOut,
   Moon,
   ShieldCheck,
@@ -50,6 +51,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               : t('aiSettings.off')
           }
           onPress={() => navigation.navigate('AiSettings')}
+        />
+        <SettingsRow
+          hasDivider
+          icon={HardDrive}
+          label={t('storage.title')}
+          summary={t('storage.summary')}
+          onPress={() => navigation.navigate('Storage')}
         />
         <SettingsRow
           hasDivider

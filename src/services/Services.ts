@@ -1,5 +1,7 @@
 import type { AiClient } from './ai/AiClient';
 import type { Device } from './device/Device';
+import type { Files } from './media/Files';
+import type { Player, Recorder } from './media/Sounds';
 import type { NetworkClient } from './network/NetworkClient';
 import type { PushGateway } from './push/PushGateway';
 
@@ -15,5 +17,8 @@ export interface Services {
   ai: AiClient;
   push: PushGateway;
   device: Device;
+  files: Files;
+  recorder: Recorder;
+  player: Player;
   preferences: Preferences;
 }

@@ -45,7 +45,13 @@ export const radius = {
   full: 999,
 };
 
-export const gutter = { signIn: 24, list: 20, settings: 16, chat: 12 };
+export const gutter = {
+  signIn: 24,
+  list: 20,
+  settings: 16,
+  chat: 12,
+  composer: 10,
+};
 
 export const opacity = { pressed: 0.7, busy: 0.65, disabled: 0.4 };
 

@@ -1,3 +1,4 @@
+import type { MediaFile } from './media';
 import type { Message } from './message';
 import type { MarkedText } from './text';
 
@@ -24,6 +25,7 @@ export interface Chat extends Placement {
   id: number;
   type: ChatType;
   title: string;
+  photo?: MediaFile;
   /** The other person in a private or secret chat. */
   userId?: number;
   lastMessage?: Message;
@@ -69,6 +71,7 @@ export interface User {
   fullName: string;
   username?: string;
   phone: string;
+  photo?: MediaFile;
   lastSeen: LastSeen;
 }
 

@@ -2,6 +2,9 @@ export type Connectivity = 'none' | 'wifi' | 'mobile' | 'other';
 
 export type Permission = 'ask' | 'granted' | 'denied';
 
+/** 'media' is for saving to the photo library. */
+export type PermissionName = 'microphone' | 'media';
+
 /**
  * 'switcher' hides the app from the app switcher. 'full' also keeps it from
  * screenshots, recordings and the keyboard's memory, as far as the system allows.

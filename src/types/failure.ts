@@ -25,12 +25,24 @@ export type FailureReason =
   | 'membersHidden'
   | 'botSilent'
   | 'unsupportedButton'
+  | 'pickFailed'
+  | 'emptyFile'
+  | 'unreadableFile'
+  | 'fileTooBig'
+  | 'tooManyFiles'
+  | 'fileGone'
+  | 'noHandler'
+  | 'unplayable'
+  | 'microphoneBusy'
+  | 'noteTooShort'
   | 'unknown';
 
 export interface Failure {
   reason: FailureReason;
   /** The network's own words, when we have none for this failure. */
   detail?: string;
+  /** The name of the file that it is about. */
+  subject?: string;
   /** When a flood wait ends, in epoch milliseconds. */
   retryAt?: number;
 }

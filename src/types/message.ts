@@ -1,20 +1,10 @@
 import type { BotButton, BotKeyboard } from './bot';
 import type { Failure } from './failure';
+import type { Media, Sticker } from './media';
 import type { FormattedText, TextFormat } from './text';
 
 export type AttachmentKind =
-  | 'photo'
-  | 'video'
-  | 'gif'
-  | 'document'
-  | 'audio'
-  | 'voice'
-  | 'sticker'
-  | 'poll'
-  | 'location'
-  | 'contact'
-  | 'call'
-  | 'unknown';
+  Media['kind'] | 'location' | 'contact' | 'call' | 'unknown';
 
 export type ServiceNotice =
   | 'created'
@@ -71,12 +61,14 @@ export interface LinkPreview {
 }
 
 export type MessageContent =
-  | ({ type: 'text'; preview?: LinkPreview } & FormattedText)
-  /** Content that Linnet names but does not draw. `text` is its caption. */
+  /** With `media`, the text is one emoji and that is its animation. */
+  | ({ type: 'text'; preview?: LinkPreview; media?: Sticker } & FormattedText)
+  /** `text` is its caption. Without `media`, Linnet names it but does not draw it. */
   | ({
       type: 'attachment';
       kind: AttachmentKind;
       takesCaption: boolean;
+      media?: Media;
     } & FormattedText)
   | ServiceContent
   | { type: 'restricted'; reason: string };
@@ -114,6 +106,10 @@ export interface Message {
   timer?: MessageTimer;
   isPinned: boolean;
   content: MessageContent;
+  /** Shared by files that were sent together. */
+  albumId?: string;
+  /** Its recipient has played or opened its media. */
+  isOpened?: boolean;
   /** The message of this chat that it answers. */
   replyToId?: number;
   /** The part that it quotes. With an origin, that is from another chat. */

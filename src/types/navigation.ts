@@ -6,6 +6,8 @@ export type SignedInRoutes = {
   ChatList: undefined;
   Archive: undefined;
   Chat: { chatId: number };
+  Viewer: { chatId: number; id: number };
+  NewPoll: { chatId: number };
   ChatInfo: { chatId: number };
   SecretKey: { chatId: number };
   NewChat: undefined;
@@ -13,6 +15,7 @@ export type SignedInRoutes = {
   Settings: undefined;
   Notifications: undefined;
   AiSettings: undefined;
+  Storage: undefined;
   Privacy: undefined;
 };
 

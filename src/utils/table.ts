@@ -20,3 +20,6 @@ export function withRecord<T>(
   next[bucketOf(id)] = { ...table[bucketOf(id)], [id]: record };
   return next;
 }
+
+export const recordsOf = <T>(table: Table<T>) =>
+  table.flatMap(bucket => Object.values(bucket) as T[]);

@@ -1,3 +1,4 @@
+import { filesize } from 'filesize';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** Enough of a text for a one-line preview, never cut inside an emoji's pair. */
@@ -31,3 +32,5 @@ export const inColour = (emoji: string) =>
 
 /** A name or username as typed, in the form that Telegram searches for. */
 export const toNameQuery = (typed: string) => typed.trim().replace(/^@/, '');
+
+export const formatSize = (bytes: number) => filesize(bytes, { round: 1 });

@@ -60,3 +60,7 @@ export function roundToSpan(seconds: number) {
   const { size, count } = toSpan(seconds);
   return size * count;
 }
+
+/** Such as 0:07 or 12:30. */
+export const formatPlayTime = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds) % 60).padStart(2, '0')}`;

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { ANSWERS } from '../aiStandIn/answers';
+import { picture } from '../support/sampleFiles';
 import { expect, test } from './assistantFixtures';
 
 const ROUTES = readFileSync('src/navigation/SignedInStack.tsx', 'utf8').match(
@@ -28,6 +29,19 @@ test('a tour of every screen reaches nothing but the preview’s own server', as
     page: { url, title: 'A preview' },
   });
   await expect(device.text('A preview')).toBeVisible();
+  const bytes = (await picture(80, 40).jpeg().toBuffer()).toString('base64');
+  await server('post', chatId, {
+    from: ben.id,
+    file: await server('addFile', { kind: 'photo', bytes }),
+  });
+  const clubId = await server('addChat', {
+    kind: 'group',
+    title: 'Club',
+    members: [ben.id, ann.id],
+  });
+  await server('post', clubId, { from: ann.id, text: 'Hello' });
+  await device.send('🌞');
+  await page.locator('canvas').waitFor();
   await device.send(`look at ${url}`);
   await device.choose('Translate', 'Ciao');
   await expect(device.text(ANSWERS.translate.en)).toBeVisible();
@@ -45,7 +59,8 @@ test('a tour of every screen reaches nothing but the preview’s own server', as
 
   const tour = [
     ['Chat', ['Close search'], 'Ben'],
-    ['ChatInfo', [/^Ben/], 'Chat info'],
+    ['Viewer', ['Photo'], 'Ben'],
+    ['ChatInfo', ['Back', /^Ben/], 'Chat info'],
     ['ChatList', ['Archive', 'Back', 'Back'], 'Linnet'],
     ['Archive', [/^Archive/], 'Archive'],
     [
@@ -55,9 +70,11 @@ test('a tour of every screen reaches nothing but the preview’s own server', as
     ],
     ['NewChat', ['Back', 'Back', 'Back', 'New chat'], 'New chat'],
     ['NewSecretChat', ['New secret chat'], 'New secret chat'],
+    ['NewPoll', ['Back', 'Back', /^Club/, 'Attach', 'Poll'], 'New poll'],
     ['Settings', ['Back', 'Back', 'Settings'], 'Settings'],
     ['Notifications', ['Notifications'], 'Notifications'],
     ['AiSettings', ['Back', 'AI assistant'], 'AI assistant'],
+    ['Storage', ['Back', 'Storage'], 'Storage'],
     ['Privacy', ['Back', 'Privacy note'], 'Linnet collects nothing'],
   ];
   for (const [, taps, name] of tour) {
@@ -73,7 +90,7 @@ test('a tour of every screen reaches nothing but the preview’s own server', as
   expect(tour.map(([route]) => route).sort()).toEqual(ROUTES.sort());
   expect(addresses).toEqual(
     expect.arrayContaining(
-      ['/bridge/tdlib', '/dev/ai/', '.ttf'].map(part =>
+      ['/bridge/tdlib', '/dev/ai/', '.ttf', '.wasm'].map(part =>
         expect.stringContaining(part),
       ),
     ),

@@ -2,7 +2,9 @@
 // plain JSON, because they cross from another process.
 import { serialize } from 'node:v8';
 import { signOut } from './api/auth';
+import { createPoll, type PollSeed } from './api/polls';
 import { post, record } from './events';
+import { mediaControls } from './mediaSeeds';
 import {
   historyOf,
   idOf,
@@ -17,8 +19,11 @@ import type { LoopbackServer, Refusal } from './server';
 import { digitsOf } from './world';
 
 export interface MessageSeed
-  extends Saying, Pick<Content, 'media' | 'action' | 'date'> {
+  extends Saying, Pick<Content, 'media' | 'action' | 'date' | 'albumId'> {
   from: number;
+  /** From `addFile` or `addStickerSet`. */
+  file?: number;
+  poll?: PollSeed;
   /** The place of an earlier message: 0 is the chat's first, and -1 the one before this. */
   answers?: number;
   isPinned?: boolean;
@@ -36,17 +41,21 @@ export interface ChatSeed extends ChatTraits {
   unread?: Record<number, number>;
 }
 
-const contentOf = (chat: Chat, seed: MessageSeed): Content => ({
-  ...seed,
-  replyTo:
-    seed.answers === undefined ? undefined : chat.messages.at(seed.answers),
-});
-
 export function createControls(server: LoopbackServer) {
   const { world } = server;
   const usersOf = (ids: number[] = []) => ids.map(id => world.userById(id));
 
+  const contentOf = (chat: Chat, seed: MessageSeed): Content => ({
+    ...seed,
+    media: seed.file === undefined ? seed.media : world.seededMedia[seed.file],
+    poll: seed.poll && createPoll(world, seed.poll, [...chat.members]),
+    replyTo:
+      seed.answers === undefined ? undefined : chat.messages.at(seed.answers),
+  });
+
   return {
+    ...mediaControls(world),
+
     addUser: (profile: Profile) =>
       world.addUser({
         ...profile,

@@ -28,6 +28,7 @@ export interface Profile {
   /** `when` is a message's text or a button's label. A button's answer replaces its message. */
   botScript?: { when: string; says: Saying; notice?: string }[];
   about?: string;
+  photo?: number;
   status?: Out<tl.TypeUserStatus>;
 }
 
@@ -64,6 +65,7 @@ export interface ChatTraits {
   title?: string;
   username?: string;
   about?: string;
+  photo?: number;
   /** Forbids saving and forwarding, in a group or channel. */
   isProtected?: boolean;
   /** Without this, all are allowed. */
@@ -99,6 +101,8 @@ export interface Poll {
   definition: Out<tl.RawPoll>;
   options: Buffer[];
   votes: Map<User, Buffer[]>;
+  correctAnswers?: number[];
+  solution?: string;
 }
 
 export interface Saying {
@@ -121,6 +125,7 @@ export interface Content extends Saying {
   media?: Out<tl.TypeMessageMedia>;
   action?: Out<tl.TypeMessageAction>;
   poll?: Poll;
+  albumId?: number;
   replyTo?: Message;
   original?: Message;
   date?: number;
@@ -133,6 +138,7 @@ export interface Message extends Content {
   date: number;
   editDate?: number;
   isPinned?: boolean;
+  isOpened?: boolean;
   reactions: Map<User, string>;
   deletedFor: Set<User>;
 }

@@ -12,7 +12,7 @@ import {
   type User,
 } from './model';
 import { randomLong } from './mtproto/crypto';
-import type { In } from './mtproto/tl';
+import type { In, Out } from './mtproto/tl';
 import { refuse } from './rpcError';
 
 export interface Login {
@@ -33,7 +33,12 @@ export class World {
   readonly chats = new Map<number, Chat>();
   readonly secretChats = new Map<number, SecretChat>();
   readonly uploads = new Map<string, Buffer>();
-  readonly files = new Map<bigint, Buffer>();
+  readonly files = new Map<bigint, Partial<Record<string, Buffer>>>();
+  readonly photos = new Map<bigint, Out<tl.RawPhoto>>();
+  readonly documents = new Map<bigint, Out<tl.RawDocument>>();
+  readonly encryptedFiles = new Map<bigint, Out<tl.RawEncryptedFile>>();
+  readonly stickerSets = new Map<bigint, Out<tl.messages.RawStickerSet>>();
+  readonly seededMedia: Out<tl.TypeMessageMedia>[] = [];
   /** The latest sign-in attempt for each phone number. */
   readonly logins = new Map<string, Login>();
   // Past 32 bits, like today's real ids.

@@ -128,13 +128,16 @@ test('a jump flashes its message for 1.2 s, and draws no row', async () => {
   expect(screen.queryByTestId('flash')).toBeNull();
 });
 
-test('every kind of content in the schema is put into words', async () => {
+test('every kind of content that is not drawn is put into words', async () => {
   const kinds = membersOf('MessageContent').filter(
     kind =>
       ![
         'messageText',
         'messageAnimatedEmoji',
         'messageCustomServiceAction',
+        ...'Animation Audio Document Poll Sticker Video VideoNote VoiceNote'
+          .split(' ')
+          .map(name => `message${name}`),
       ].includes(kind),
   );
   await renderChat(

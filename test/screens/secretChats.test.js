@@ -83,17 +83,19 @@ test('R26: only other people are offered a secret chat, and a double tap starts 
   ]);
 });
 
-test('R25: the composer and timer are there only while the chat is ready', async () => {
+test('R25: text, attach, microphone and timer are there only while the chat is ready', async () => {
   const app = await renderSecretChat([], 'Pending');
   const controls = () =>
-    screen.queryAllByLabelText(/^(Message|Send|Self-destruct timer)$/);
+    screen.queryAllByLabelText(
+      /^(Message|Attach|Stickers|Record voice note|Self-destruct timer)$/,
+    );
   expect(
     screen.getByText(/^Waiting for Wren to come online/),
   ).toBeOnTheScreen();
   expect(controls()).toEqual([]);
 
   await app.feed(secretChat('Ready')[0]);
-  expect(controls()).toHaveLength(3);
+  expect(controls()).toHaveLength(5);
   expect(screen.getByLabelText('Message').props).toMatchObject({
     autoCorrect: false,
     autoComplete: 'off',

@@ -1,9 +1,7 @@
 // The native modules under the phone's services, so import this before them.
 // Each library's JavaScript runs as shipped.
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { resolve } from 'node:path';
 import {
   AppState,
   DeviceEventEmitter,
@@ -11,19 +9,21 @@ import {
   Platform,
 } from 'react-native';
 import { nativeAlerts } from './nativeAlerts';
+import { emitter, nativeMedia } from './nativeMedia';
 import { withNativeModule } from './nativeModule';
 
-// MMKV brings its own stand-in for its Nitro half.
-jest.mock('react-native-nitro-modules', () => ({}));
-
-const emitter = { addListener() {}, removeListeners() {} };
+// Only the sound library asks: MMKV brings its own stand-in.
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: { createHybridObject: () => mockMedia.sound },
+}));
 
 let native;
-const onDisk = path => join(native.folder, path);
+const onDisk = path => resolve(native.folder, path.replace(/^\/phone\//, ''));
+const mockMedia = nativeMedia(onDisk);
 const keychain = new Map();
 
-// The preset leaves this one out.
-Platform.constants.Model = 'Pixel';
+// The preset leaves these out.
+Object.assign(Platform.constants, { Model: 'Pixel', Version: 36 });
 
 // As on a phone, random bytes must come from the polyfill's native module.
 Object.defineProperty(global, 'crypto', { value: {}, writable: true });
@@ -33,12 +33,7 @@ Object.assign(NativeModules, {
   Tdlib: new Proxy({}, { get: (_, method) => native.tdlib[method] }),
   Shield: { setLevel: jest.fn(), onScreenshot: jest.fn() },
   NotifeeApiModule: nativeAlerts.module,
-  ReactNativeFs: {
-    getConstants: () => ({ DocumentDirectoryPath: 'Documents' }),
-    exists: async path => existsSync(onDisk(path)),
-    mkdir: jest.fn(path => mkdir(onDisk(path), { recursive: true })),
-    unlink: path => rm(onDisk(path), { recursive: true }),
-  },
+  ...mockMedia.modules,
   RNBootSplash: { hide: jest.fn(async () => {}) },
   RNCClipboard: { ...emitter, setString: jest.fn() },
   RNCNetInfo: {
@@ -77,6 +72,8 @@ export function withPhoneModules(network) {
   return {
     keychain,
     native,
+    onDisk,
+    sound: mockMedia.sound,
     setNetwork: type =>
       DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
         type,

@@ -32,7 +32,8 @@ export async function addAnn(network, profile = {}) {
   return {
     ...ann,
     ben,
-    receive: text => network.server.post(chatId, { from: ben.id, text }),
+    receive: (text, rest) =>
+      network.server.post(chatId, { from: ben.id, text, ...rest }),
     texts: () => network.server.texts(chatId, ben.id),
     /** Resolves with the login code. */
     async signIn() {

@@ -1,6 +1,7 @@
 import { startApp } from '../../src/bootstrap/startApp';
 import { createAiClient } from '../../src/services/ai';
 import { createTdlibClient } from '../../src/services/network/tdlib';
+import { memoryMedia } from './memoryMedia';
 import { memoryPush } from './memoryPush';
 import { memorySecrets } from './memorySecrets';
 import { scriptedHttp } from './scriptedHttp';
@@ -11,6 +12,7 @@ export function startTestApp(
   {
     secrets = new Map(),
     preferences = new Map(),
+    staged = new Map(),
     languageTag = 'en-GB',
     push = memoryPush(),
     folder = { exists: async () => false, erase: async () => {} },
@@ -18,7 +20,9 @@ export function startTestApp(
 ) {
   const device = { copied: [], opened: [], shield: 'none' };
   const { http, calls: aiCalls } = scriptedHttp();
+  const { services, sound } = memoryMedia(staged);
   const store = startApp({
+    ...services,
     ai: createAiClient(memorySecrets(secrets), http),
     preferences: {
       getString: key => preferences.get(key),
@@ -29,6 +33,7 @@ export function startTestApp(
       locale: { languageTag, country: 'GB', uses24HourClock: true },
       copyText: async text => device.copied.push(text),
       openLink: async href => device.opened.push(href),
+      hasPermission: async () => true,
       setShield: level => (device.shield = level),
       onScreenshot: listener => (device.takeScreenshot = listener),
       watchConnectivity: listener =>
@@ -52,6 +57,8 @@ export function startTestApp(
     state: store.getState,
     device,
     push,
+    staged,
+    sound,
     aiCalls,
     secrets,
     preferences,

@@ -51,6 +51,7 @@ async function startChild(settings: ChildSettings, wrapper: string[]) {
 
   const host = {
     exited,
+    folderOf: remote.folderOf,
     hasFolder: remote.hasFolder,
     eraseFolder: remote.eraseFolder,
     async connect(device: string, listener: TdListener) {

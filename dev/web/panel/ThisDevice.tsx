@@ -5,6 +5,12 @@ import { permission, type TestMessage } from '../../routes';
 import { tellServer, usePhone } from '../phoneState';
 import { AlertCard } from '../system/SystemLayer';
 
+const PERMISSIONS = [
+  ['notifications', 'alerts'],
+  ['microphone', 'recording'],
+  ['media', 'saving'],
+] as const;
+
 function TestMessages() {
   const phone = useStoreSelector(state => selectOwnUser(state)?.phone);
   const [error, setError] = useState<string>();
@@ -49,21 +55,23 @@ export function ThisDevice() {
           onChange={() => tellServer({ locked: !locked })}
         />
       </label>
-      <label>
-        Permission for alerts
-        <select
-          value={permissions.notifications ?? 'ask'}
-          onChange={({ target }) =>
-            tellServer({
-              permissions: { notifications: permission.parse(target.value) },
-            })
-          }
-        >
-          {permission.options.map(option => (
-            <option key={option}>{option}</option>
-          ))}
-        </select>
-      </label>
+      {PERMISSIONS.map(([name, label]) => (
+        <label key={name}>
+          Permission for {label}
+          <select
+            value={permissions[name] ?? 'ask'}
+            onChange={({ target }) =>
+              tellServer({
+                permissions: { [name]: permission.parse(target.value) },
+              })
+            }
+          >
+            {permission.options.map(option => (
+              <option key={option}>{option}</option>
+            ))}
+          </select>
+        </label>
+      ))}
       <TestMessages />
       {staysConnected && <p>The “Stay connected” service would be running.</p>}
       {alerts.map(alert => (

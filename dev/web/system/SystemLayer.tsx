@@ -3,6 +3,13 @@ import type { Alert } from '../../../src/types/alert';
 import { isInFront, usePhone } from '../phoneState';
 import { touchAlert } from '../simulatedPush';
 
+const PURPOSES = {
+  contacts: 'read your contacts',
+  media: 'save to your photos',
+  microphone: 'use the microphone',
+  notifications: 'send you notifications',
+};
+
 export function AlertCard({ chatId, title, body, lines }: Alert) {
   return (
     <article className="alert">
@@ -23,7 +30,7 @@ export function AlertCard({ chatId, title, body, lines }: Alert) {
 
 export function SystemLayer() {
   const phone = usePhone();
-  const { alerts, locked, bannerChatId, shield, answerPermission } = phone;
+  const { alerts, locked, bannerChatId, shield, question } = phone;
   return (
     <>
       {shield === 'full' && !isInFront(phone) && (
@@ -34,13 +41,14 @@ export function SystemLayer() {
         .map(alert => (
           <AlertCard key={alert.chatId} {...alert} />
         ))}
-      {answerPermission && (
+      {phone.isMicrophoneOn && (
+        <div className="microphone" role="img" aria-label="Microphone in use" />
+      )}
+      {question && (
         <div className="question" role="alertdialog" aria-label="Permission">
-          <b>Allow Linnet to send you notifications?</b>
-          <button onClick={() => answerPermission('granted')}>Allow</button>
-          <button onClick={() => answerPermission('denied')}>
-            Don’t allow
-          </button>
+          <b>Allow Linnet to {PURPOSES[question.name]}?</b>
+          <button onClick={() => question.answer('granted')}>Allow</button>
+          <button onClick={() => question.answer('denied')}>Don’t allow</button>
         </div>
       )}
     </>

@@ -67,3 +67,14 @@
   place-content: center;
   background: Canvas;
 }
+
+.microphone {
+  position: absolute;
+  top: 4px;
+  right: 4px;
+  width: 8px;
+  height: 8px;
+  border-radius: 50%;
+  background: #34c759;
+  outline: 1px solid #fff;
+}

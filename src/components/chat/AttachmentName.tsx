@@ -4,19 +4,12 @@ import { type } from '../../theme/tokens';
 import type { AttachmentKind } from '../../types/message';
 import * as icons from '../icons';
 
-const GLYPHS: Record<AttachmentKind, icons.Icon> = {
+const GLYPHS: Partial<Record<AttachmentKind, icons.Icon>> = {
   photo: icons.Picture,
-  video: icons.Film,
-  gif: icons.Film,
-  document: icons.FileText,
-  audio: icons.Music,
-  voice: icons.Mic,
-  sticker: icons.Sticker,
-  poll: icons.ChartBar,
+
   location: icons.MapPin,
   contact: icons.UserRound,
   call: icons.Phone,
-  unknown: icons.CircleQuestionMark,
 };
 
 /** Stands for content that Linnet does not draw. */
@@ -28,7 +21,7 @@ export function AttachmentName({
   color: string;
 }) {
   const { t } = useTranslation();
-  const Glyph = GLYPHS[kind];
+  const Glyph = GLYPHS[kind] ?? icons.CircleQuestionMark;
   return (
     <View style={styles.row}>
       <Glyph size={24} strokeWidth={1.75} color={color} />

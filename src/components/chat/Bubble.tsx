@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
 import { describeContent } from '../../i18n/describe';
 import { selectSenderName } from '../../redux/features/peers/peersSelectors';
 import { radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { Media } from '../../types/media';
 import type { Message, Origin } from '../../types/message';
 import type { FormattedText, TextFormat } from '../../types/text';
 import { withMatches } from '../../utils/highlight';
+import { mediaIn } from '../../utils/media/content';
 import { runsOf } from '../../utils/runs';
+import { MEDIA_WIDTH } from '../media/mediaProps';
+import { MediaView } from '../media/MediaView';
 import { RichText, directionOf } from '../RichText';
 import { Touchable } from '../Touchable';
 import { AttachmentName } from './AttachmentName';
@@ -17,6 +21,15 @@ import { ReplyQuote } from './ReplyQuote';
 
 /** Brings a one-line bubble up to the size of a thumb. */
 const HIT_SLOP = 4;
+
+/** Anything else is set in the bubble's padding. */
+const LAYOUTS: Partial<Record<Media['kind'], 'edgeToEdge' | 'free'>> = {
+  photo: 'edgeToEdge',
+  video: 'edgeToEdge',
+  gif: 'edgeToEdge',
+  roundVideo: 'free',
+  sticker: 'free',
+};
 
 function ForwardedFrom({ origin, color }: { origin: Origin; color: string }) {
   const { t } = useTranslation();
@@ -35,7 +48,7 @@ interface Props {
   /** The search that found this message. */
   query?: string;
   isCurrentMatch?: boolean;
-  onMenu(): void;
+  onMenu(id: number): void;
   onLink(link: TextFormat): void;
   onQuote?(): void;
 }
@@ -44,7 +57,7 @@ export function Bubble({
   message,
   query,
   isCurrentMatch,
-  onMenu,
+  onMenu: onMenuFor,
   onLink,
   onQuote,
 }: Props) {
@@ -52,14 +65,24 @@ export function Bubble({
   const styles = useStyles();
   const { colors } = useTheme();
   const { content, isOutgoing, forwardedFrom } = message;
+  const onMenu = () => onMenuFor(message.id);
+  const media = mediaIn(content);
+  const layout = media && LAYOUTS[media.kind];
+  const hasQuote = Boolean(onQuote || message.excerpt);
+  const hasHeading = hasQuote || forwardedFrom !== undefined;
+  const isEmojiArt = media && content.type === 'text';
   const words: FormattedText =
     'text' in content ? content : { text: describeContent(t, content) };
+  const hasWords = words.text !== '' && !isEmojiArt;
   const runs = query ? withMatches(runsOf(words), query) : words.runs;
   const preview = content.type === 'text' ? content.preview : undefined;
   const textStyle = isOutgoing ? styles.outgoingText : styles.incomingText;
   const accent = isOutgoing ? colors.onBubbleOut : colors.accent;
   return (
     <Touchable
+      // Media has controls of its own, which must stay within reach.
+      role={media ? 'group' : 'button'}
+      accessible={!media}
       accessibilityHint={t('menu.hint')}
       // A screen reader takes the bubble as one thing, and cannot tap the quote inside it.
       accessibilityActions={
@@ -69,18 +92,32 @@ export function Bubble({
       hitSlop={HIT_SLOP}
       onPress={onMenu}
       onLongPress={onMenu}
-      style={isOutgoing ? styles.outgoing : styles.incoming}
+      style={[
+        isOutgoing ? styles.outgoing : styles.incoming,
+        layout === 'free' ? !hasHeading && styles.bare : media && styles.fixed,
+      ]}
     >
       {forwardedFrom !== undefined && (
         <ForwardedFrom origin={forwardedFrom} color={accent} />
       )}
-      {(onQuote || message.excerpt) && (
+      {hasQuote && (
         <ReplyQuote message={message} onPress={onQuote} onLongPress={onMenu} />
       )}
-      {content.type === 'attachment' && (
+      {media && (
+        <View
+          style={[
+            layout === 'edgeToEdge' && styles.edgeToEdge,
+            hasHeading && styles.underHeading,
+            hasWords && styles.overWords,
+          ]}
+        >
+          <MediaView message={message} media={media} onMenu={onMenuFor} />
+        </View>
+      )}
+      {content.type === 'attachment' && !media && (
         <AttachmentName kind={content.kind} color={textStyle.color} />
       )}
-      {runs ? (
+      {runs && hasWords ? (
         <RichText
           isInChat
           runs={runs}
@@ -92,7 +129,7 @@ export function Bubble({
           onLongPress={onMenu}
         />
       ) : (
-        words.text !== '' && (
+        hasWords && (
           <Text style={[textStyle, directionOf(words.text)]}>{words.text}</Text>
         )
       )}
@@ -130,6 +167,19 @@ const useStyles = themedStyles(colors => ({
     borderTopLeftRadius: 4,
     backgroundColor: colors.bubbleIn,
   },
+  fixed: { width: MEDIA_WIDTH, overflow: 'hidden' },
+  bare: {
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    backgroundColor: 'transparent',
+  },
+  edgeToEdge: {
+    marginHorizontal: -shape.paddingHorizontal,
+    marginTop: -shape.paddingVertical,
+    marginBottom: -shape.paddingVertical,
+  },
+  underHeading: { marginTop: 4 },
+  overWords: { marginBottom: 8 },
   outgoingText: { ...type.message, color: colors.onBubbleOut },
   incomingText: { ...type.message, color: colors.onBubbleIn },
   forwarded: { ...type.captionStrong, marginBottom: 2 },

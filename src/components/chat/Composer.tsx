@@ -7,10 +7,11 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { SEND_MAX_LENGTH } from '../../config/limits';
+import { CAPTION_MAX_LENGTH, SEND_MAX_LENGTH } from '../../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useDraft } from '../../hooks/useDraft';
 import { useQuote } from '../../hooks/useQuote';
+import { selectTray } from '../../redux/features/attachments/attachmentsSelectors';
 import {
   selectIsSecret,
   selectWriteBarrier,
@@ -18,13 +19,16 @@ import {
 import { dismissKeyboard } from '../../redux/features/history/interactionThunks';
 import { sendTapped } from '../../redux/features/history/messageThunks';
 import { selectKeyboardMessage } from '../../redux/features/references/referencesSelectors';
-import { useTheme } from '../../theme/useTheme';
 import type { TextFormat } from '../../types/text';
 import { tokenAt, withMention } from '../../utils/completion';
-import { IconButton } from '../IconButton';
+import { AttachButton } from '../attach/AttachButton';
+import { AttachmentTray } from '../attach/AttachmentTray';
 import { ChevronDown, LayoutGrid } from '../icons';
+import { VoiceRecorder } from '../sound/VoiceRecorder';
+import { StickerButton } from '../stickers/StickerButton';
 import { BarrierNote } from './BarrierNote';
 import { BotButtons } from './BotButtons';
+import { ComposerButton } from './ComposerButton';
 import { InputBar, type FocusRequest } from './InputBar';
 import { QuoteBar } from './QuoteBar';
 import { CommandPicker, MentionPicker } from './Suggestions';
@@ -60,7 +64,6 @@ function ReplyBar({
 
 export function Composer({ ref, chatId, onLink }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const { draft, ...editing } = useDraft(chatId);
   const barrier = useStoreSelector(state => selectWriteBarrier(state, chatId));
@@ -68,6 +71,13 @@ export function Composer({ ref, chatId, onLink }: Props) {
   const botMessage = useStoreSelector(state =>
     barrier ? undefined : selectKeyboardMessage(state, chatId),
   );
+  const tray = useStoreSelector(state => selectTray(state, chatId));
+  const isRecording = useStoreSelector(
+    state => state.recording?.chatId === chatId,
+  );
+  const hasFiles = tray.uploads.length + tray.stagingCount > 0;
+  const isEmpty = draft.text === '' && !hasFiles;
+  const target = { chatId, replyToId: draft.replyToId };
   const [focus, setFocus] = useState<FocusRequest>();
   const [caret, setCaret] = useState(Infinity);
   const [hiddenKeysId, setHiddenKeysId] = useState<number>();
@@ -118,34 +128,48 @@ export function Composer({ ref, chatId, onLink }: Props) {
           }}
         />
       )}
-      {/* Text typed before the right to write was lost stays within reach. */}
-      {(!barrier || draft.text !== '') && (
+      {/* What was composed before the right to write was lost stays within reach. */}
+      {(!barrier || !isEmpty) && (
         <InputBar
           text={draft.text}
-          limit={SEND_MAX_LENGTH}
+          limit={hasFiles ? CAPTION_MAX_LENGTH : SEND_MAX_LENGTH}
+          placeholder={hasFiles ? t('attach.caption') : undefined}
+          allowsBlank={hasFiles}
+          isWaiting={tray.stagingCount > 0}
           isSecret={isSecret}
           focus={focus}
           onChange={editing.type}
           onCaret={setCaret}
           onFocus={() => setHiddenKeysId(botMessage?.id)}
           onSubmit={editing.send}
-          accessory={
-            Boolean(keys?.length) && (
-              <IconButton
-                icon={areKeysShown ? ChevronDown : LayoutGrid}
-                label={t(
-                  areKeysShown
-                    ? 'composer.hideKeyboard'
-                    : 'composer.showKeyboard',
-                )}
-                color={colors.primary}
-                size={22}
-                onPress={() => {
-                  Keyboard.dismiss();
-                  setHiddenKeysId(areKeysShown ? botMessage?.id : undefined);
-                }}
-              />
+          alternative={
+            !barrier &&
+            (isEmpty || isRecording) && (
+              <>
+                <StickerButton {...target} />
+                <VoiceRecorder {...target} />
+              </>
             )
+          }
+          accessory={
+            <>
+              {!barrier && <AttachButton chatId={chatId} />}
+              {Boolean(keys?.length) && (
+                <ComposerButton
+                  icon={areKeysShown ? ChevronDown : LayoutGrid}
+                  label={t(
+                    areKeysShown
+                      ? 'composer.hideKeyboard'
+                      : 'composer.showKeyboard',
+                  )}
+
+                  onPress={() => {
+                    Keyboard.dismiss();
+                    setHiddenKeysId(areKeysShown ? botMessage?.id : undefined);
+                  }}
+                />
+              )}
+            </>
           }
         >
           {draft.replyToId !== undefined && (
@@ -155,6 +179,7 @@ export function Composer({ ref, chatId, onLink }: Props) {
               onCancel={editing.cancelReply}
             />
           )}
+          {hasFiles && <AttachmentTray chatId={chatId} tray={tray} />}
         </InputBar>
       )}
       {botMessage && keys && areKeysShown && (

@@ -7,6 +7,7 @@ import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useSwipeToReply, type Swipe } from '../../hooks/useSwipeToReply';
 import {
   selectMessage,
+  selectRowIds,
   selectWindow,
 } from '../../redux/features/history/historySelectors';
 import { watchingChanged } from '../../redux/features/history/historySlice';
@@ -34,16 +35,19 @@ function Messages({
 }: Props & { ref: Ref<MessageListHandle>; swipe: Swipe }) {
   const dispatch = useStoreDispatch();
   const shown = useStoreSelector(state => {
-    const { ids, run, hasNewer, destination } =
-      selectWindow(state, chatId) ?? {};
+    const { run, hasNewer, destination } = selectWindow(state, chatId) ?? {};
     return {
-      ids,
       run,
       hasNewer,
       destination,
       isForeground: state.device.isForeground,
     };
   }, shallowEqual);
+
+  const ids = useStoreSelector(
+    state => selectRowIds(state, chatId),
+    shallowEqual,
+  );
 
   // Under another screen the list keeps its layout, but nobody sees it.
   const isWatched = useIsFocused() && shown.isForeground;
@@ -68,13 +72,13 @@ function Messages({
     [chatId, onMenu, onLink],
   );
 
-  if (!shown.ids?.length) return <HistoryStatus chatId={chatId} />;
+  if (ids.length === 0) return <HistoryStatus chatId={chatId} />;
   return (
     <MessageList
       // Another run shares no rows with this one, so there is no place to hold.
       key={shown.run}
       ref={ref}
-      ids={shown.ids}
+      ids={ids}
       renderRow={renderRow}
       followsNewest={!shown.hasNewer}
       destination={shown.destination}

@@ -13,7 +13,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { describeFailure } from '../../i18n/describe';
-import { MIN_TOUCH_SIZE, radius, type } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, gutter, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { Failure } from '../../types/failure';
 import { countCharacters } from '../../utils/text';
@@ -39,11 +39,16 @@ interface Props {
   blankError?: string;
   allowsBlank?: boolean;
   isBusy?: boolean;
+  /** Holds back Send, but not typing. */
+  isWaiting?: boolean;
   /** Keeps what is typed from the keyboard's dictionary and from autofill. */
   isSecret?: boolean;
   focus?: FocusRequest;
-  /** A button before the input. */
+  placeholder?: string;
+  /** Buttons before the input. */
   accessory?: ReactNode;
+  /** Buttons that take the place of Send. */
+  alternative?: ReactNode;
   children?: ReactNode;
 }
 
@@ -64,9 +69,12 @@ export function InputBar({
   blankError,
   allowsBlank,
   isBusy,
+  isWaiting,
   isSecret,
   focus,
+  placeholder,
   accessory,
+  alternative,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -103,12 +111,12 @@ export function InputBar({
         <ErrorText style={styles.error}>{error}</ErrorText>
       )}
       <View style={styles.controls}>
-        {accessory && <View style={styles.button}>{accessory}</View>}
+        {accessory}
         <TextInput
           multiline
           {...(isSecret && UNLEARNED)}
           aria-label={t('composer.label')}
-          placeholder={t('composer.label')}
+          placeholder={placeholder ?? t('composer.label')}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           ref={input}
@@ -125,24 +133,26 @@ export function InputBar({
           }}
           style={styles.input}
         />
-        <View style={styles.button}>
-          {isBusy ? (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={colors.primary}
-            />
-          ) : (
-            <IconButton
-              icon={SendHorizontal}
-              label={t('composer.send')}
-              color={isBlank ? colors.outline : colors.onPrimary}
-              size={20}
-              isDisabled={isBlank && !blankError}
-              onPress={submit}
-              discStyle={!isBlank && styles.ready}
-            />
-          )}
-        </View>
+        {alternative || (
+          <View style={styles.button}>
+            {isBusy || isWaiting ? (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.primary}
+              />
+            ) : (
+              <IconButton
+                icon={SendHorizontal}
+                label={t('composer.send')}
+                color={isBlank ? colors.outline : colors.onPrimary}
+                size={20}
+                isDisabled={isBlank && !blankError}
+                onPress={submit}
+                discStyle={!isBlank && styles.ready}
+              />
+            )}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -151,7 +161,7 @@ export function InputBar({
 const ONE_LINE_HEIGHT = 48;
 
 const useStyles = themedStyles(colors => ({
-  bar: { gap: 8, padding: 10 },
+  bar: { gap: 8, padding: gutter.composer },
   error: { paddingHorizontal: 14 },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   input: {

@@ -9,12 +9,19 @@ import { fetchAllowedReactions } from '../../redux/features/history/interactionT
 import { gutter } from '../../theme/tokens';
 import type { AiAction } from '../../types/ai';
 import type { Message, MessageAbilities } from '../../types/message';
+import { mediaIn } from '../../utils/media/content';
 import { wordsIn } from '../../utils/runs';
 import { AssistantTiles } from '../assistant/AssistantTiles';
 import { ReportFlow } from '../chatInfo/ReportFlow';
 import * as icons from '../icons';
+import { ShareTile } from '../media/ShareTile';
 import { MessageExcerpt } from './MessageExcerpt';
-import { DeletePrompt, PinPrompt, UnpinPrompt } from './MessagePrompts';
+import {
+  ClosePollPrompt,
+  DeletePrompt,
+  PinPrompt,
+  UnpinPrompt,
+} from './MessagePrompts';
 import { ReactionTray } from './ReactionTray';
 import { Tile, TileRow } from './Tile';
 
@@ -29,7 +36,12 @@ interface Props {
   onClose(): void;
 }
 
-const PROMPTS = { delete: DeletePrompt, pin: PinPrompt, unpin: UnpinPrompt };
+const PROMPTS = {
+  delete: DeletePrompt,
+  pin: PinPrompt,
+  unpin: UnpinPrompt,
+  closePoll: ClosePollPrompt,
+};
 
 export function MessageMenu({
   message,
@@ -49,6 +61,8 @@ export function MessageMenu({
   );
   const allowed = useLookup(fetchAllowedReactions, { chatId, id }).result ?? [];
   const words = wordsIn(content);
+  const media = mediaIn(content);
+  const isOpenPoll = media?.kind === 'poll' && !media.isClosed;
   const takesText =
     content.type === 'text' ||
     (content.type === 'attachment' && content.takesCaption);
@@ -89,6 +103,14 @@ export function MessageMenu({
         )}
         {abilities.canEdit && takesText && onEdit && (
           <Tile icon={icons.Pencil} label={t('menu.edit')} onPress={onEdit} />
+        )}
+        <ShareTile message={message} onDone={onClose} />
+        {abilities.canEdit && isOpenPoll && (
+          <Tile
+            icon={icons.Square}
+            label={t('poll.close')}
+            onPress={() => setStep('closePoll')}
+          />
         )}
         {abilities.canPin && (
           <Tile

@@ -1,6 +1,7 @@
-// The questions asked before a message is deleted, pinned or unpinned.
+// The questions asked before a message is deleted, pinned or unpinned, or its poll closed.
 import { useTranslation } from 'react-i18next';
 import { useStoreSelector } from '../../hooks/store';
+import { closePoll } from '../../redux/features/attachments/pollThunks';
 import { selectChat } from '../../redux/features/chats/chatsSelectors';
 import {
   pinMessage,
@@ -80,6 +81,18 @@ export function UnpinPrompt({ message, onClose }: Props) {
       warning={t('pins.unpinWarning')}
       onClose={onClose}
       choices={[{ label: t('menu.unpin'), work: unpinMessage(message) }]}
+    />
+  );
+}
+
+export function ClosePollPrompt({ message, onClose }: Props) {
+  const { t } = useTranslation('translation', { keyPrefix: 'poll' });
+  return (
+    <ActionPrompt
+      title={t('confirmClose')}
+      warning={t('closeWarning')}
+      onClose={onClose}
+      choices={[{ label: t('close'), work: closePoll(message) }]}
     />
   );
 }

@@ -44,7 +44,7 @@ function selectRow(state: RootState, { chatId, id, previousId }: Props) {
 }
 
 export const MessageRow = memo((props: Props) => {
-  const { chatId, id, onMenu, onLink } = props;
+  const { chatId, onMenu, onLink } = props;
   const dispatch = useStoreDispatch();
   const { message, previousDate, ...row } = useStoreSelector(
     state => selectRow(state, props),
@@ -77,7 +77,7 @@ export const MessageRow = memo((props: Props) => {
             message={message}
             query={row.query}
             isCurrentMatch={row.isCurrentMatch}
-            onMenu={() => onMenu(id)}
+            onMenu={onMenu}
             onLink={onLink}
             onQuote={showOriginal}
           />

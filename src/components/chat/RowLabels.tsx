@@ -40,7 +40,7 @@ export function Sender({ senderId }: { senderId: number }) {
   );
   return (
     <View style={styles.sender}>
-      <Avatar name={name} size={20} />
+      <Avatar peerId={senderId} name={name} size={20} />
       <Text numberOfLines={1} style={styles.senderName}>
         {name || t('common.deletedAccount')}
       </Text>

@@ -58,6 +58,7 @@ export function MentionPicker({ chatId, query, onChoose }: Props<User>) {
       {users.map(user => (
         <PeerRow
           key={user.id}
+          peerId={user.id}
           name={user.fullName}
           detail={user.username && `@${user.username}`}
           avatarSize={36}

@@ -12,7 +12,7 @@ export function AccountCard() {
   if (!user) return null;
   return (
     <View style={styles.card}>
-      <Avatar name={user.fullName} size={64} />
+      <Avatar peerId={user.id} name={user.fullName} size={64} />
       <View style={styles.words}>
         <Text style={styles.name}>{user.fullName}</Text>
         <Text style={styles.detail}>{formatPhoneNumber(user.phone)}</Text>

@@ -1,6 +1,7 @@
 import type {
   Connectivity,
   DeviceLocale,
+  PermissionName,
   ShieldLevel,
 } from '../../types/device';
 
@@ -9,6 +10,11 @@ export interface Device {
   locale: DeviceLocale;
   copyText(text: string): Promise<void>;
   openLink(href: string): Promise<void>;
+  hasPermission(name: PermissionName): Promise<boolean>;
+  /** Asks the user only if the system still has to. */
+  requestPermission(name: PermissionName): Promise<boolean>;
+  /** Where a refusal can be undone. */
+  openSettings(name: PermissionName): Promise<void>;
   setShield(level: ShieldLevel): void;
   /** For screenshots that a full shield could not refuse. */
   onScreenshot(listener: () => void): void;

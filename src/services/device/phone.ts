@@ -5,6 +5,7 @@ import { AppState, Linking } from 'react-native';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
 import type { Connectivity } from '../../types/device';
 import type { Device } from './Device';
+import { permissions } from './permissions';
 
 function toConnectivity({ type, isConnected }: NetInfoState): Connectivity {
   if (isConnected === false) return 'none';
@@ -13,6 +14,7 @@ function toConnectivity({ type, isConnected }: NetInfoState): Connectivity {
 }
 
 export const phone: Device = {
+  ...permissions,
   locale: {
     languageTag: getLocales()[0].languageTag,
     country: getCountry(),

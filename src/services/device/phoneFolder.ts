@@ -6,16 +6,16 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import type { DatabaseFolder } from './DatabaseFolder';
 
-const PATH = `${DocumentDirectoryPath}/tdlib`;
+export const DATABASE_PATH = `${DocumentDirectoryPath}/tdlib`;
 
 export const phoneFolder: DatabaseFolder = {
-  exists: () => exists(PATH),
+  exists: () => exists(DATABASE_PATH),
   async create() {
     // Android's backup rules are in its manifest.
-    await mkdir(PATH, { NSURLIsExcludedFromBackupKey: true });
-    return PATH;
+    await mkdir(DATABASE_PATH, { NSURLIsExcludedFromBackupKey: true });
+    return DATABASE_PATH;
   },
   async erase() {
-    if (await exists(PATH)) await unlink(PATH);
+    if (await exists(DATABASE_PATH)) await unlink(DATABASE_PATH);
   },
 };

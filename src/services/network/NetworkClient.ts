@@ -12,6 +12,13 @@ import type {
 } from '../../types/chat';
 import type { Connectivity } from '../../types/device';
 import type {
+  Animation,
+  Sticker,
+  StickerSet,
+  StorageUse,
+  Upload,
+} from '../../types/media';
+import type {
   HistoryRequest,
   MessageAbilities,
   MessageRef,
@@ -20,6 +27,7 @@ import type {
   SearchRequest,
 } from '../../types/message';
 import type { NetworkEvent } from '../../types/networkEvent';
+import type { NewPoll } from '../../types/poll';
 
 export interface SessionClient {
   /**
@@ -134,6 +142,34 @@ export interface InteractionsClient {
   dismissKeyboard(message: MessageRef): Promise<void>;
 }
 
+export interface MediaClient {
+  /** Several go as one album, with the caption on the first. */
+  sendUploads(chatId: number, uploads: Upload[], caption: Draft): Promise<void>;
+  openContent(message: MessageRef): Promise<void>;
+  sendSticker(
+    chatId: number,
+    sticker: Sticker,
+    replyToId?: number,
+  ): Promise<void>;
+  getStickerSets(): Promise<StickerSet[]>;
+  /** Without a set, the recently used ones. */
+  getStickers(setId?: string): Promise<Sticker[]>;
+  /** Of a downloaded sticker. */
+  getAnimation(file: { id: number; path: string }): Promise<Animation>;
+  sendPoll(chatId: number, poll: NewPoll): Promise<void>;
+  vote(message: MessageRef, indexes: number[]): Promise<void>;
+  closePoll(message: MessageRef): Promise<void>;
+}
+
+export interface FilesClient {
+  /** Resolves with its path once it is whole. Progress arrives as events. */
+  downloadFile(id: number, urgency: 'automatic' | 'wanted'): Promise<string>;
+  cancelDownload(id: number): Promise<void>;
+  finishHandOver(id: string, hasWorked: boolean): Promise<void>;
+  getStorageUse(): Promise<StorageUse>;
+  clearCache(sparedChatIds: number[]): Promise<void>;
+}
+
 /** Telegram, in the app's own types. Calls reject with a `FailureError`. */
 export type NetworkClient = SessionClient &
   AuthClient &
@@ -144,4 +180,6 @@ export type NetworkClient = SessionClient &
   PeersClient &
   HistoryClient &
   MessagesClient &
+  MediaClient &
+  FilesClient &
   InteractionsClient;

@@ -69,7 +69,7 @@ export const background: Handlers = {
   'messages.getQuickReplies': () => ({ _: 'messages.quickRepliesNotModified' }),
   'messages.getRecentReactions': noReactions,
   'messages.getRecentStickers': () => ({
-    _: 'messages.recentStickersNotModified',
+    _: 'messages.recentStickers',
   }),
   'messages.getSavedGifs': () => ({ _: 'messages.savedGifsNotModified' }),
   'messages.getTopReactions': noReactions,

@@ -1,89 +1,59 @@
-import { randomBytes } from 'node:crypto';
 import type { tl } from '@mtcute/core';
-import { now } from '../clock';
-import type { Content } from '../model';
-import { randomLong } from '../mtproto/crypto';
-import type { In } from '../mtproto/tl';
+import type { In, Out } from '../mtproto/tl';
 import { refuse } from '../rpcError';
+import { storeDocument, storePhoto } from '../storage';
 import type { World } from '../world';
-import { DC_ID } from './config';
 import type { Call, Handlers } from './handlers';
-import { stickerDocuments } from './stickers';
 
-/** Joins the uploaded parts of a file and makes it downloadable. */
-export function storeUpload(
+export function joinParts(
   world: World,
   input: In<tl.TypeInputFile | tl.TypeInputEncryptedFile>,
 ) {
   if (!('parts' in input)) throw new Error(`${input._} is not implemented`);
-  const parts = Array.from(
-    { length: input.parts },
-    (_, index) =>
-      world.uploads.get(`${input.id}/${index}`) ??
-      refuse(400, `FILE_PART_${index}_MISSING`),
+  return Buffer.concat(
+    Array.from(
+      { length: input.parts },
+      (_, index) =>
+        world.uploads.get(`${input.id}/${index}`) ??
+        refuse(400, `FILE_PART_${index}_MISSING`),
+    ),
   );
-  const id = BigInt(world.nextId());
-  const bytes = Buffer.concat(parts);
-  world.files.set(id, bytes);
-  return {
-    bytes,
-    size: bytes.length,
-    location: { id, accessHash: randomLong(), dcId: DC_ID },
-  };
 }
 
-const reference = () => ({ fileReference: randomBytes(8), date: now() });
+const known = <Item>(
+  items: Map<bigint, Item>,
+  input: { _: string; id?: bigint },
+) => items.get(input.id ?? 0n) ?? refuse(400, 'MEDIA_INVALID');
 
-export function storeMedia(
+export async function storeMedia(
   world: World,
   input: In<tl.TypeInputMedia>,
-): Content {
+): Promise<Out<tl.TypeMessageMedia>> {
   switch (input._) {
-    case 'inputMediaPoll': {
-      const options = input.poll.answers.map((_, index) =>
-        Buffer.from(String(index)),
-      );
-      const answers = input.poll.answers.map(({ text }, index) => ({
-        _: 'pollAnswer' as const,
-        text,
-        option: options[index],
-      }));
-      const definition = { ...input.poll, id: BigInt(world.nextId()), answers };
-      return { poll: { definition, options, votes: new Map() } };
-    }
-    case 'inputMediaDocument': {
-      const document = 'id' in input.id && stickerDocuments.get(input.id.id);
+    case 'inputMediaPhoto':
+      return { _: 'messageMediaPhoto', photo: known(world.photos, input.id) };
+    case 'inputMediaDocument':
       return {
-        media: {
-          _: 'messageMediaDocument',
-          document: document || refuse(400, 'MEDIA_INVALID'),
-        },
+        _: 'messageMediaDocument',
+        document: known(world.documents, input.id),
       };
-    }
-    case 'inputMediaUploadedPhoto': {
-      // An upload carries no dimensions, so they are read from a PNG header.
-      const { bytes, size, location } = storeUpload(world, input.file);
-      const [w, h] = [bytes.readUInt32BE(16), bytes.readUInt32BE(20)];
-      const sizes = [{ _: 'photoSize' as const, type: 'x', w, h, size }];
+    case 'inputMediaUploadedPhoto':
       return {
-        media: {
-          _: 'messageMediaPhoto',
-          photo: { _: 'photo', ...location, ...reference(), sizes },
-        },
+        _: 'messageMediaPhoto',
+        photo: await storePhoto(world, joinParts(world, input.file)),
       };
-    }
     case 'inputMediaUploadedDocument': {
-      const { size, location } = storeUpload(world, input.file);
-      const { mimeType, attributes } = input;
-      const document = {
-        _: 'document' as const,
-        ...location,
-        ...reference(),
-        size,
-        mimeType,
-        attributes,
+      const { file, mimeType, attributes } = input;
+      const isGif = mimeType === 'image/gif' && !input.forceFile;
+      return {
+        _: 'messageMediaDocument',
+        document: await storeDocument(world, joinParts(world, file), {
+          mimeType,
+          attributes: isGif
+            ? [...attributes, { _: 'documentAttributeAnimated' }]
+            : attributes,
+        }),
       };
-      return { media: { _: 'messageMediaDocument', document } };
     }
     default:
       throw new Error(`${input._} is not implemented`);
@@ -101,9 +71,21 @@ function savePart(
 export const files: Handlers = {
   'upload.saveFilePart': savePart,
   'upload.saveBigFilePart': savePart,
+  'messages.uploadMedia': ({ media }, { world }) => storeMedia(world, media),
+  'messages.getDocumentByHash': () => ({ _: 'documentEmpty' }),
   'upload.getFile'({ location, offset, limit }, { world }) {
+    const {
+      id,
+      photoId,
+      thumbSize = '',
+    }: {
+      _: string;
+      id?: bigint;
+      photoId?: bigint;
+      thumbSize?: string;
+    } = location;
     const bytes =
-      ('id' in location && world.files.get(location.id)) ||
+      world.files.get(id ?? photoId ?? 0n)?.[thumbSize] ??
       refuse(400, 'FILE_ID_INVALID');
     return {
       _: 'upload.file',

@@ -5,6 +5,7 @@ import { refuse } from '../rpcError';
 import { pinnedMessageId, readStateView } from '../views/dialogs';
 import {
   botInfoView,
+  fullPhotoView,
   notifySettingsView,
   peerView,
   peersView,
@@ -15,6 +16,7 @@ import type { Handlers } from './handlers';
 const detailsView = (chat: Chat, me: User) => ({
   id: chat.id,
   about: chat.about,
+  chatPhoto: fullPhotoView(chat.photo),
   notifySettings: notifySettingsView(chat, me),
   pinnedMsgId: pinnedMessageId(chat, me),
   botInfo: [...chat.members].flatMap(user => botInfoView(user) ?? []),
@@ -114,7 +116,6 @@ export const groups: Handlers = {
         pts: chat.pts,
         participantsCount: chat.members.size,
         ...readStateView(chat, me),
-        chatPhoto: { _: 'photoEmpty' },
       },
     };
   },

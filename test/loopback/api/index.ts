@@ -13,6 +13,7 @@ import { history } from './history';
 import { interactions } from './interactions';
 import { messages } from './messages';
 import { password } from './password';
+import { polls } from './polls';
 import { presence } from './presence';
 import { reading } from './reading';
 import { secretChats } from './secretChats';
@@ -38,6 +39,7 @@ const forUsers = routesOf<Call>(
   history,
   interactions,
   messages,
+  polls,
   presence,
   reading,
   secretChats,

@@ -1,4 +1,4 @@
-// What people do to a message: pin, react and vote.
+// What people do to a message: pin and react.
 import { broadcast, emit, post, updatesView } from '../events';
 import {
   hasOwnBox,
@@ -8,8 +8,7 @@ import {
   type Update,
   type User,
 } from '../model';
-import { refuse } from '../rpcError';
-import { pollView, reactionsView } from '../views/messages';
+import { reactionsView } from '../views/messages';
 import { peerView } from '../views/peers';
 import type { Handlers } from './handlers';
 
@@ -62,17 +61,5 @@ export const interactions: Handlers = {
       chat,
       found.map(message => reactionsUpdate(message, me)),
     );
-  },
-
-  'messages.sendVote'({ peer, msgId, options }, call) {
-    const { chat, poll } = call.world.message(peer, msgId, call.me);
-    if (!poll) refuse(400, 'MESSAGE_ID_INVALID');
-    if (options.length) poll.votes.set(call.me, options);
-    else poll.votes.delete(call.me);
-    return broadcast(call, chat, user => ({
-      _: 'updateMessagePoll',
-      pollId: poll.definition.id,
-      ...pollView(poll, user),
-    }));
   },
 };

@@ -1,7 +1,13 @@
 // Sending, forwarding, editing and deleting.
 import type { tl } from '@mtcute/core';
 import { emit, post, revise, updatesView } from '../events';
-import { hasOwnBox, idOf, type Box, type Message } from '../model';
+import {
+  hasOwnBox,
+  idOf,
+  type Box,
+  type Content,
+  type Message,
+} from '../model';
 import type { In } from '../mtproto/tl';
 import { refuse } from '../rpcError';
 import { letBotsAnswer } from './bots';
@@ -10,36 +16,73 @@ import { receivedEntities } from './entities';
 import { storeMedia } from './files';
 import type { Call, Handlers } from './handlers';
 import { ownMessages } from './history';
+import { closePoll, createPoll } from './polls';
 
 export const affectedView = ({ pts }: Box, ptsCount: number) =>
   ({ _: 'messages.affectedMessages', pts, ptsCount }) as const;
 
-function send(
-  query: In<
-    tl.messages.RawSendMessageRequest | tl.messages.RawSendMediaRequest
-  >,
+type Envelope = Pick<
+  In<tl.messages.RawSendMessageRequest>,
+  'peer' | 'replyTo' | 'clearDraft'
+>;
+type Letter = Pick<
+  In<tl.RawInputSingleMedia>,
+  'message' | 'entities' | 'randomId'
+> & { media?: In<tl.TypeInputMedia> };
+
+async function attachmentOf(
+  { media }: Letter,
+  { world }: Call,
+): Promise<Content> {
+  if (media?._ !== 'inputMediaPoll')
+    return { media: media && (await storeMedia(world, media)) };
+  const { correctAnswers, solution, poll } = media;
+  const question = poll.question.text;
+  const options = poll.answers.map(answer => answer.text.text);
+  return {
+    poll: createPoll(world, {
+      ...poll,
+      question,
+      options,
+      correctAnswers,
+      solution,
+    }),
+  };
+}
+
+async function send(
+  { peer, replyTo: reply, clearDraft }: Envelope,
+  letters: Letter[],
   call: Call,
 ) {
-  const { peer, message: text, entities, replyTo: reply, randomId } = query;
   const { world, me } = call;
   const chat = world.chat(peer, me);
-  if (query.clearDraft && chat.drafts.has(me)) storeDraft(call, chat);
-  if (!me.sends.has(randomId)) letBotsAnswer(chat, text);
+  if (clearDraft && chat.drafts.has(me)) storeDraft(call, chat);
   const replyTo =
     reply?._ === 'inputReplyToMessage'
       ? world.message(peer, reply.replyToMsgId, me)
       : undefined;
-  const media = 'media' in query ? storeMedia(world, query.media) : {};
-  // A client that lost the answer sends again under the same random id.
-  const updates =
-    me.sends.get(randomId) ??
-    post(
-      call,
-      chat,
-      { text, entities: receivedEntities(entities, call), replyTo, ...media },
-      randomId,
-    );
-  me.sends.set(randomId, updates);
+  const albumId = letters.length > 1 ? world.nextId() : undefined;
+  const attachments = await Promise.all(
+    letters.map(letter => attachmentOf(letter, call)),
+  );
+  const updates = letters.flatMap(
+    ({ message: text, entities, randomId }, index) => {
+      // A client that lost the answer sends again under the same random id.
+      if (!me.sends.has(randomId)) {
+        const content = {
+          text,
+          entities: receivedEntities(entities, call),
+          replyTo,
+          albumId,
+          ...attachments[index],
+        };
+        letBotsAnswer(chat, text);
+        me.sends.set(randomId, post(call, chat, content, randomId));
+      }
+      return me.sends.get(randomId) ?? [];
+    },
+  );
   return updatesView(me, chat, updates);
 }
 
@@ -59,8 +102,10 @@ export function remove(call: Call, message: Message, forEveryone = false) {
 }
 
 export const messages: Handlers = {
-  'messages.sendMessage': send,
-  'messages.sendMedia': send,
+  'messages.sendMessage': (query, call) => send(query, [query], call),
+  'messages.sendMedia': (query, call) => send(query, [query], call),
+  'messages.sendMultiMedia': (query, call) =>
+    send(query, query.multiMedia, call),
 
   'messages.forwardMessages'({ fromPeer, toPeer, id: ids, randomId }, call) {
     const { world, me } = call;
@@ -78,9 +123,10 @@ export const messages: Handlers = {
     return updatesView(me, target, updates);
   },
 
-  'messages.editMessage'({ peer, id, message: text, entities }, call) {
+  'messages.editMessage'({ peer, id, message: text, entities, media }, call) {
     const message = call.world.message(peer, id, call.me);
     if (message.from !== call.me) refuse(403, 'MESSAGE_AUTHOR_REQUIRED');
+    if (media?._ === 'inputMediaPoll') return closePoll(call, message);
     if (message.text === text) refuse(400, 'MESSAGE_NOT_MODIFIED');
     const updates = revise(call, message, {
       text,

@@ -1,8 +1,9 @@
-import { emit, push } from '../events';
+import { broadcast, emit, push } from '../events';
 import { historyOf, idOf, type Chat, type User } from '../model';
 import { readStateView } from '../views/dialogs';
 import { peerView } from '../views/peers';
 import type { Handlers } from './handlers';
+import { ownMessages } from './history';
 import { affectedView } from './messages';
 
 /** Returns the newest message that this made read, if any. */
@@ -41,6 +42,32 @@ export const reading: Handlers = {
       [me, last.from],
     );
     return affectedView(me, 1);
+  },
+
+  'messages.readMessageContents'({ id: ids }, call) {
+    const opened = ownMessages(call).filter(message =>
+      ids.includes(idOf(message, call.me)),
+    );
+    for (const message of opened) {
+      message.isOpened = true;
+      emit(call, message.chat, user => ({
+        _: 'updateReadMessagesContents',
+        messages: [idOf(message, user)],
+      }));
+    }
+    return affectedView(call.me, opened.length);
+  },
+
+  'channels.readMessageContents'({ channel, id: messages }, call) {
+    const chat = call.world.chat(channel, call.me);
+    for (const id of messages)
+      call.world.message(channel, id, call.me).isOpened = true;
+    broadcast(call, chat, () => ({
+      _: 'updateChannelReadMessagesContents',
+      channelId: chat.id,
+      messages,
+    }));
+    return true;
   },
 
   'channels.readHistory'({ channel, maxId }, { world, me, device }) {

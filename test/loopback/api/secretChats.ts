@@ -11,10 +11,11 @@ import {
   type User,
 } from '../model';
 import { DH, randomLong } from '../mtproto/crypto';
-import type { Out } from '../mtproto/tl';
+import type { In, Out } from '../mtproto/tl';
 import { refuse } from '../rpcError';
 import type { World } from '../world';
-import { storeUpload } from './files';
+import { storeFile } from '../storage';
+import { joinParts } from './files';
 import type { Call, Handlers } from './handlers';
 
 interface Envelope {
@@ -84,6 +85,23 @@ export const invitationsTo = (user: User, world: World) =>
       ({ info, ends }) => info.participantId === user.id && ends.length < 2,
     )
     .map(invitation);
+
+function storeEncrypted({ world }: Call, input: In<tl.TypeInputEncryptedFile>) {
+  if (!('keyFingerprint' in input))
+    return (
+      ('id' in input && world.encryptedFiles.get(input.id)) ||
+      refuse(400, 'FILE_ID_INVALID')
+    );
+  const bytes = joinParts(world, input);
+  const file = {
+    _: 'encryptedFile',
+    ...storeFile(world, { '': bytes }),
+    size: bytes.length,
+    keyFingerprint: input.keyFingerprint,
+  } as const;
+  world.encryptedFiles.set(file.id, file);
+  return file;
+}
 
 export const secretChats: Handlers = {
   'messages.getDhConfig': ({ randomLength }) => ({
@@ -161,15 +179,7 @@ export const secretChats: Handlers = {
     relay(query, call, { _: 'encryptedMessageService' }),
 
   'messages.sendEncryptedFile'(query, call) {
-    const { size, location } = storeUpload(call.world, query.file);
-    const keyFingerprint =
-      'keyFingerprint' in query.file ? query.file.keyFingerprint : 0;
-    const file = {
-      _: 'encryptedFile',
-      ...location,
-      size,
-      keyFingerprint,
-    } as const;
+    const file = storeEncrypted(call, query.file);
     const { date } = relay(query, call, { _: 'encryptedMessage', file });
     return { _: 'messages.sentEncryptedFile', date, file };
   },

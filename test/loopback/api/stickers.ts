@@ -1,5 +1,5 @@
-// Sticker metadata only: there are no pictures behind these documents.
 import type { tl } from '@mtcute/core';
+import { listHash } from '../mtproto/crypto';
 import type { Out } from '../mtproto/tl';
 import { refuse } from '../rpcError';
 import { DC_ID } from './config';
@@ -8,72 +8,84 @@ import type { Handlers } from './handlers';
 const TGS = 'application/x-tgsticker';
 const WEBP = 'image/webp';
 /** The id TDLib expects on the test network. */
-const ANIMATED_EMOJI_SET_ID = 1258816259751954n;
+export const ANIMATED_EMOJI_SET_ID = 1258816259751954n;
 
-export const stickerDocuments = new Map<bigint, Out<tl.RawDocument>>();
-
-function addSticker(alt: string, mimeType: string, setId?: bigint) {
-  const id = BigInt(stickerDocuments.size + 1);
-  const document: Out<tl.RawDocument> = {
-    _: 'document',
-    id,
-    dcId: DC_ID,
-    size: 1,
-    fileReference: Buffer.from('ref'),
-    mimeType,
-    attributes: [
-      { _: 'documentAttributeImageSize', w: 512, h: 512 },
-      {
-        _: 'documentAttributeSticker',
-        alt,
-        stickerset: setId
-          ? { _: 'inputStickerSetID', id: setId }
-          : { _: 'inputStickerSetEmpty' },
-      },
-    ],
-  };
-  stickerDocuments.set(id, document);
-  return { id, document };
-}
-
-function addSet(
-  id: bigint,
-  title: string,
-  emoticon: string,
+export const stickerAttributes = (
+  alt: string,
   mimeType: string,
-  installedDate?: number,
-) {
-  const sticker = addSticker(emoticon, mimeType, id);
-  return {
-    _: 'messages.stickerSet',
-    documents: [sticker.document],
-    packs: [{ _: 'stickerPack', emoticon, documents: [sticker.id] }],
-    set: {
-      _: 'stickerSet',
-      id,
-      title,
-      shortName: title,
-      count: 1,
-      hash: 1,
-      installedDate,
-    },
-  } satisfies Out<tl.messages.RawStickerSet>;
-}
+  setId?: bigint,
+): Out<tl.TypeDocumentAttribute>[] => [
+  {
+    _:
+      mimeType === 'video/webm'
+        ? 'documentAttributeVideo'
+        : 'documentAttributeImageSize',
+    w: 512,
+    h: 512,
+  },
+  {
+    _: 'documentAttributeSticker',
+    alt,
+    stickerset: setId
+      ? { _: 'inputStickerSetID', id: setId }
+      : { _: 'inputStickerSetEmpty' },
+  },
+];
 
-const animatedEmoji = addSet(ANIMATED_EMOJI_SET_ID, 'emojies', '🎉', TGS);
-const cats = addSet(2n, 'Cats', '🐱', WEBP, 1);
+/** A set with a title is installed. */
+export const stickerSetView = (
+  id: bigint,
+  title?: string,
+  members: {
+    emoji: string;
+    document: Out<tl.RawDocument> & { id: bigint };
+  }[] = [],
+): Out<tl.messages.RawStickerSet> => ({
+  _: 'messages.stickerSet',
+  documents: members.map(({ document }) => document),
+  packs: members.map(({ emoji, document }) => ({
+    _: 'stickerPack',
+    emoticon: emoji,
+    documents: [document.id],
+  })),
+  set: {
+    _: 'stickerSet',
+    id,
+    title: title ?? 'Emoji',
+    shortName: title ? `set${id}` : 'emojies',
+    count: members.length,
+    hash: 1,
+    installedDate: title ? 1 : undefined,
+  },
+});
+
+let lastBlankId = 0n;
+
+/** A reaction must have stickers, but Linnet draws its emoji, so these have no bytes. */
+const blankSticker = (
+  emoji: string,
+  mimeType: string,
+): Out<tl.RawDocument> => ({
+  _: 'document',
+  id: ++lastBlankId,
+  dcId: DC_ID,
+  size: 1,
+  fileReference: Buffer.from('ref'),
+  mimeType,
+  attributes: stickerAttributes(emoji, mimeType),
+});
 
 const REACTION_EMOJI =
   '👍 ❤ 🔥 🥰 👏 😁 🤔 🤯 😱 😢 🎉 🤩 🙏 👌 🕊 😍 🐳 💯 🤣 ⚡ 🏆 👀 😴 🤝 🤗 👎';
 
 const reactions = REACTION_EMOJI.split(' ').map(
   (emoji): Out<tl.RawAvailableReaction> => {
-    const animation = addSticker(emoji, TGS).document;
+    const animation = blankSticker(emoji, TGS);
     return {
       _: 'availableReaction',
       reaction: emoji,
       title: emoji,
-      staticIcon: addSticker(emoji, WEBP).document,
+      staticIcon: blankSticker(emoji, WEBP),
       appearAnimation: animation,
       selectAnimation: animation,
       activateAnimation: animation,
@@ -88,16 +100,27 @@ export const stickers: Handlers = {
     hash: 1,
     reactions,
   }),
-  'messages.getAllStickers': () => ({
-    _: 'messages.allStickers',
-    hash: 1n,
-    sets: [cats.set],
-  }),
-  'messages.getStickerSet'({ stickerset: input }) {
-    if (input._ === 'inputStickerSetAnimatedEmoji') return animatedEmoji;
-    const found = [animatedEmoji, cats].find(
-      ({ set }) => 'id' in input && set.id === input.id,
+  'messages.getAllStickers'(_, { world }) {
+    const sets = [...world.stickerSets.values()].flatMap(({ set }) =>
+      set?.installedDate ? set : [],
     );
-    return found ?? refuse(400, 'STICKERSET_INVALID');
+    return {
+      _: 'messages.allStickers',
+      sets,
+      hash: listHash(sets.map(set => set.hash ?? 0)),
+    };
+  },
+  'messages.getStickerSet'({ stickerset: input }, { world }) {
+    const named = 'id' in input ? input.id : 0n;
+    const id =
+      input._ === 'inputStickerSetAnimatedEmoji'
+        ? ANIMATED_EMOJI_SET_ID
+        : named;
+    return (
+      world.stickerSets.get(id) ??
+      (id === ANIMATED_EMOJI_SET_ID
+        ? stickerSetView(id)
+        : refuse(400, 'STICKERSET_INVALID'))
+    );
   },
 };

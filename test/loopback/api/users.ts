@@ -2,6 +2,7 @@ import { refuse } from '../rpcError';
 import { pinnedMessageId } from '../views/dialogs';
 import {
   botInfoView,
+  fullPhotoView,
   notifySettingsView,
   peerUser,
   userView,
@@ -26,6 +27,7 @@ export const users: Handlers = {
         canPinMessage: true,
         pinnedMsgId: pinnedMessageId(chat, me),
         about: user.about,
+        profilePhoto: fullPhotoView(user.photo),
         blocked: me.blocked.has(user),
         botInfo: botInfoView(user),
       },

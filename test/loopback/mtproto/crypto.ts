@@ -42,3 +42,14 @@ const keyDerivation: Partial<ICryptoProvider> = {
 
 /** Only the parts that mtcute's key-derivation functions call. */
 export const provider = keyDerivation as ICryptoProvider;
+
+/** How client and server tell that they hold the same list. */
+export function listHash(numbers: number[]) {
+  let hash = 0n;
+  for (const number of numbers) {
+    hash ^= hash >> 21n;
+    hash ^= BigInt.asUintN(64, hash << 35n);
+    hash = BigInt.asUintN(64, (hash ^ (hash >> 4n)) + BigInt(number));
+  }
+  return BigInt.asIntN(64, hash);
+}

@@ -23,17 +23,23 @@ export function reactionsView(
   };
 }
 
-export function pollView({ definition, options, votes }: Poll, me: User) {
+export function pollView(
+  { definition, options, votes, correctAnswers, solution }: Poll,
+  me: User,
+) {
+  const isRevealed = votes.has(me) || definition.closed;
   const includes = (vote: Buffer[] = [], option: Buffer) =>
     vote.some(each => each.equals(option));
   const results: Out<tl.RawPollResults> = {
     _: 'pollResults',
     totalVoters: votes.size,
-    results: votes.has(me)
-      ? options.map(option => ({
+    ...(isRevealed && solution && { solution, solutionEntities: [] }),
+    results: isRevealed
+      ? options.map((option, index) => ({
           _: 'pollAnswerVoters',
           option,
           chosen: includes(votes.get(me), option),
+          correct: correctAnswers?.includes(index),
           recentVoters: [],
           voters: [...votes.values()].filter(vote => includes(vote, option))
             .length,
@@ -63,6 +69,11 @@ function mediaView(
   };
 }
 
+const isNote = ({ media }: Message) =>
+  media?._ === 'messageMediaDocument' &&
+  media.document?._ === 'document' &&
+  media.document.attributes?.some(each => 'voice' in each && each.voice);
+
 export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
   const { chat, from, replyTo, original, action } = message;
   const post = chat.kind === 'channel';
@@ -88,6 +99,8 @@ export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
     editDate: message.editDate,
     pinned: message.isPinned,
     media: mediaView(message, me),
+    mediaUnread: isNote(message) && !message.isOpened,
+    groupedId: message.albumId ? BigInt(message.albumId) : undefined,
     replyMarkup: markupView(message),
     reactions: message.reactions.size ? reactionsView(message, me) : undefined,
     fwdFrom: original && {

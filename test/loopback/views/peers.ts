@@ -1,7 +1,25 @@
 // Users and chats as one user sees them.
 import type { tl } from '@mtcute/core';
+import { DC_ID } from '../api/config';
 import { choicesOf, hasOwnBox, type Chat, type User } from '../model';
 import type { Out } from '../mtproto/tl';
+
+const photoView = (photo: number) => ({ photoId: BigInt(photo), dcId: DC_ID });
+
+export const fullPhotoView = (photo?: number): Out<tl.TypePhoto> =>
+  photo
+    ? {
+        _: 'photo',
+        id: BigInt(photo),
+        dcId: DC_ID,
+        sizes: ['a', 'c'].map(type => ({
+          _: 'photoSize',
+          type,
+          w: 160,
+          h: 160,
+        })),
+      }
+    : { _: 'photoEmpty' };
 
 const FOREVER = 2 ** 31 - 1;
 
@@ -39,6 +57,9 @@ export const userView = (user: User, me: User): Out<tl.RawUser> => ({
   username: user.username,
   phone: user.phone,
   status: user.status,
+  photo: user.photo
+    ? { _: 'userProfilePhoto', ...photoView(user.photo) }
+    : undefined,
   self: user === me,
   contact: me.contacts.has(user),
   bot: Boolean(user.botCommands),
@@ -50,7 +71,9 @@ function chatView(chat: Chat, me: User): Out<tl.TypeChat> {
     id: chat.id,
     title: chat.title,
     date: chat.date,
-    photo: { _: 'chatPhotoEmpty' },
+    photo: chat.photo
+      ? ({ _: 'chatPhoto', ...photoView(chat.photo) } as const)
+      : ({ _: 'chatPhotoEmpty' } as const),
     creator: chat.creator === me,
     noforwards: chat.isProtected,
     left: !chat.members.has(me),

@@ -69,6 +69,7 @@ export function runClients(
   return {
     close,
     closeAll: () => Promise.all([...clients.keys()].map(close)),
+    folderOf,
     hasFolder: (device: string) => existsSync(folderOf(device)),
     eraseFolder: (device: string) =>
       rm(folderOf(device), { recursive: true, force: true }),

@@ -1,4 +1,5 @@
 import { startOfToday } from 'date-fns/startOfToday';
+import type { PermissionName } from '../../../types/device';
 import type { AppThunk } from '../../types';
 import { checkAlertPermission } from '../alerts/alertsThunks';
 import { retryKeychain } from '../auth/authThunks';
@@ -15,11 +16,25 @@ export const copyText = (text: string) =>
 export const openLink = (href: string) =>
   toastOnFailure(({ device }) => device.openLink(href));
 
+/** Resolves with whether it is granted. A refusal is explained. */
+export const askPermission =
+  (name: PermissionName): AppThunk<Promise<boolean>> =>
+  async (dispatch, _, { device }) => {
+    const isGranted = await device.requestPermission(name).catch(() => false);
+    if (!isGranted) dispatch(deviceChanged({ refusedPermission: name }));
+    return isGranted;
+  };
+
+export const openPermissionSettings = (name: PermissionName) =>
+  toastOnFailure(({ device }) => device.openSettings(name));
+
 export const watchDevice =
   (): AppThunk =>
-  (dispatch, _, { device, network }) => {
+  (dispatch, _, { device, network, files }) => {
     const { country, uses24HourClock } = device.locale;
-    dispatch(deviceChanged({ country, uses24HourClock }));
+    dispatch(
+      deviceChanged({ country, uses24HourClock, fileOrigin: files.origin }),
+    );
     device.watchConnectivity(connectivity => {
       network.setConnectivity(connectivity);
       dispatch(deviceChanged({ isOnline: connectivity !== 'none' }));

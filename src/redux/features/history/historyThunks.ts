@@ -6,7 +6,11 @@ import { chatClosed, chatOpened } from '../../openChats';
 import type { AppThunk } from '../../types';
 import { selectChat } from '../chats/chatsSelectors';
 import { toastShown } from '../toasts/toastsSlice';
-import { selectMessageIds, selectWindow } from './historySelectors';
+import {
+  selectMessageIds,
+  selectRowMessages,
+  selectWindow,
+} from './historySelectors';
 import {
   jumpAbandoned,
   jumpStarted,
@@ -82,5 +86,11 @@ export const closeChat =
     dispatch(chatClosed({ chatId }));
   };
 
-export const reportVisible = (chatId: number, visible: IdRange) =>
-  visibleChanged({ chatId, visible });
+/** Takes a range of rows, of which the last may be an album. */
+export const reportVisible =
+  (chatId: number, { oldest, newest: id }: IdRange): AppThunk =>
+  (dispatch, getState) => {
+    const newest =
+      selectRowMessages(getState(), { chatId, id }).at(-1)?.id ?? id;
+    dispatch(visibleChanged({ chatId, visible: { oldest, newest } }));
+  };

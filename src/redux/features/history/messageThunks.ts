@@ -1,4 +1,5 @@
 import { ANSWER_PATIENCE_MS, MESSAGE_MAX_LENGTH } from '../../../config/limits';
+import type { Services } from '../../../services/Services';
 import type { Draft } from '../../../types/chat';
 import type { Failure } from '../../../types/failure';
 import type { MessageAbilities, MessageRef } from '../../../types/message';
@@ -6,13 +7,14 @@ import { attempt, withPatience } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import { joined, splitToFit } from '../../../utils/markedText';
 import type { AppThunk } from '../../types';
+import { replySent } from '../attachments/attachmentsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { dividerDismissed } from './historySlice';
 import { showLatest } from './historyThunks';
 
 type Attempt = AppThunk<Promise<Failure | undefined>>;
 
-const followOwnMessage =
+export const followOwnMessage =
   (chatId: number): AppThunk =>
   dispatch => {
     dispatch(dividerDismissed({ chatId }));
@@ -52,15 +54,27 @@ export const sendDraft =
     return undefined;
   };
 
-/** For a tapped command or bot's key. The draft stays as it is. */
-export const sendTapped =
-  (chatId: number, message: Draft): AppThunk<Promise<boolean>> =>
-  dispatch => {
+/** For what is sent past the draft. It can use up the draft's reply, but not its text. */
+export const sendAside =
+  (
+    chatId: number,
+    replyToId: number | undefined,
+    send: (network: Services['network']) => Promise<void>,
+  ): AppThunk<Promise<boolean>> =>
+  async dispatch => {
     dispatch(followOwnMessage(chatId));
-    return dispatch(
-      toastOnFailure(({ network }) => network.sendMessage(chatId, message)),
+    const isSent = await dispatch(
+      toastOnFailure(({ network }) => send(network)),
     );
+    if (isSent && replyToId) dispatch(replySent({ chatId, id: replyToId }));
+    return isSent;
   };
+
+/** For a tapped command or bot's key. */
+export const sendTapped = (chatId: number, message: Draft) =>
+  sendAside(chatId, message.replyToId, network =>
+    network.sendMessage(chatId, message),
+  );
 
 export const editText =
   (message: MessageRef, text: string): Attempt =>

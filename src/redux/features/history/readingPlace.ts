@@ -6,6 +6,7 @@ import type {
   IdRange,
   Message,
 } from '../../../types/message';
+import { joinsAlbum } from '../../../utils/media/album';
 import type { OpenedChat } from '../../openChats';
 import { withRun, type HistoryWindow } from './historyWindow';
 
@@ -19,6 +20,13 @@ const headingFor = (
   visible: undefined,
 });
 
+/** An album's row goes by the id of its first message. */
+function rowOf({ ids, byId }: HistoryWindow, id: number) {
+  let index = ids.indexOf(id);
+  while (joinsAlbum(byId[ids[index - 1]], byId[ids[index]])) index--;
+  return ids[index];
+}
+
 /** Nothing if the window lacks the jump's message. */
 function landed(window: HistoryWindow, jump: Destination) {
   const { ids, byId } = window;
@@ -26,11 +34,12 @@ function landed(window: HistoryWindow, jump: Destination) {
   if (!nearest || (jump.kind === 'message' && nearest !== jump.id))
     return undefined;
   if (jump.kind !== 'unread')
-    return headingFor(window, { ...jump, id: nearest });
-  const firstUnreadId = ids.find(id => id > jump.id && !byId[id]?.isOutgoing);
+    return headingFor(window, { ...jump, id: rowOf(window, nearest) });
+  const unreadId = ids.find(id => id > jump.id && !byId[id]?.isOutgoing);
+  const firstUnreadId = unreadId && rowOf(window, unreadId);
   return headingFor(
     { ...window, firstUnreadId },
-    { ...jump, id: firstUnreadId ?? nearest },
+    { ...jump, id: firstUnreadId ?? rowOf(window, nearest) },
   );
 }
 

@@ -39,3 +39,7 @@ export function selectNamesIn(
   const others = content.type === 'service' ? content.userIds : undefined;
   return { sender: nameOf(senderId), others: others?.map(nameOf).join(', ') };
 }
+
+/** Of a user or a chat. */
+export const selectPhoto = (state: RootState, peerId: number) =>
+  (selectUser(state, peerId) ?? lookUp(state.chats.byId, peerId))?.photo;

@@ -11,7 +11,8 @@ const openSecretChats = (state: RootState) =>
 
 /** The app switcher can take its picture before a row has hidden its preview. */
 function shieldLevel(state: RootState): ShieldLevel {
-  if (openSecretChats(state).length > 0) return 'full';
+  if (state.device.showsGuardedMedia || openSecretChats(state).length > 0)
+    return 'full';
   return state.chats.listedSecretIds.length > 0 ? 'switcher' : 'none';
 }
 

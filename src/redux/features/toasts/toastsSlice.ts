@@ -8,7 +8,10 @@ export type Success =
   | 'reported'
   | 'keySaved'
   | 'keyRemoved'
-  | 'modelSaved';
+  | 'modelSaved'
+  | 'saved'
+  | 'cacheCleared'
+  | 'microphoneAllowed';
 type News = { success: Success } | { failure: Failure } | { botSays: string };
 export type Toast = News & { id: string };
 

@@ -26,6 +26,7 @@ const REASONS: [RegExp, FailureReason][] = [
   [/^REACTION_INVALID|^The reaction isn't available/, 'reactionRefused'],
   [/^PINNED_DIALOGS_TOO_MUCH|number of pinned chats/, 'tooManyPins'],
   [/^USERNAME_(NOT_OCCUPIED|INVALID)|^Username is invalid/, 'noSuchUser'],
+  [/STAGED_FILE_GONE/, 'fileGone'],
   [/^Member list is inaccessible/, 'membersHidden'],
   [/^BOT_RESPONSE_TIMEOUT|^The bot is not responding/, 'botSilent'],
 ];

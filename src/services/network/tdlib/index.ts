@@ -3,8 +3,10 @@ import { createAlertsClient } from './alerts';
 import { createAuthClient } from './auth';
 import { createChatActionsClient } from './chatActions';
 import { createChatsClient } from './chats';
+import { createFilesClient } from './files';
 import { createHistoryClient } from './history';
 import { createInteractionsClient } from './interactions';
+import { createMediaClient } from './media';
 import { createMessagesClient } from './messages';
 import { createPeersClient } from './peers';
 import { createSecretChatsClient } from './secretChats';
@@ -22,6 +24,8 @@ export function createTdlibClient(settings: TdlibSettings): NetworkClient {
     ...createPeersClient(request),
     ...createHistoryClient(request),
     ...createMessagesClient(request),
+    ...createMediaClient(request),
+    ...createFilesClient(request),
     ...createInteractionsClient(request),
   };
 }

@@ -5,6 +5,7 @@ import { isSecretChat } from './chatIds';
 import type { Request } from './connection';
 import { asReplyTo, asTarget } from './inputs';
 import { asFormattedText } from './markedText';
+import { createResender } from './resend';
 
 /** An edit replaces the formatting too, so what the old text had is sent again. */
 const reworded = (text: string, old?: Td.formattedText) =>
@@ -31,9 +32,7 @@ export const createMessagesClient = (request: Request): MessagesClient => ({
       },
     });
   },
-  async resendMessage({ chatId, id }) {
-    await request({ _: 'resendMessages', chat_id: chatId, message_ids: [id] });
-  },
+  resendMessage: createResender(request),
   async editMessage(message, text) {
     const target = asTarget(message);
     const { content } = await request({ _: 'getMessage', ...target });

@@ -1,6 +1,7 @@
 import type * as Td from 'tdlib-types';
 import type { Chat, ChatListName, Draft, Placement } from '../../../types/chat';
 import { toMarkedText } from './markedText';
+import { toAvatar } from './toFile';
 import { toMessage } from './toMessage';
 
 const LIST_NAMES: Partial<Record<Td.ChatList['_'], ChatListName>> = {
@@ -59,6 +60,7 @@ function toKind(type: Td.ChatType): Pick<Chat, 'type' | 'userId'> {
 export const toChat = (chat: Td.chat): Chat => ({
   id: chat.id,
   title: chat.title,
+  photo: toAvatar(chat.photo),
   ...toKind(chat.type),
   ...placementAmong(chat.positions),
   lastMessage: chat.last_message && toMessage(chat.last_message),

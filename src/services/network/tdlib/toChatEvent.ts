@@ -10,6 +10,7 @@ import {
   toIsMuted,
   toPlacement,
 } from './toChat';
+import { toAvatar } from './toFile';
 import { toMessage, toSenderId } from './toMessage';
 
 const MUTE_SCOPES: Record<Td.NotificationSettingsScope['_'], MuteScope> = {
@@ -46,6 +47,8 @@ export function toChatEvent(update: Td.Update): NetworkEvent | undefined {
       return { type: 'chat', chat: toChat(update.chat) };
     case 'updateChatTitle':
       return chatChanged(update, { title: update.title });
+    case 'updateChatPhoto':
+      return chatChanged(update, { photo: toAvatar(update.photo) });
     case 'updateChatPosition': {
       const placement = toPlacement(update.position);
       return (

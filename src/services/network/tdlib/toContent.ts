@@ -5,18 +5,13 @@ import type {
   MessageContent,
 } from '../../../types/message';
 import { linkTo, toFormattedText } from './toFormattedText';
+import { toMedia, toSticker } from './toMedia';
 import { toNotice } from './toNotice';
 
-const ATTACHMENTS: Partial<Record<Td.MessageContent['_'], AttachmentKind>> = {
+/** For content that has no `Media`. */
+const UNDRAWN: Partial<Record<Td.MessageContent['_'], AttachmentKind>> = {
   messagePhoto: 'photo',
-  messageVideo: 'video',
-  messageVideoNote: 'video',
-  messageAnimation: 'gif',
-  messageDocument: 'document',
-  messageAudio: 'audio',
-  messageVoiceNote: 'voice',
-  messageSticker: 'sticker',
-  messagePoll: 'poll',
+
   messageLocation: 'location',
   messageLiveLocation: 'location',
   messageVenue: 'location',
@@ -49,15 +44,26 @@ export function toContent(
       preview: content.link_preview && toPreview(content.link_preview),
     };
   }
-  if (content._ === 'messageAnimatedEmoji')
-    return { type: 'text', text: content.emoji };
+  if (content._ === 'messageAnimatedEmoji') {
+    const {
+      emoji,
+      animated_emoji: { sticker },
+    } = content;
+    const media = sticker && { ...toSticker(sticker), emoji };
+    return { type: 'text', text: emoji, media };
+  }
   const notice = toNotice(content, senderId);
   if (notice) return { type: 'service', ...notice };
   const takesCaption = 'caption' in content;
+  const words = takesCaption
+    ? content.caption
+    : content._ === 'messagePoll' && content.description;
+  const media = toMedia(content);
   return {
     type: 'attachment',
-    kind: ATTACHMENTS[content._] ?? 'unknown',
+    kind: media?.kind ?? UNDRAWN[content._] ?? 'unknown',
+    media,
     takesCaption,
-    ...(takesCaption ? toFormattedText(content.caption) : { text: '' }),
+    ...(words ? toFormattedText(words) : { text: '' }),
   };
 }

@@ -3,9 +3,11 @@ import type {
   ConnectionState,
   NetworkEvent,
 } from '../../../types/networkEvent';
+import { STAGED } from './asInputContent';
 import { toAlertEvent } from './toAlertEvent';
 import { toAuthStep } from './toAuthStep';
 import { toChatEvent } from './toChatEvent';
+import { toFile } from './toFile';
 import { toMessageEvent } from './toMessageEvent';
 import { toLastSeen, toMembership, toUser } from './toPeer';
 
@@ -56,6 +58,19 @@ export function toEvent(update: Td.Update): NetworkEvent | undefined {
         type: 'membership',
         membership: toMembership(update.secret_chat),
       };
+
+    case 'updateFile':
+      return { type: 'file', file: toFile(update.file) };
+    case 'updateFileGenerationStart':
+      // TDLib can also ask for a web address to be fetched, which Linnet never does.
+      return update.conversion.startsWith(STAGED)
+        ? {
+            type: 'stagedFileWanted',
+            id: update.generation_id,
+            key: update.conversion.slice(STAGED.length),
+            path: update.destination_path,
+          }
+        : undefined;
 
     default:
       return (

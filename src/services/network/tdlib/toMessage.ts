@@ -1,5 +1,7 @@
 import type * as Td from 'tdlib-types';
 import type { Message, Origin, Reaction } from '../../../types/message';
+import { mediaIn } from '../../../utils/media/content';
+import { isSendable } from './asInputContent';
 import { toFailure } from './errors';
 import { toButtons, toKeyboard } from './toBotMarkup';
 import { toContent } from './toContent';
@@ -42,7 +44,8 @@ export function toReactions(info?: Td.messageInteractionInfo) {
 }
 
 function toSendState(
-  state?: Td.MessageSendingState,
+  state: Td.MessageSendingState | undefined,
+  content: Message['content'],
 ): Pick<Message, 'sendState' | 'sendFailure'> {
   if (state?._ !== 'messageSendingStateFailed')
     return { sendState: state ? 'pending' : 'sent' };
@@ -52,7 +55,7 @@ function toSendState(
       ...toFailure(state.error),
       // The error's text holds the whole wait; this is what is left of it.
       retryAt: Date.now() + Math.ceil(state.retry_after * 1000),
-      canRetry: state.can_retry,
+      canRetry: state.can_retry || isSendable(mediaIn(content)),
     },
   };
 }
@@ -91,6 +94,9 @@ function toReply(
 export function toMessage(message: Td.message): Message {
   const senderId = toSenderId(message.sender_id);
   const reason = message.restriction_info?.restriction_reason;
+  const content: Message['content'] = reason
+    ? { type: 'restricted', reason }
+    : toContent(message.content, senderId);
   return {
     id: message.id,
     chatId: message.chat_id,
@@ -101,15 +107,18 @@ export function toMessage(message: Td.message): Message {
     isProtected: !message.can_be_saved,
     timer: toTimer(message),
     isPinned: message.is_pinned,
-    content: reason
-      ? { type: 'restricted', reason }
-      : toContent(message.content, senderId),
+    content,
+    albumId: Number(message.media_album_id)
+      ? message.media_album_id
+      : undefined,
+    isOpened:
+      message.content._ === 'messageVoiceNote' && message.content.is_listened,
     forwardedFrom:
       message.forward_info && toOrigin(message.forward_info.origin),
     reactions: toReactions(message.interaction_info),
     buttons: toButtons(message.reply_markup),
     keyboard: toKeyboard(message.reply_markup),
     ...toReply(message),
-    ...toSendState(message.sending_state),
+    ...toSendState(message.sending_state, content),
   };
 }

@@ -36,6 +36,8 @@ export function toMessageEvent(update: Td.Update): NetworkEvent | undefined {
       };
     case 'updateMessageContent':
       return messageChanged(update, { content: toContent(update.new_content) });
+    case 'updateMessageContentOpened':
+      return messageChanged(update, { isOpened: true });
     case 'updateMessageEdited':
       return messageChanged(update, {
         isEdited: update.edit_date > 0,

@@ -1,6 +1,7 @@
 import type * as Td from 'tdlib-types';
 import type { LastSeen, Membership, User } from '../../../types/chat';
 import { chatOfSecret, chatOfSupergroup } from './chatIds';
+import { toAvatar } from './toFile';
 
 const USER_KINDS: Record<Td.UserType['_'], User['kind']> = {
   userTypeRegular: 'person',
@@ -41,6 +42,7 @@ export const toUser = (user: Td.user): User => ({
   fullName: `${user.first_name} ${user.last_name}`.trim(),
   username: user.usernames?.active_usernames[0],
   phone: user.phone_number,
+  photo: toAvatar(user.profile_photo),
   lastSeen: toLastSeen(user.status),
 });
 

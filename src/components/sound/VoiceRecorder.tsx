@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
+import { useHoldToRecord } from '../../hooks/useHoldToRecord';
+import { recordingEnded } from '../../redux/features/sound/recordingSlice';
+import { MIN_TOUCH_SIZE, gutter, radius } from '../../theme/tokens';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Mic, SendHorizontal, Trash } from '../icons';
+import { PermissionPrompt } from '../PermissionPrompt';
+import { Touchable } from '../Touchable';
+import { RecordingCard } from './RecordingCard';
+
+interface Props {
+  chatId: number;
+  replyToId?: number;
+}
+
+const ACTIVATE = [{ name: 'activate' }];
+const DISC_SIZE = 58;
+
+/** The microphone button. While it records, its card covers the rest of the row. */
+export function VoiceRecorder({ chatId, replyToId }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const { startedAt, isHandsFree, ending } =
+    useStoreSelector(({ recording }) =>
+      recording?.chatId === chatId ? recording : undefined,
+    ) ?? {};
+  const { gesture, slide, willCancel, setWidth, startHandsFree } =
+    useHoldToRecord(chatId, replyToId, isHandsFree);
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateX: slide.get() }],
+  }));
+
+  const isLive = startedAt !== undefined && !ending;
+  const sends = isLive && isHandsFree;
+  const press = sends
+    ? () => dispatch(recordingEnded({ chatId, ending: 'send' }))
+    : startHandsFree;
+  const HeldGlyph = willCancel ? Trash : Mic;
+  const Glyph = sends ? SendHorizontal : HeldGlyph;
+  return (
+    <>
+      {isLive && (
+        <RecordingCard
+          startedAt={startedAt}
+          willCancel={willCancel}
+          slide={slide}
+          onWidth={width => setWidth(width + 2 * gutter.composer)}
+          onCancel={
+            isHandsFree
+              ? () => dispatch(recordingEnded({ chatId, ending: 'cancel' }))
+              : undefined
+          }
+        />
+      )}
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false}>
+          <Touchable
+            aria-label={t(sends ? 'composer.send' : 'recorder.record')}
+            accessibilityHint={sends ? undefined : t('recorder.hint')}
+            accessibilityActions={ACTIVATE}
+            onAccessibilityAction={press}
+            onAccessibilityTap={press}
+            onPress={press}
+            style={styles.button}
+          >
+            <Animated.View
+              style={[
+                isLive && styles.disc,
+                willCancel && styles.doomed,
+                following,
+              ]}
+            >
+              <Glyph
+                size={22}
+                color={isLive ? colors.onPrimary : colors.primary}
+              />
+            </Animated.View>
+          </Touchable>
+        </View>
+      </GestureDetector>
+      <PermissionPrompt name="microphone" />
+    </>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const useStyles = themedStyles(colors => ({
+  button: { ...centred, width: MIN_TOUCH_SIZE, height: 48 },
+  disc: {
+    ...centred,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
+  doomed: { backgroundColor: colors.danger },
+}));

@@ -1,0 +1,21 @@
+import { useTheme } from '../theme/useTheme';
+
+/** The colours for controls inside a bubble. */
+export function useInk(isOutgoing: boolean) {
+  const { colors } = useTheme();
+  return isOutgoing
+    ? {
+        text: colors.onBubbleOut,
+        link: colors.onBubbleOut,
+        fill: colors.onBubbleOut,
+        onFill: colors.bubbleOut,
+      }
+    : {
+        text: colors.onBubbleIn,
+        link: colors.accent,
+        fill: colors.primary,
+        onFill: colors.onPrimary,
+      };
+}
+
+export type Ink = ReturnType<typeof useInk>;

@@ -1,0 +1,33 @@
+import { Platform } from 'react-native';
+import {
+  PERMISSIONS,
+  check,
+  openSettings,
+  request,
+} from 'react-native-permissions';
+import type { PermissionName } from '../../types/device';
+
+const ANDROID_10 = 29;
+
+/** Nothing where the system needs none. */
+function systemName(name: PermissionName) {
+  const { ANDROID, IOS } = PERMISSIONS;
+  if (Platform.OS !== 'android')
+    // The camera-roll library reads back what it saved, so the right to add is not enough.
+    return name === 'media' ? IOS.PHOTO_LIBRARY : IOS.MICROPHONE;
+  if (name === 'microphone') return ANDROID.RECORD_AUDIO;
+  return Platform.Version < ANDROID_10
+    ? ANDROID.WRITE_EXTERNAL_STORAGE
+    : undefined;
+}
+
+const answerOf = (ask: typeof check) => async (name: PermissionName) => {
+  const permission = systemName(name);
+  return !permission || ['granted', 'limited'].includes(await ask(permission));
+};
+
+export const permissions = {
+  hasPermission: answerOf(check),
+  requestPermission: answerOf(request),
+  openSettings: () => openSettings(),
+};
