@@ -42,7 +42,6 @@ export function withRemoteFiles(
           ],
         });
         check(await upload.promise);
-        await files.discard(key);
       },
       save: onCopy(files.save),
       share: onCopy(files.share),

@@ -101,7 +101,6 @@ export const browserFiles: Files = {
       body: blobAt(key),
     });
     if (!reply.ok) throw new Error(`The preview answered ${reply.status}`);
-    await discard(key);
   },
   save: download,
   share: download,

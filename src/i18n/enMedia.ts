@@ -80,6 +80,8 @@ export const mediaWords = {
     public_poll: 'Public poll: others see your vote',
     public_quiz: 'Public quiz: others see your answer',
     closed: 'Final results',
+    restricted: 'You can’t vote in this poll',
+    resultsLater: 'Results appear when it closes',
     votes_zero: 'No votes yet',
     votes_one: '{{count, number}} vote',
     votes_other: '{{count, number}} votes',

@@ -7,10 +7,7 @@ import {
   stayConnected,
   withdrawStaleAlerts,
 } from './features/alerts/alertsEffects';
-import {
-  handOverStagedFiles,
-  sweepStaging,
-} from './features/attachments/attachmentsEffects';
+import { manageStaging } from './features/attachments/attachmentsEffects';
 import { keepChatListsFilled } from './features/chats/chatsEffects';
 import {
   keepHistoryFilled,
@@ -46,8 +43,7 @@ export function createStore(services: Services) {
     keepHistoryFilled,
     keepReferencesLoaded,
     reportViewedMessages,
-    handOverStagedFiles,
-    sweepStaging,
+    manageStaging,
     recordVoiceNotes,
     stopEndedPlayback,
   ]) {

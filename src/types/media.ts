@@ -103,6 +103,13 @@ export interface StagedFile {
   size: number;
 }
 
+/** TDLib wants a copy at `path`, and then word of it under `id`. */
+export interface StagedFileRequest {
+  id: string;
+  key: string;
+  path: string;
+}
+
 export type StagedPicture = StagedFile & Dimensions;
 
 export interface Upload extends Partial<Dimensions> {

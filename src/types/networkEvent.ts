@@ -8,7 +8,7 @@ import type {
   Placement,
   User,
 } from './chat';
-import type { MediaFile } from './media';
+import type { MediaFile, StagedFileRequest } from './media';
 import type { HistoryRequest, Message } from './message';
 
 export type ConnectionState = 'connecting' | 'updating' | 'ready';
@@ -44,8 +44,7 @@ export type NetworkEvent =
   | { type: 'membership'; membership: Membership }
   | { type: 'chat'; chat: Chat }
   | { type: 'file'; file: MediaFile }
-  /** To be moved to `path`, and answered with `finishHandOver`. */
-  | { type: 'stagedFileWanted'; id: string; key: string; path: string }
+  | ({ type: 'stagedFileWanted' } & StagedFileRequest)
   /** What was still to be shown when the app last ran. */
   | { type: 'alertsRestored'; groups: { chatId: number; items: AlertItem[] }[] }
   | { type: 'alertEdited'; id: number; message?: Message }

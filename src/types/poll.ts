@@ -18,6 +18,8 @@ export interface Poll {
   isAnonymous: boolean;
   isQuiz: boolean;
   isClosed: boolean;
+  /** Its maker has limited who may vote, and the user is not among them. */
+  isRestricted: boolean;
   allowsMany: boolean;
   showsResults: boolean;
   canVote: boolean;

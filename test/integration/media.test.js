@@ -221,6 +221,39 @@ describe.each(Object.keys(CHATS))('in the %s chat', type => {
     });
   });
 
+  test('a lone emoji is animated, unless fetching it would give a secret away', async () => {
+    const [ann, ben] = await CHATS[type]();
+    const ordinary = type === 'secret' ? inChat(ben, ann.id) : ben;
+    for (const chatId of new Set([ann.chatId, ben.id]))
+      await ann.dispatch(sendDraft(chatId, { text: '🌞' }));
+    await ordinary.expectMessages(1);
+    await read(ben, ben.chatId, '🌞');
+    await ben.expectMessages(type === 'secret' ? 0 : 1);
+  });
+
+  test('a photo that was sent offline goes after a restart, and can be forwarded', async () => {
+    const [ann, ben] = await CHATS[type]();
+    ann.device.setConnectivity('none');
+    await ann.send([await photo()]);
+    await ann.expectMessages(1, 'pending');
+    const again = await relaunch(ann);
+    const [received] = await ben.expectMessages(1);
+
+    const saved = inChat(
+      again,
+      await again.dispatch((_, __, { network: client }) =>
+        client.findChatWith(ann.id),
+      ),
+    );
+    await saved.send([await photo()]);
+    const [original] = await saved.expectMessages(1);
+    await again.dispatch((_, __, { network: client }) =>
+      client.forwardMessage(original, ann.chatId),
+    );
+    const [, forwarded] = await ben.expectMessages(2);
+    await ben.expectBytes(forwarded, readFileSync(await ben.pathOf(received)));
+  });
+
   test('a refused upload shows the server’s words, and Retry sends it once', async () => {
     const [ann, ben] = await CHATS[type]();
     const file = randomDocument('big.zip');
@@ -295,32 +328,37 @@ test('empty, unreadable and oversized files are named, and the others still go',
   expect(ann.staged.size).toBe(0);
 });
 
-test('an upload outlasts an outage and a restart, and a cancelled one never arrives', async () => {
-  const [ann, ben] = await CHATS.ordinary();
-  const [kept, dropped] = ['kept', 'dropped'].map(name =>
-    randomDocument(name, 12 * MEGABYTE),
-  );
-  await network.server.setLatency(100);
-  await ann.send([kept]);
-  await ann.send([dropped]);
-  const [first, second] = await ann.expectMessages(2, 'pending');
-  await eventually(() =>
-    expect(
-      selectFile(ann.state(), first.content.media.file).uploadedSize,
-    ).toBeGreaterThan(0),
-  );
-  await network.server.setOutage(true);
-  await ann.dispatch(deleteMessage(second, true));
-  await ann.expectMessages(1, 'pending');
-  await ann.dispatch(attach(ann.chatId, [randomDocument('left in the tray')]));
+test.each(Object.keys(CHATS))(
+  'in the %s chat, an upload outlasts an outage and a restart, and a cancelled one never arrives',
+  async type => {
+    const [ann, ben] = await CHATS[type]();
+    const [kept, dropped] = ['kept', 'dropped'].map(name =>
+      randomDocument(name, 12 * MEGABYTE),
+    );
+    await network.server.setLatency(100);
+    await ann.send([kept]);
+    await ann.send([dropped]);
+    const [first, second] = await ann.expectMessages(2, 'pending');
+    await eventually(() =>
+      expect(
+        selectFile(ann.state(), first.content.media.file).uploadedSize,
+      ).toBeGreaterThan(0),
+    );
+    await network.server.setOutage(true);
+    await ann.dispatch(deleteMessage(second, true));
+    await ann.expectMessages(1, 'pending');
+    await ann.dispatch(
+      attach(ann.chatId, [randomDocument('left in the tray')]),
+    );
 
-  const again = await relaunch(ann);
-  await network.server.setLatency(0);
-  await network.server.setOutage(false);
-  await again.expectMessages(1);
-  await ben.expectBytes((await ben.expectMessages(1))[0], kept.bytes);
-  expect(ann.staged.size).toBe(0);
-});
+    const again = await relaunch(ann);
+    await network.server.setLatency(0);
+    await network.server.setOutage(false);
+    await again.expectMessages(1);
+    await ben.expectBytes((await ben.expectMessages(1))[0], kept.bytes);
+    expect(ann.staged.size).toBe(0);
+  },
+);
 
 test('files that a chat refuses go back to the tray with their caption', async () => {
   const [ann] = await CHATS.secret();

@@ -5,7 +5,7 @@ import {
   jumpTo,
   reportVisible,
 } from '../../src/redux/features/history/historyThunks';
-import { FRIEND, message, range } from '../support/factories';
+import { FRIEND, formatted, message, range } from '../support/factories';
 import {
   downloaded,
   file,
@@ -190,4 +190,25 @@ describe('a sticker', () => {
     expect(screen.getAllByText('🐦')).toHaveLength(3);
     expect([pictures(), app.downloads()]).toEqual([['file:///files/103'], []]);
   });
+});
+
+test.each([
+  [
+    'You can’t vote in this poll',
+    { vote_restriction_reason: td('pollVoteRestrictionReasonOther') },
+    false,
+  ],
+  ['Results appear when it closes', {}, true],
+])('a shuffled poll can say “%s”', async (words, fields, is_chosen) => {
+  const options = ['Soup', 'Pie'].map(text =>
+    td('pollOption', { text: formatted(text), is_chosen }),
+  );
+  const poll = td('poll', { options, option_order: [1, 0], ...fields });
+  const app = await renderMessages(
+    message(1, { content: td('messagePoll', { poll }) }),
+  );
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Pie');
+  await app.press('Pie', 'radio');
+  expect(app.requests('setPollAnswer')).toEqual([]);
 });

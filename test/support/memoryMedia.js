@@ -33,10 +33,7 @@ export function memoryMedia(staged) {
       },
       listStaged: async () => [...staged.keys()],
       discard: async key => staged.delete(key),
-      async handOver(key, path) {
-        await writeFile(path, staged.get(key));
-        staged.delete(key);
-      },
+      handOver: (key, path) => writeFile(path, staged.get(key)),
     },
     recorder: {
       async start(onLevel) {

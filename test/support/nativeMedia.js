@@ -40,15 +40,15 @@ export function nativeMedia(onDisk) {
         (await disk.readFile(onDisk(path))).toString('base64', 0, length),
       writeFile: (path, base64) =>
         disk.writeFile(onDisk(path), base64, 'base64'),
+      // Like iOS, it fails if the name is taken.
       copyFile: (from, to) =>
         providedFiles.has(from)
           ? disk.writeFile(onDisk(to), providedFiles.get(from))
-          : disk.copyFile(onDisk(from), onDisk(to)),
-      async moveFile(from, to) {
-        // Like iOS, it fails if the name is taken.
-        await disk.link(onDisk(from), onDisk(to));
-        await disk.rm(onDisk(from));
-      },
+          : disk.copyFile(
+              onDisk(from),
+              onDisk(to),
+              disk.constants.COPYFILE_EXCL,
+            ),
     },
     ImagePicker: { launchImageLibrary: jest.fn() },
     ImageResizer: {

@@ -10,6 +10,15 @@ import type { MediaProps } from '../media/mediaProps';
 import { Touchable } from '../Touchable';
 import { PollOptionRow } from './PollOptionRow';
 
+function standingOf(poll: Poll) {
+  if (poll.isClosed) return 'closed';
+  if (poll.isRestricted) return 'restricted';
+  if (!poll.showsResults && poll.options.some(option => option.isChosen))
+    return 'resultsLater';
+  const kind = poll.isQuiz ? 'quiz' : 'poll';
+  return `${poll.isAnonymous ? 'anonymous' : 'public'}_${kind}` as const;
+}
+
 export function PollView({ message, media: poll, onMenu }: MediaProps<Poll>) {
   const { t } = useTranslation('translation', { keyPrefix: 'poll' });
   const dispatch = useStoreDispatch();
@@ -36,13 +45,7 @@ export function PollView({ message, media: poll, onMenu }: MediaProps<Poll>) {
   return (
     <>
       <Text style={[type.name, color]}>{poll.question}</Text>
-      <Text style={[styles.kind, color]}>
-        {poll.isClosed
-          ? t('closed')
-          : t(
-              `${poll.isAnonymous ? 'anonymous' : 'public'}_${poll.isQuiz ? 'quiz' : 'poll'}`,
-            )}
-      </Text>
+      <Text style={[styles.kind, color]}>{t(standingOf(poll))}</Text>
       {poll.options.map(option => (
         <PollOptionRow
           key={option.index}

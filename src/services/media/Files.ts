@@ -22,7 +22,7 @@ export interface Files {
   /** Their keys. */
   listStaged(): Promise<string[]>;
   discard(key: string): Promise<void>;
-  /** Moves a staged file to a path of TDLib's. */
+  /** Copies a staged file to a path of TDLib's. */
   handOver(key: string, path: string): Promise<void>;
 
   /** To the photo library. */

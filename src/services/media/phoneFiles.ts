@@ -40,7 +40,11 @@ export const phoneFiles: Files = {
   },
   listStaged: staging.listStaged,
   discard: key => staging.remove(staging.pathOfKey(key)),
-  handOver: staging.handOver,
+  async handOver(key, path) {
+    // TDLib has left an empty file there, which iOS will not replace.
+    await staging.remove(path);
+    await copyFile(staging.pathOfKey(key), path);
+  },
 
   async save(file) {
     await CameraRoll.saveAsset(uriOf(file.path), {

@@ -2,7 +2,6 @@
 import {
   exists,
   mkdir,
-  moveFile,
   readdir,
   stat,
   unlink,
@@ -48,9 +47,3 @@ export const pathOfKey = (key: string) => `${FOLDER}/${key}`;
 
 export const listStaged = async () =>
   (await exists(FOLDER)) ? readdir(FOLDER) : [];
-
-export async function handOver(key: string, path: string) {
-  // TDLib has left an empty file there, which iOS will not replace.
-  await remove(path);
-  await moveFile(pathOfKey(key), path);
-}

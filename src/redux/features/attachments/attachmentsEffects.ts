@@ -1,26 +1,42 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Services } from '../../../services/Services';
+import type { StagedFileRequest } from '../../../types/media';
 import { attempt } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import { eventsArrived } from '../../networkEvents';
 import type { Listen } from '../../types';
 
-/** A failure shows on the message that wanted the file. */
-export const handOverStagedFiles = (listen: Listen) =>
+/**
+ * A failure shows on the message that wanted the file. The staged copy outlasts
+ * the exchange, because TDLib asks again if the app stops in the middle.
+ */
+async function handOver(
+  { files, network }: Services,
+  { id, key, path }: StagedFileRequest,
+) {
+  const hasWorked = !(await attempt(files.handOver(key, path)));
+  await network.finishHandOver(id, hasWorked);
+  if (hasWorked) await files.discard(key);
+}
+
+const requestsIn = (action: UnknownAction) =>
+  eventsArrived.match(action)
+    ? action.payload.filter(event => event.type === 'stagedFileWanted')
+    : [];
+
+export function manageStaging(listen: Listen) {
+  const wantedKeys = new Set<string>();
   listen({
-    predicate: action =>
-      eventsArrived.match(action) &&
-      action.payload.some(event => event.type === 'stagedFileWanted'),
-    effect(action, { extra: { files, network } }) {
-      for (const event of eventsArrived.match(action) ? action.payload : []) {
-        if (event.type === 'stagedFileWanted')
-          attempt(files.handOver(event.key, event.path))
-            .then(failure => network.finishHandOver(event.id, !failure))
-            .catch(ignore);
+    predicate: action => requestsIn(action).length > 0,
+    effect(action, { extra }) {
+      for (const request of requestsIn(action)) {
+        wantedKeys.add(request.key);
+        handOver(extra, request).catch(ignore);
       }
     },
   });
 
-/** What an earlier run left. By the time TDLib is connected, it has asked for any that it needs. */
-export const sweepStaging = (listen: Listen) =>
+  // Removes what an earlier run left, once TDLib has resumed that run's sends.
   listen({
     predicate: (_, now) => now.auth.step.name === 'ready',
     async effect(_, { unsubscribe, condition, getState, extra: { files } }) {
@@ -28,6 +44,8 @@ export const sweepStaging = (listen: Listen) =>
       const leftovers = await files.listStaged().catch(() => []);
       const isConnected = () => getState().auth.connection === 'ready';
       if (leftovers.length > 0 && !isConnected()) await condition(isConnected);
-      for (const key of leftovers) files.discard(key).catch(ignore);
+      for (const key of leftovers)
+        if (!wantedKeys.has(key)) files.discard(key).catch(ignore);
     },
   });
+}

@@ -4,6 +4,7 @@ import type {
   LinkPreview,
   MessageContent,
 } from '../../../types/message';
+import { isSecretChat } from './chatIds';
 import { linkTo, toFormattedText } from './toFormattedText';
 import { toMedia, toSticker } from './toMedia';
 import { toNotice } from './toNotice';
@@ -35,6 +36,7 @@ function toPreview(page: Td.linkPreview): LinkPreview | undefined {
 
 export function toContent(
   content: Td.MessageContent,
+  chatId: number,
   senderId?: number,
 ): MessageContent {
   if (content._ === 'messageText') {
@@ -49,7 +51,11 @@ export function toContent(
       emoji,
       animated_emoji: { sticker },
     } = content;
-    const media = sticker && { ...toSticker(sticker), emoji };
+    // Fetching its animation would tell the server what a secret message says.
+    const media =
+      sticker && !isSecretChat(chatId)
+        ? { ...toSticker(sticker), emoji }
+        : undefined;
     return { type: 'text', text: emoji, media };
   }
   const notice = toNotice(content, senderId);

@@ -81,7 +81,7 @@ function toReply(
   if (reply?._ !== 'messageReplyToMessage') return undefined;
   const content = reply.quote
     ? { type: 'text' as const, ...toFormattedText(reply.quote.text) }
-    : reply.content && toContent(reply.content);
+    : reply.content && toContent(reply.content, chat_id);
   return {
     replyToId: (reply.chat_id === chat_id && reply.message_id) || undefined,
     excerpt: content && {
@@ -96,7 +96,7 @@ export function toMessage(message: Td.message): Message {
   const reason = message.restriction_info?.restriction_reason;
   const content: Message['content'] = reason
     ? { type: 'restricted', reason }
-    : toContent(message.content, senderId);
+    : toContent(message.content, message.chat_id, senderId);
   return {
     id: message.id,
     chatId: message.chat_id,

@@ -35,7 +35,9 @@ export function toMessageEvent(update: Td.Update): NetworkEvent | undefined {
         message: toMessage(update.message),
       };
     case 'updateMessageContent':
-      return messageChanged(update, { content: toContent(update.new_content) });
+      return messageChanged(update, {
+        content: toContent(update.new_content, update.chat_id),
+      });
     case 'updateMessageContentOpened':
       return messageChanged(update, { isOpened: true });
     case 'updateMessageEdited':

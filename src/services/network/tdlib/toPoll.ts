@@ -25,6 +25,9 @@ export function toPoll(poll: Td.poll): Poll {
     isAnonymous: poll.is_anonymous,
     isQuiz: quiz !== undefined,
     isClosed: poll.is_closed,
+    isRestricted: /Country|Membership|Other/.test(
+      poll.vote_restriction_reason?._ ?? '',
+    ),
     allowsMany: poll.allows_multiple_answers,
     showsResults: isSettled && poll.can_see_results,
     canVote: isOpen && !hasVoted && !options.some(option => option.isPending),
