@@ -25,11 +25,15 @@ interface Props {
 
 const RISE = 64;
 
-export function Sheet({ isOpen, label, onClose, size, children }: Props) {
+/** A chat holds several, so a closed one mounts nothing. */
+export function Sheet(props: Props) {
+  return useLingering(props.isOpen, motion.outMs) && <ShownSheet {...props} />;
+}
+
+function ShownSheet({ isOpen, label, onClose, size, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const isShown = useLingering(isOpen, motion.outMs);
   const presence = useSharedValue(0);
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
@@ -50,7 +54,6 @@ export function Sheet({ isOpen, label, onClose, size, children }: Props) {
     transform: [{ translateY: (1 - presence.get()) * RISE }],
   }));
 
-  if (!isShown) return null;
   return (
     <Modal
       transparent

@@ -28,7 +28,7 @@ export interface Visual extends Dimensions {
   still?: MediaFile;
   /** A tiny picture to blur: a JPEG in base64, or a file. */
   placeholder?: string | MediaFile;
-  /** Why it stays blurred until it is opened. */
+  /** Why only the viewer shows it unblurred. */
   cover?: 'spoiler' | 'timed';
 }
 

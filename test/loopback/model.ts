@@ -175,3 +175,6 @@ export function choicesOf(chat: Chat, user: User) {
   chat.choices.set(user, choices);
   return choices;
 }
+
+export const isSavedMessages = (chat: Chat) =>
+  chat.kind === 'private' && chat.members.size === 1;

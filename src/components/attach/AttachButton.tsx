@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
@@ -57,7 +57,7 @@ function AttachMenu({ chatId, onClose }: { chatId: number; onClose(): void }) {
   );
 }
 
-export function AttachButton({ chatId }: { chatId: number }) {
+export const AttachButton = memo(({ chatId }: { chatId: number }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('attach.title');
@@ -74,7 +74,7 @@ export function AttachButton({ chatId }: { chatId: number }) {
       </Sheet>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tiles: {

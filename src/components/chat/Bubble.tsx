@@ -95,6 +95,7 @@ export function Bubble({
       style={[
         isOutgoing ? styles.outgoing : styles.incoming,
         layout === 'free' ? !hasHeading && styles.bare : media && styles.fixed,
+        layout && !hasHeading && !hasWords && styles.unfilled,
       ]}
     >
       {forwardedFrom !== undefined && (
@@ -171,8 +172,8 @@ const useStyles = themedStyles(colors => ({
   bare: {
     paddingHorizontal: 0,
     paddingVertical: 0,
-    backgroundColor: 'transparent',
   },
+  unfilled: { backgroundColor: 'transparent' },
   edgeToEdge: {
     marginHorizontal: -shape.paddingHorizontal,
     marginTop: -shape.paddingVertical,

@@ -59,7 +59,7 @@ export function VoiceRecorder({ chatId, replyToId }: Props) {
         />
       )}
       <GestureDetector gesture={gesture}>
-        <View collapsable={false}>
+        <View collapsable={false} style={centred}>
           <Touchable
             aria-label={t(sends ? 'composer.send' : 'recorder.record')}
             accessibilityHint={sends ? undefined : t('recorder.hint')}
@@ -69,19 +69,15 @@ export function VoiceRecorder({ chatId, replyToId }: Props) {
             onPress={press}
             style={styles.button}
           >
-            <Animated.View
-              style={[
-                isLive && styles.disc,
-                willCancel && styles.doomed,
-                following,
-              ]}
-            >
-              <Glyph
-                size={22}
-                color={isLive ? colors.onPrimary : colors.primary}
-              />
-            </Animated.View>
+            {!isLive && <Mic size={22} color={colors.primary} />}
           </Touchable>
+          {isLive && (
+            <Animated.View
+              style={[styles.disc, willCancel && styles.doomed, following]}
+            >
+              <Glyph size={22} color={colors.onPrimary} />
+            </Animated.View>
+          )}
         </View>
       </GestureDetector>
       <PermissionPrompt name="microphone" />
@@ -95,6 +91,8 @@ const useStyles = themedStyles(colors => ({
   button: { ...centred, width: MIN_TOUCH_SIZE, height: 48 },
   disc: {
     ...centred,
+    position: 'absolute',
+    pointerEvents: 'none',
     width: DISC_SIZE,
     height: DISC_SIZE,
     borderRadius: radius.full,

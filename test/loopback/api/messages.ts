@@ -4,6 +4,7 @@ import { emit, post, revise, updatesView } from '../events';
 import {
   hasOwnBox,
   idOf,
+  isSavedMessages,
   type Box,
   type Content,
   type Message,
@@ -112,7 +113,10 @@ export const messages: Handlers = {
     const target = world.chat(toPeer, me);
     const updates = ids.flatMap((id, index) => {
       const message = world.message(fromPeer, id, me);
-      const { text, entities, media, page, poll, original = message } = message;
+      const { text, entities, media, page, poll, chat } = message;
+      // A note to oneself goes on as if it were new.
+      const original =
+        message.original ?? (isSavedMessages(chat) ? undefined : message);
       return post(
         call,
         target,

@@ -1,7 +1,13 @@
 // Messages as one user sees them.
 import { crc32 } from 'node:zlib';
 import type { tl } from '@mtcute/core';
-import { idOf, type Message, type Poll, type User } from '../model';
+import {
+  idOf,
+  isSavedMessages,
+  type Message,
+  type Poll,
+  type User,
+} from '../model';
 import type { Out } from '../mtproto/tl';
 import { entitiesView } from './entities';
 import { markupView } from './markup';
@@ -77,7 +83,7 @@ const isNote = ({ media }: Message) =>
 export function messageView(message: Message, me: User): Out<tl.TypeMessage> {
   const { chat, from, replyTo, original, action } = message;
   const post = chat.kind === 'channel';
-  const isSaved = chat.kind === 'private' && chat.members.size === 1;
+  const isSaved = isSavedMessages(chat);
   const common = {
     id: idOf(message, me),
     peerId: peerView(chat, me),
