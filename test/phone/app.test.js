@@ -51,4 +51,4 @@ test('from its entry file, the app signs in, translates and sends', async () => 
   );
   // netinfo's probe would use it.
   expect(fetch).not.toHaveBeenCalled();
-}, 240_000);
+});

@@ -137,4 +137,4 @@ test('no text, code, password or key is logged or stored in the clear, and sign-
   expect(leaks(markers, { keychain })).toEqual([`${standIn.key} in keychain`]);
   expect(services.preferences.getAllKeys()).toEqual(['v1.appearance']);
   expect(services.preferences.getString('v1.appearance')).toBe('dark');
-}, 240_000);
+});

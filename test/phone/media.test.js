@@ -150,7 +150,7 @@ test('R33, R34: picked files reach the other account whatever their address, and
   expect([...staged(), ...scratch]).toEqual([]);
   expect(existsSync(onDisk('/phone/card/my notes.txt'))).toBe(true);
   expect(RNPermissions.request).not.toHaveBeenCalled();
-}, 120_000);
+});
 
 test('a photo is saved and shared, and a document opens in another app', async () => {
   const { benSends } = await openChatWithBen();
@@ -183,7 +183,7 @@ test('a photo is saved and shared, and a document opens in another app', async (
   const [shared] = await lastCallOf(RNShare.open);
   expect(bytesAt(shared.url ?? shared.urls[0])).toEqual(bytes);
   expect(screen.queryByText(/didn’t work/)).toBeNull();
-}, 120_000);
+});
 
 test('a note is recorded as M4A, and an Ogg one is given to iOS as CAF', async () => {
   const { benSends, expectAtBen } = await openChatWithBen();
@@ -213,4 +213,4 @@ test('a note is recorded as M4A, and an Ogg one is given to iOS as CAF', async (
   expect(played.toString('latin1', 0, 4)).toBe(isIos ? 'caff' : 'OggS');
   sound.addPlaybackEndListener.mock.lastCall[0]();
   await eventually(() => expect(staged()).toEqual([]));
-}, 120_000);
+});

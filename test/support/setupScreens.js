@@ -13,3 +13,6 @@ require('react-native-reanimated').setUpTests();
 require('react-native').View.prototype.getBoundingClientRect = () => ({
   height: 0,
 });
+
+// On a cold cache, the first test to render also compiles much of React Native.
+jest.setTimeout(240_000);
