@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_SIZE, radius } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, centred, radius } from '../theme/tokens';
 import type { Icon } from './icons';
 import { Touchable } from './Touchable';
 
@@ -35,8 +35,6 @@ export function IconButton({
     </Touchable>
   );
 }
-
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
   target: { ...centred, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },

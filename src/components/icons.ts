@@ -44,7 +44,6 @@ export { default as MessageCircleMore } from 'lucide-react-native/icons/message-
 export { default as MessageSquareReply } from 'lucide-react-native/icons/message-square-reply';
 export { default as Mic } from 'lucide-react-native/icons/mic';
 export { default as Moon } from 'lucide-react-native/icons/moon';
-export { default as Music } from 'lucide-react-native/icons/music';
 export { default as Paperclip } from 'lucide-react-native/icons/paperclip';
 export { default as Pause } from 'lucide-react-native/icons/pause';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';

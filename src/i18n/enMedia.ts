@@ -109,8 +109,6 @@ export const mediaWords = {
       noQuestion: 'Enter a question.',
       tooFew: 'A poll needs at least two options.',
       repeated: 'Another option says the same.',
-      tooLong_one: 'Too long by {{count, number}} character.',
-      tooLong_other: 'Too long by {{count, number}} characters.',
       noAnswer: 'Choose the correct answer.',
     },
   },

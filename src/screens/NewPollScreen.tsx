@@ -50,7 +50,11 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
     const poll = readPoll(form);
     if ('at' in poll) {
       const { at, reason, count = 0 } = poll;
-      setError({ at, text: t(`newPoll.problem.${reason}`, { count }) });
+      const text =
+        reason === 'tooLong'
+          ? t('composer.tooLong', { count })
+          : t(`newPoll.problem.${reason}`);
+      setError({ at, text });
       return;
     }
     setStage('sending');

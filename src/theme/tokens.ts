@@ -58,3 +58,8 @@ export const opacity = { pressed: 0.7, busy: 0.65, disabled: 0.4 };
 export const motion = { inMs: 200, outMs: 160 };
 
 export const MIN_TOUCH_SIZE = 44;
+
+export const centred = {
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;

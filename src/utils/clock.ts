@@ -1,4 +1,4 @@
-// One timer for every countdown on screen. It runs only while there is one.
+// One timer for every running time on screen. It runs only while there is one.
 const TICK_MS = 250;
 
 const listeners = new Set<() => void>();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
+import { useInk } from '../../hooks/useInk';
 import { describeContent } from '../../i18n/describe';
 import { selectSenderName } from '../../redux/features/peers/peersSelectors';
 import { radius, type } from '../../theme/tokens';
@@ -77,7 +78,7 @@ export function Bubble({
   const runs = query ? withMatches(runsOf(words), query) : words.runs;
   const preview = content.type === 'text' ? content.preview : undefined;
   const textStyle = isOutgoing ? styles.outgoingText : styles.incomingText;
-  const accent = isOutgoing ? colors.onBubbleOut : colors.accent;
+  const accent = useInk(isOutgoing).link;
   return (
     <Touchable
       // Media has controls of its own, which must stay within reach.

@@ -4,7 +4,6 @@ import { useStoreSelector } from '../../hooks/store';
 import { selectRowMessages } from '../../redux/features/history/historySelectors';
 import { themedStyles } from '../../theme/useTheme';
 import type { Visual } from '../../types/media';
-import { isWideTile } from '../../utils/media/album';
 import { visualIn } from '../../utils/media/content';
 import { MEDIA_WIDTH, type MediaProps } from './mediaProps';
 import { VisualTile } from './VisualTile';
@@ -20,7 +19,8 @@ function frameOf(
   count: number,
 ) {
   if (kind === 'roundVideo') return { width: ROUND_SIZE, height: ROUND_SIZE };
-  if (!isWideTile(index, count)) return { width: HALF, height: HALF };
+  // Pairs, after one wide tile if the count is odd.
+  if (index > 0 || count % 2 === 0) return { width: HALF, height: HALF };
   const natural = Math.round((MEDIA_WIDTH * height) / width) || MEDIA_WIDTH;
   const tallest = count > 1 ? MAX_HEIGHT / 2 : MAX_HEIGHT;
   return {

@@ -5,7 +5,7 @@ import { Image, StyleSheet, Text, View } from 'react-native';
 import { useFile } from '../../hooks/useFile';
 import { useMotion, useOnScreen } from '../../hooks/useOnScreen';
 import { useTransfer } from '../../hooks/useTransfer';
-import { radius, type } from '../../theme/tokens';
+import { centred, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { Dimensions, Visual } from '../../types/media';
 import type { SignedInRoutes } from '../../types/navigation';
@@ -105,8 +105,6 @@ export const VisualTile = memo(
     );
   },
 );
-
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = themedStyles(colors => ({
   tile: { ...centred, overflow: 'hidden', backgroundColor: colors.divider },

@@ -11,6 +11,7 @@ import Animated, {
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import { onTick } from '../../utils/clock';
 import { formatPlayTime } from '../../utils/time';
 import { Button } from '../Button';
 import { ChevronLeft } from '../icons';
@@ -41,9 +42,9 @@ export function RecordingCard({
   const scale = useSharedValue(1);
   useEffect(() => {
     scale.set(withRepeat(withTiming(1.15, { duration: 600 }), -1, true));
-    const tick = () => setSeconds(Math.round((Date.now() - startedAt) / 1000));
-    const timer = setInterval(tick, 1000);
-    return () => clearInterval(timer);
+    return onTick(() =>
+      setSeconds(Math.floor((Date.now() - startedAt) / 1000)),
+    );
   }, [scale, startedAt]);
   const pulsing = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],

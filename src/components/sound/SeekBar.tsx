@@ -2,6 +2,7 @@ import { useMemo, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { WAVEFORM_PEAK, resampled } from '../../utils/media/waveform';
 import { formatPlayTime } from '../../utils/time';
 import { Touchable } from '../Touchable';
@@ -45,7 +46,7 @@ export function SeekBar({
   const strokes = useMemo(() => strokesOf(waveform), [waveform]);
   const played = Math.ceil((position / (length || 1)) * BAR_COUNT);
   const height = waveform ? TALLEST : LINE_HEIGHT;
-  const slop = (44 - height) / 2;
+  const slop = (MIN_TOUCH_SIZE - height) / 2;
   const step = Math.max(length / 10, 1);
 
   function seekToTap({ nativeEvent: { pageX } }: GestureResponderEvent) {

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useHoldToRecord } from '../../hooks/useHoldToRecord';
 import { recordingEnded } from '../../redux/features/sound/recordingSlice';
-import { MIN_TOUCH_SIZE, gutter, radius } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, centred, gutter, radius } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Mic, SendHorizontal, Trash } from '../icons';
 import { PermissionPrompt } from '../PermissionPrompt';
@@ -84,8 +84,6 @@ export function VoiceRecorder({ chatId, replyToId }: Props) {
     </>
   );
 }
-
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = themedStyles(colors => ({
   button: { ...centred, width: MIN_TOUCH_SIZE, height: 48 },

@@ -8,6 +8,10 @@ import type { DatabaseFolder } from './DatabaseFolder';
 
 export const DATABASE_PATH = `${DocumentDirectoryPath}/tdlib`;
 
+export async function remove(path: string) {
+  if (await exists(path)) await unlink(path);
+}
+
 export const phoneFolder: DatabaseFolder = {
   exists: () => exists(DATABASE_PATH),
   async create() {
@@ -15,7 +19,5 @@ export const phoneFolder: DatabaseFolder = {
     await mkdir(DATABASE_PATH, { NSURLIsExcludedFromBackupKey: true });
     return DATABASE_PATH;
   },
-  async erase() {
-    if (await exists(DATABASE_PATH)) await unlink(DATABASE_PATH);
-  },
+  erase: () => remove(DATABASE_PATH),
 };

@@ -7,6 +7,7 @@ import { PHOTO_QUALITY } from '../../config/limits';
 import { FailureError } from '../../utils/failure';
 import { isPicture } from '../../utils/media/content';
 import { addressOf } from '../../utils/media/fileName';
+import { remove } from '../device/phoneFolder';
 import type { Files } from './Files';
 import { pickDocuments, pickFromLibrary, release, sourceOf } from './pickers';
 import * as staging from './staging';
@@ -39,10 +40,10 @@ export const phoneFiles: Files = {
     return { ...(await staging.stagedAt(path)), width, height };
   },
   listStaged: staging.listStaged,
-  discard: key => staging.remove(staging.pathOfKey(key)),
+  discard: key => remove(staging.pathOfKey(key)),
   async handOver(key, path) {
     // TDLib has left an empty file there, which iOS will not replace.
-    await staging.remove(path);
+    await remove(path);
     await copyFile(staging.pathOfKey(key), path);
   },
 

@@ -9,8 +9,9 @@ import {
   isOggOpus,
   oggToCaf,
 } from '../../utils/media/opus';
+import { remove } from '../device/phoneFolder';
 import type { Player, Recorder } from './Sounds';
-import { newStagedPath, remove, writeStaged } from './staging';
+import { newStagedPath, writeStaged } from './staging';
 
 /** AAC in MPEG-4, on both systems. */
 const SPEECH = {

@@ -13,7 +13,8 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { ATTACHMENTS_MAX } from '../../config/limits';
 import type { PickedFile } from '../../types/media';
 import { FailureError } from '../../utils/failure';
-import { ORIGIN, remove } from './staging';
+import { remove } from '../device/phoneFolder';
+import { ORIGIN } from './staging';
 
 /** The file library takes a content:// address as it is, but does not decode a file:// one. */
 export const sourceOf = ({ uri }: PickedFile) =>

@@ -1,15 +1,9 @@
 // The staging folder is inside TDLib's, so it stays out of backups and goes at sign-out.
-import {
-  exists,
-  mkdir,
-  readdir,
-  stat,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import { exists, mkdir, readdir, stat } from '@dr.pogodin/react-native-fs';
 import { nanoid } from '@reduxjs/toolkit';
 import type { StagedFile } from '../../types/media';
 import { addressOf } from '../../utils/media/fileName';
-import { DATABASE_PATH } from '../device/phoneFolder';
+import { DATABASE_PATH, remove } from '../device/phoneFolder';
 
 export const ORIGIN = 'file://';
 const FOLDER = `${DATABASE_PATH}/staging`;
@@ -27,10 +21,6 @@ export const stagedAt = async (path: string): Promise<StagedFile> => ({
   uri: addressOf(ORIGIN, path),
   size: (await stat(path)).size,
 });
-
-export async function remove(path: string) {
-  if (await exists(path)) await unlink(path);
-}
 
 /** Leaves nothing behind if `write` fails. */
 export async function writeStaged(path: string, write: Promise<unknown>) {

@@ -18,10 +18,6 @@ export const joinsAlbum = (previous?: Message, message?: Message) =>
     !message.reactions,
   );
 
-/** Pairs, after one wide tile if the count is odd. */
-export const isWideTile = (index: number, count: number) =>
-  index === 0 && count % 2 === 1;
-
 /** Telegram lets only files of one family share an album. */
 const FAMILIES: Partial<Record<Upload['kind'], string>> = {
   photo: 'visual',

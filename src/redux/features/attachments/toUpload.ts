@@ -26,12 +26,12 @@ export async function toUpload(
   if (size > FILE_MAX_BYTES) refuse('fileTooBig');
 
   if (kind === 'photo') {
-    const shrunk = (edge: number) =>
-      files.stagePicture(picked, edge).catch(unreadable);
-    const { width, height, ...file } = await shrunk(PHOTO_MAX_EDGE);
+    const shrunk = (uri: string, edge: number) =>
+      files.stagePicture({ ...picked, uri }, edge).catch(unreadable);
+    const { width, height, ...file } = await shrunk(picked.uri, PHOTO_MAX_EDGE);
     // Elsewhere the server makes the thumbnails.
     const thumbnail = isSecret
-      ? await shrunk(SECRET_THUMBNAIL_EDGE)
+      ? await shrunk(file.uri, SECRET_THUMBNAIL_EDGE)
       : undefined;
     return { kind, name, file, width, height, thumbnail };
   }

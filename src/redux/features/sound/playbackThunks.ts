@@ -30,15 +30,18 @@ const begin =
     );
 
     const path = await dispatch(download(sound.file));
-    if (!path || !isCurrent()) {
-      onEnd();
-    } else if (await attempt(player.play(path, { onProgress, onEnd }))) {
-      if (onEnd()) dispatch(toastShown({ failure: { reason: 'unplayable' } }));
-    } else if (isCurrent()) {
-      if (fromMs > 0) player.seek(fromMs).catch(ignore);
-      dispatch(playbackChanged({ turn, status: 'playing' }));
-      dispatch(markOpened(message, 'start'));
+    if (!path) onEnd();
+    if (!path || !isCurrent()) return;
+    const failure = await attempt(player.play(path, { onProgress, onEnd }));
+    if (!isCurrent()) return;
+    if (failure) {
+      dispatch(playbackEnded());
+      dispatch(toastShown({ failure: { reason: 'unplayable' } }));
+      return;
     }
+    if (fromMs > 0) player.seek(fromMs).catch(ignore);
+    dispatch(playbackChanged({ turn, status: 'playing' }));
+    dispatch(markOpened(message, 'start'));
   };
 
 export const togglePlayback =

@@ -1,5 +1,6 @@
 // A key is stored before its folder is made and removed after it, so a folder
 // without a key means that the key was lost.
+import { fromByteArray } from 'base64-js';
 import { FailureError } from '../../../utils/failure';
 import type { DatabaseFolder } from '../../device/DatabaseFolder';
 import type { SecretStore } from '../../device/SecretStore';
@@ -20,9 +21,7 @@ async function createKey({ folder, secrets }: Database) {
   // A locked keychain can pass for an empty one, and saving would replace the key.
   if (await folder.exists())
     throw new FailureError({ reason: 'databaseKeyLost' });
-  const key = btoa(
-    String.fromCharCode(...crypto.getRandomValues(new Uint8Array(KEY_BYTES))),
-  );
+  const key = fromByteArray(crypto.getRandomValues(new Uint8Array(KEY_BYTES)));
   await secrets.set(NAME, key).catch(unavailable);
   return key;
 }
