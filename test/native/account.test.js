@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  eraseLocally,
   signOut,
   startNetwork,
 } from '../../src/redux/features/auth/authThunks';
@@ -52,4 +54,15 @@ test('starting again, and signing out and in, need no new process', async () => 
   app.dispatch(signOut());
   await network.signIn(user, app);
   expect((await network.server.account(user.phone)).devices).toBe(1);
+});
+
+test('a sign-in can be abandoned at any point of its key exchange', async () => {
+  const app = launch();
+  for (let wait = 0; wait < 80; wait += 2) {
+    await app.expectStep({ name: 'phone' });
+    await sleep(wait);
+    const before = app.state().auth.step;
+    await app.dispatch(eraseLocally());
+    await eventually(() => expect(app.state().auth.step).not.toBe(before));
+  }
 });

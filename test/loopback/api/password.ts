@@ -1,18 +1,21 @@
 // The two-step password, checked by SRP so that it never crosses the wire.
 import { randomBytes } from 'node:crypto';
-import { bigint } from '@fuman/utils';
 import { computePasswordHash } from '@mtcute/core/utils.js';
-import { DH, provider, randomLong, sha256, xor } from '../mtproto/crypto';
+import {
+  DH,
+  g,
+  p,
+  power,
+  provider,
+  randomLong,
+  sha256,
+  toBytes,
+  toInt,
+  xor,
+} from '../mtproto/crypto';
 import { refuse } from '../rpcError';
 import { authorize } from './auth';
 import type { GuestCall, Handlers } from './handlers';
-
-const toInt = (bytes: Uint8Array) => bigint.fromBytes(bytes);
-const toBytes = (value: bigint) => bigint.toBytes(value, 256);
-const g = BigInt(DH.g);
-const p = toInt(DH.p);
-const power = (base: bigint, exponent: bigint) =>
-  bigint.modPowBinary(base, exponent, p);
 
 const salt1 = randomBytes(40);
 const salt2 = randomBytes(16);

@@ -2,10 +2,8 @@
 import {
   constants,
   generateKeyPairSync,
-  getDiffieHellman,
   privateDecrypt,
   randomBytes,
-  type DiffieHellmanGroup,
   type KeyObject,
 } from 'node:crypto';
 import type { mtp } from '@mtcute/core';
@@ -15,7 +13,18 @@ import {
   type IEncryptionScheme,
 } from '@mtcute/core/utils.js';
 import { now } from '../clock';
-import { DH, pad, provider, sha1, sha256, xor } from './crypto';
+import {
+  DH,
+  g,
+  pad,
+  power,
+  provider,
+  sha1,
+  sha256,
+  toBytes,
+  toInt,
+  xor,
+} from './crypto';
 import { decode, encode, type In, type Outgoing } from './tl';
 
 export interface AuthKey {
@@ -27,7 +36,7 @@ export interface AuthKey {
 
 interface Exchange {
   aes: IEncryptionScheme;
-  dh: DiffieHellmanGroup;
+  exponent: bigint;
   newNonce: Buffer;
   isTemporary: boolean;
 }
@@ -67,16 +76,21 @@ export function createHandshake(onKey: (key: AuthKey) => void) {
     const aes = provider.createAesIge(
       ...generateKeyAndIvFromNonce(provider, serverNonce, newNonce),
     );
-    const dh = getDiffieHellman('modp14');
+    const exponent = toInt(randomBytes(32));
     const isTemporary = 'expiresIn' in request;
-    exchanges.set(nonce.toString('hex'), { aes, dh, newNonce, isTemporary });
+    exchanges.set(nonce.toString('hex'), {
+      aes,
+      exponent,
+      newNonce,
+      isTemporary,
+    });
     const inner = encode({
       _: 'mt_server_DH_inner_data',
       nonce,
       serverNonce,
       g: DH.g,
       dhPrime: DH.p,
-      gA: dh.generateKeys(),
+      gA: toBytes(power(g, exponent)),
       serverTime: now(),
     });
     const encryptedAnswer = aes.encrypt(
@@ -92,11 +106,11 @@ export function createHandshake(onKey: (key: AuthKey) => void) {
   }: In<mtp.RawMt_set_client_DH_params>): Outgoing {
     const exchange = exchanges.get(nonce.toString('hex'));
     if (!exchange) throw new Error('no key exchange has this nonce');
-    const { aes, dh, newNonce, isTemporary } = exchange;
+    const { aes, exponent, newNonce, isTemporary } = exchange;
     const { gB } = decode<mtp.RawMt_client_DH_inner_data>(
       aes.decrypt(encryptedData).subarray(20),
     );
-    const secret = dh.computeSecret(gB);
+    const secret = toBytes(power(toInt(gB), exponent));
     const hash = sha1(secret);
     const salt = xor(newNonce.subarray(0, 8), serverNonce).readBigInt64LE();
     onKey({ id: hash.readBigInt64LE(12), secret, salt, isTemporary });
