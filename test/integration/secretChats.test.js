@@ -237,6 +237,9 @@ test('of a partner’s two devices, one gets the chat', async () => {
   const holders = () =>
     devices.filter(app => JSON.stringify(app.state()).includes('redshank'));
   await eventually(() => expect(holders()).toHaveLength(1));
+  // When both accept at once, TDLib logs the refusal that the slower one gets.
+  for (const problem of await network.server.problems())
+    expect(problem).toContain('ENCRYPTION_ALREADY_ACCEPTED');
 });
 
 test('offline, a new chat is refused at once', async () => {
