@@ -1,6 +1,9 @@
 const common = {
   modulePathIgnorePatterns: ['<rootDir>/bench'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  moduleNameMapper: {
+    '^react-native-quick-base64$': '<rootDir>/dev/web/quickBase64.ts',
+  },
 };
 
 const SHIPPED_AS_SOURCE = [
@@ -13,6 +16,8 @@ const SHIPPED_AS_SOURCE = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'reanimated-color-picker',
+  'nanoid',
   'uuid',
 ];
 
@@ -34,6 +39,7 @@ const onCompiledModule = [
   ...['android', 'ios'].map(platform => ({
     ...rendering,
     displayName: platform,
+    moduleNameMapper: {},
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     testMatch: ['<rootDir>/test/phone/*.test.js'],
   })),

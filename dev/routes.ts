@@ -16,6 +16,13 @@ export const deviceChange = z
     locked: z.boolean(),
     online: z.boolean(),
     permissions: z.partialRecord(systemPermission, permission),
+    addressBook: z.array(
+      z.strictObject({
+        firstName: z.string().default(''),
+        lastName: z.string().default(''),
+        numbers: z.array(z.string()),
+      }),
+    ),
   })
   .partial();
 

@@ -26,6 +26,7 @@ export class Devices extends EventEmitter<{ change: [] }> {
   private common: DeviceState = {
     locked: false,
     online: true,
+    addressBook: [],
     permissions: {
       contacts: 'ask',
       microphone: 'ask',

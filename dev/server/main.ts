@@ -6,6 +6,7 @@ import { createServer as createVite } from 'vite';
 import '../../scripts/loadEnv';
 import { startLoopbackHost, startTelegramHost } from '../../test/tdlib/host';
 import { webConfig } from '../viteConfig';
+import { addressBook } from '../world/addressBook';
 import { seedWorld } from '../world/seedWorld';
 import { attachBridge, folderRoutes } from './bridge';
 import { Devices } from './devices';
@@ -17,6 +18,8 @@ const inProject = (path: string) => join(__dirname, '../..', path);
 
 async function startDemo(app: express.Express, devices: Devices) {
   const host = await startLoopbackHost();
+  // Only here, so that invented numbers never reach a real account.
+  devices.change({ addressBook });
   app.use('/dev', devRoutes(host, await seedWorld(host.server), devices));
   return host;
 }
@@ -53,6 +56,11 @@ async function main() {
       },
       headers: { 'Content-Security-Policy': "frame-ancestors 'none'" },
     },
+  });
+  app.use((request, _, next) => {
+    // Only the page reads a theme link, however malformed.
+    if (/^\/theme(\/|$)/.test(request.url)) request.url = '/';
+    next();
   });
   app.use(vite.middlewares);
   await vite.warmupRequest('/main.tsx');

@@ -40,6 +40,8 @@ export const createBrowserServices = (
   preferences: {
     getString: key => localStorage.getItem(key) ?? undefined,
     set: (key, value) => localStorage.setItem(key, value),
+    remove: key => localStorage.removeItem(key),
+    getAllKeys: () => Object.keys(localStorage),
   },
   network: createBridgeClient(bridge, secretsFor(network), simulatedDevice),
 });

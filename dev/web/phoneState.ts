@@ -12,6 +12,8 @@ interface PhoneState extends DeviceState {
   bannerChatId?: number;
   /** Present while the system asks for a permission. */
   question?: { name: SystemPermission; answer(permission: Permission): void };
+  /** Present while the share sheet is open. */
+  sharedText?: string;
   isMicrophoneOn?: boolean;
   staysConnected: boolean;
   shield: ShieldLevel;
@@ -23,6 +25,7 @@ let state: PhoneState = {
   locked: false,
   online: true,
   permissions: {},
+  addressBook: [],
   alerts: [],
   staysConnected: false,
   shield: 'none',

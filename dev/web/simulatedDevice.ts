@@ -1,6 +1,6 @@
 import type { Device } from '../../src/services/device/Device';
 import { ignore } from '../../src/utils/ignore';
-import { changePhone, isInFront, watchPhone } from './phoneState';
+import { changePhone, isInFront, phoneState, watchPhone } from './phoneState';
 import { askOnce, askUser, permissionFor } from './simulatedPermissions';
 
 const { locale, hour12 } = new Intl.DateTimeFormat(undefined, {
@@ -17,6 +17,8 @@ export const simulatedDevice: Device = {
   async openLink(href) {
     open(href, '_blank', 'noreferrer');
   },
+  shareText: async sharedText => changePhone({ sharedText }),
+  readAddressBook: async () => phoneState().addressBook,
   hasPermission: async name => permissionFor(name) === 'granted',
   requestPermission: async name => (await askOnce(name)) === 'granted',
   async openSettings(name) {

@@ -11,7 +11,7 @@ export type Line = [
   content: string | (Omit<MessageSeed, 'from'> & { fileName?: FileName }),
 ];
 
-interface Conversation extends Omit<
+export interface Conversation extends Omit<
   ChatSeed,
   'members' | 'pinnedBy' | 'unread'
 > {

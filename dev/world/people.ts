@@ -41,6 +41,18 @@ export const people = {
   },
   camille: { firstName: 'Camille', lastName: 'Roux', phone: '+12025550106' },
   jonas: { firstName: 'Jonas', lastName: 'Weber', phone: '+12025550107' },
+  priya: {
+    firstName: 'Priya',
+    lastName: 'Raman',
+    username: 'priya_rings',
+    phone: '+12025550108',
+  },
+  anders: {
+    firstName: 'Anders',
+    lastName: 'Holm',
+    phone: '+12025550109',
+    refusesGroups: true,
+  },
   tides: {
     firstName: 'Tide Times',
     username: 'tide_times_bot',
@@ -51,6 +63,7 @@ export const people = {
     ],
     about: 'High and low water along the coast.',
     botScript: [
+      { when: '/start', says: { text: 'Hello! Try /today or /weekend.' } },
       {
         when: '/today',
         says: { text: 'Today: high 07:58 (5.9 m), low 14:20' },
@@ -81,3 +94,6 @@ export const people = {
 } satisfies Record<string, Profile>;
 
 export type Person = keyof typeof people;
+
+/** In the phone's address book, but not yet anyone's Telegram contacts. */
+export const STRANGERS = ['priya', 'anders'];

@@ -4,7 +4,8 @@ import type { LoopbackHost } from '../../test/tdlib/host';
 import type { Account } from '../routes';
 import { conversations } from './conversations';
 import { jpegOf, seedMedia } from './media';
-import { people, type Person } from './people';
+import { STRANGERS, people, type Person } from './people';
+import { unjoined } from './unjoined';
 
 /** The people and chats that have a photo. */
 const PICTURED = ['Estuary Notes', 'theo', 'Sightings', 'jonas', 'camille'];
@@ -27,7 +28,7 @@ export async function seedWorld(server: LoopbackHost['server']) {
         : undefined,
     }));
     const { phone, firstName, lastName, password } = profile;
-    if (phone)
+    if (phone && !STRANGERS.includes(person))
       accounts.push({
         phone,
         name: `${firstName} ${lastName}`,
@@ -38,13 +39,10 @@ export async function seedWorld(server: LoopbackHost['server']) {
   await server.makeContacts(accounts.map(account => account.userId));
 
   const idsOf = (group: Person[] = []) => group.map(person => ids[person]);
-  for (const {
-    lines,
-    members,
-    pinnedBy,
-    unread = [],
-    ...names
-  } of conversations) {
+  for (const { lines, members, pinnedBy, unread = [], ...names } of [
+    ...conversations,
+    ...unjoined,
+  ]) {
     await server.addChat({
       ...names,
       photo: await photoOf(names.title),

@@ -1,7 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -11,28 +10,10 @@ import {
 import { Provider } from 'react-redux';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
-import { useStoreSelector } from '../hooks/store';
 import { useMidnightRefresh } from '../hooks/useMidnightRefresh';
 import { i18n } from '../i18n';
 import type { AppStore } from '../redux/store';
-import { ThemeContext, themes } from '../theme/useTheme';
-
-function ChosenTheme({ children }: { children: ReactNode }) {
-  const appearance = useStoreSelector(state => state.settings.appearance);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  useEffect(() => {
-    // The keyboard and system bars follow this, not our theme.
-    if (Platform.OS !== 'web')
-      Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
-  }, [appearance]);
-  return (
-    <ThemeContext
-      value={themes[appearance === 'system' ? systemScheme : appearance]}
-    >
-      {children}
-    </ThemeContext>
-  );
-}
+import { ChosenTheme } from './ChosenTheme';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();

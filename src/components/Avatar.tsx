@@ -60,7 +60,7 @@ export function Avatar({ name, size, peerId, isSaved, icon, isRinged }: Props) {
         </Text>
       ) : (
         <Glyph
-          color={icon ? colors.primary : colors.onPrimary}
+          color={icon ? colors.icon : colors.onPrimary}
           size={size * 0.44}
         />
       )}

@@ -10,8 +10,8 @@ export interface ButtonProps {
   onPress(): void;
   kind?: 'primary' | 'quiet' | 'danger' | 'link';
   icon?: Icon;
-  /** In a `ButtonRow` it shares the width, or shows its icon alone. */
-  size?: 'shared' | 'icon';
+  /** In a `ButtonRow` it shares the width with one other or with several, or shows its icon alone. */
+  size?: 'shared' | 'snug' | 'icon';
   isBusy?: boolean;
   isDisabled?: boolean;
 }
@@ -91,6 +91,7 @@ const useStyles = themedStyles(colors => ({
     minHeight: 46,
     paddingHorizontal: 12,
   },
+  snug: { flexGrow: 1, minHeight: 46, paddingHorizontal: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   busy: { opacity: opacity.busy },
   disabled: { backgroundColor: colors.field },

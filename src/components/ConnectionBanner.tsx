@@ -15,7 +15,7 @@ export function ConnectionBanner() {
   return (
     <Strip text={t(`connection.${connection}`)}>
       <ActivityIndicator
-        color={colors.primary}
+        color={colors.icon}
         style={styles.spinner}
         aria-hidden
       />

@@ -54,7 +54,7 @@ export function Field({
           placeholderTextColor={colors.muted}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          cursorColor={colors.primary}
+          cursorColor={colors.icon}
           style={[styles.value, style]}
           {...input}
         />
@@ -86,7 +86,7 @@ export const useFieldStyles = themedStyles(colors => ({
   },
   // The halo keeps a pink border from reading as an error.
   focused: {
-    borderColor: colors.primary,
+    borderColor: colors.icon,
     boxShadow: `0 0 0 3px ${colors.tint}`,
   },
   refused: { borderColor: colors.danger },

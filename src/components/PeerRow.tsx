@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { gutter, type } from '../theme/tokens';
-import { themedStyles } from '../theme/useTheme';
+import { centred, gutter, radius, type } from '../theme/tokens';
+import { themedStyles, useTheme } from '../theme/useTheme';
 import { Avatar } from './Avatar';
-import type { Icon } from './icons';
+import { Check, type Icon } from './icons';
 import { Touchable } from './Touchable';
 
 interface Props extends Pick<
@@ -37,6 +37,7 @@ export function PeerRow({
   children,
 }: Props) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const frame = [
     styles.row,
     { paddingHorizontal: inset },
@@ -52,6 +53,13 @@ export function PeerRow({
         {detail ? <Text style={styles.detail}>{detail}</Text> : null}
       </View>
       {children}
+      {isChecked !== undefined && (
+        <View style={[styles.circle, isChecked && styles.filled]}>
+          {isChecked && (
+            <Check size={16} strokeWidth={3} color={colors.onPrimary} />
+          )}
+        </View>
+      )}
     </>
   );
   if (!onPress)
@@ -81,6 +89,15 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 8,
   },
   checked: { backgroundColor: colors.tint },
+  circle: {
+    ...centred,
+    width: 24,
+    height: 24,
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  filled: { borderColor: colors.icon, backgroundColor: colors.primary },
   words: { flex: 1 },
   name: { ...type.name, color: colors.text, textAlign: 'left' },
   detail: { ...type.preview, color: colors.muted, textAlign: 'left' },

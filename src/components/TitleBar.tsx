@@ -5,19 +5,25 @@ import { themedStyles, useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 import { ArrowLeft } from './icons';
 
-export function TitleBar({ title, onBack }: { title: string; onBack(): void }) {
+export function BackButton({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
   return (
+    <IconButton
+      icon={ArrowLeft}
+      label={t('common.back')}
+      color={colors.text}
+      size={24}
+      onPress={onPress}
+    />
+  );
+}
+
+export function TitleBar({ title, onBack }: { title: string; onBack(): void }) {
+  const styles = useStyles();
+  return (
     <View style={styles.bar}>
-      <IconButton
-        icon={ArrowLeft}
-        label={t('common.back')}
-        color={colors.text}
-        size={24}
-        onPress={onBack}
-      />
+      <BackButton onPress={onBack} />
       <Text role="heading" style={styles.title}>
         {title}
       </Text>

@@ -6,16 +6,18 @@ import { PeerRow } from './PeerRow';
 
 type Props = Omit<ComponentProps<typeof PeerRow>, 'name' | 'detail'> & {
   userId: number;
+  /** In place of the name on Telegram. */
+  name?: string;
 };
 
-export function UserRow({ userId, ...row }: Props) {
+export function UserRow({ userId, name, ...row }: Props) {
   const { t } = useTranslation();
   const user = useStoreSelector(state => selectUser(state, userId));
   return (
     <PeerRow
       {...row}
       peerId={userId}
-      name={user?.fullName || t('common.deletedAccount')}
+      name={name || user?.fullName || t('common.deletedAccount')}
       detail={user?.username && `@${user.username}`}
     />
   );

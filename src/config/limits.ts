@@ -13,6 +13,10 @@ export const JUMP_PAGE_SIZE = 50;
 export const FLASH_MS = 1200;
 export const SEARCH_PAGE_SIZE = 50;
 export const SEARCH_DELAY_MS = 300;
+export const GLOBAL_SEARCH_DELAY_MS = 400;
+export const GLOBAL_SEARCH_MIN_LENGTH = 2;
+/** TDLib looks for no public chats under this. */
+export const PUBLIC_SEARCH_MIN_LENGTH = 4;
 /** The pinned bar steps through this many, the newest. */
 export const PINS_MAX = 100;
 /** A group's info lists this many; the rest are found by name. */
@@ -97,3 +101,17 @@ export const ANIMATION_DELAY_MS = 200;
 export const POLL_QUESTION_MAX_LENGTH = 255;
 export const POLL_OPTION_MAX_LENGTH = 100;
 export const POLL_OPTIONS_MAX = 12;
+
+export const GROUP_TITLE_MAX_LENGTH = 128;
+/** A new group holds 200, its maker included. */
+export const GROUP_INVITEES_MAX = 199;
+
+export const CONTACTS_PER_IMPORT = 500;
+/** The screen gets a turn after this many contacts have been read. */
+export const CONTACTS_PER_TURN = 250;
+
+/** In characters as a reader counts them, so a letter with its marks is one. */
+export const THEME_NAME_MAX_LENGTH = 30;
+/** Marks can pile up on a letter without end. Within this, every name fits a link. */
+export const THEME_NAME_MAX_UNITS = 450;
+export const THEME_PAYLOAD_MAX_LENGTH = 2048;

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
-import { describeTimer } from '../i18n/describe';
+import { describeAudience, describeTimer } from '../i18n/describe';
 import {
   selectChat,
   selectTimer,
@@ -49,10 +49,9 @@ export function useChatStatus(chatId: number): string | undefined {
         ? t('secret.withTimer', { time: describeTimer(t, timer) })
         : t('chatList.secret');
     case 'channel':
-      return count ? t('chat.subscribers', { count }) : t('chat.channel');
     case 'group':
     case 'supergroup':
-      return count ? t('chat.members', { count }) : t('chat.group');
+      return describeAudience(t, chatType === 'channel', count);
     default:
       if (user?.kind === 'bot') return t('chat.bot');
       return user?.kind === 'person' ? describe(user.lastSeen) : undefined;

@@ -12,7 +12,7 @@ export function useInk(isOutgoing: boolean) {
       }
     : {
         text: colors.onBubbleIn,
-        link: colors.accent,
+        link: colors.linkIn,
         fill: colors.primary,
         onFill: colors.onPrimary,
       };

@@ -1,11 +1,10 @@
 import { useCallback, useState } from 'react';
-import { openLink } from '../redux/features/device/deviceThunks';
 import type { TextFormat } from '../types/text';
-import { useStoreDispatch } from './store';
+import { useOpenLink } from './useOpenLink';
 
 /** Opens tapped links. One whose words hide its target waits for `LinkPrompt`. */
 export function useLinks() {
-  const dispatch = useStoreDispatch();
+  const open = useOpenLink();
   const [target, setTarget] = useState('');
   const [isAsking, setIsAsking] = useState(false);
 
@@ -13,9 +12,9 @@ export function useLinks() {
     ({ href = '', hidesHref }: TextFormat) => {
       setTarget(href);
       if (hidesHref) setIsAsking(true);
-      else dispatch(openLink(href));
+      else open(href);
     },
-    [dispatch],
+    [open],
   );
 
   return {
@@ -25,7 +24,7 @@ export function useLinks() {
     cancel: () => setIsAsking(false),
     confirm() {
       setIsAsking(false);
-      dispatch(openLink(target));
+      open(target);
     },
   };
 }

@@ -1,25 +1,14 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { findChatWith } from '../redux/features/peers/peersThunks';
 import { startSecretChat } from '../redux/features/secretChats/secretChatsThunks';
 import { useStoreDispatch } from './store';
+import { useEnterChat } from './useEnterChat';
 
-/** Starts one chat at a time, and opens it with only the chat list underneath. */
+/** Starts one chat at a time, and opens it. */
 export function useStartChat(kind: 'private' | 'secret') {
-  const navigation = useNavigation();
+  const open = useEnterChat();
   const dispatch = useStoreDispatch();
   const [busyUserId, setBusyUserId] = useState<number>();
-
-  function open(chatId: number) {
-    if (!navigation.isFocused()) return;
-    navigation.dispatch(state =>
-      CommonActions.reset({
-        ...state,
-        index: 1,
-        routes: [state.routes[0], { name: 'Chat', params: { chatId } }],
-      }),
-    );
-  }
 
   async function start(userId: number) {
     if (busyUserId) return;

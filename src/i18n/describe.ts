@@ -22,6 +22,12 @@ export function describeTimer(t: TFunction, seconds: number) {
   return seconds ? t(`timer.${unit}`, { count }) : t('timer.off');
 }
 
+/** A count of 0 is unknown. */
+export function describeAudience(t: TFunction, isChannel: boolean, count = 0) {
+  if (!count) return t(isChannel ? 'chat.channel' : 'chat.group');
+  return t(isChannel ? 'chat.subscribers' : 'chat.members', { count });
+}
+
 function nameOf(media?: Media) {
   if (media?.kind === 'poll') return media.question;
   if (media?.kind === 'sticker') return media.emoji;

@@ -1,20 +1,25 @@
 import { ai, aiSettings } from './enAi';
 import { chatWords } from './enChat';
 import { chatInfoWords } from './enChatInfo';
+import { discoveryFailures, discoveryWords } from './enDiscovery';
 import { mediaFailures, mediaWords } from './enMedia';
 import { privacyWords } from './enPrivacy';
+import { themes } from './enThemes';
 
 export const en = {
   appName: 'Linnet',
   ai,
   aiSettings,
+  themes,
   ...chatWords,
   ...chatInfoWords,
+  ...discoveryWords,
   ...mediaWords,
   ...privacyWords,
   common: {
     back: 'Back',
     cancel: 'Cancel',
+    clear: 'Clear',
     close: 'Close',
     continue: 'Continue',
     confirmDiscard: 'Discard your changes?',
@@ -121,6 +126,7 @@ export const en = {
     },
   },
   failure: {
+    ...discoveryFailures,
     ...mediaFailures,
     invalidNumber: 'Invalid number. Check the country and the digits.',
     bannedNumber: 'Telegram has banned this number.',
@@ -165,6 +171,18 @@ export const en = {
     saved: 'Saved to your photos',
     cacheCleared: 'Cache cleared',
     microphoneAllowed: 'Now hold the microphone to record',
+    joinRequested: 'The chat will appear once an admin approves',
+    themeSaved: 'Theme saved',
+    themeApplied: 'Theme saved and applied',
+  },
+  about: {
+    title: 'About',
+    summary: 'Version and licences',
+    version: 'Version {{version}}',
+    unofficial:
+      'Linnet is an unofficial app that uses the Telegram API. It is not made or endorsed by Telegram.',
+    licences: 'Licences',
+    covers: 'Applies to',
   },
   settings: {
     title: 'Settings',

@@ -55,6 +55,11 @@ export const mediaWords = {
   },
   permission: {
     openSettings: 'Open Settings',
+    contacts: {
+      title: 'Linnet can’t see your contacts',
+      reason:
+        'Find friends sends their names and numbers to Telegram to see who has an account. To use it, allow contacts in your phone’s settings.',
+    },
     microphone: {
       title: 'Linnet can’t use the microphone',
       reason:

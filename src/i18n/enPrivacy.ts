@@ -93,7 +93,7 @@ export const privacyWords = {
     },
     telegram: {
       heading: 'Telegram holds your ordinary chats',
-      text: 'As with any Telegram app, it has your number, your contacts there and all chats but secret ones. It also sees your network address, device model and language, and when you are online, typing or reading.',
+      text: 'As with any Telegram app, it has your number, your contacts there and all chats but secret ones. It also sees your network address, device model and language, and when you are online, typing or reading. If you use Find friends, it gets the names and numbers in your address book.',
     },
     secretChats: {
       heading: 'Secret chats stay on two devices',

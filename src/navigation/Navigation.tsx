@@ -2,14 +2,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useStoreSelector } from '../hooks/store';
 import { useTheme } from '../theme/useTheme';
-import { SignedInStack } from './SignedInStack';
-import { SignedOutStack } from './SignedOutStack';
+import { linking } from './linking';
+import { RootStack } from './RootStack';
 
 export function Navigation({ onStarted }: { onStarted?(): void }) {
   const { isDark, colors } = useTheme();
-  const isSignedIn = useStoreSelector(
-    state => state.auth.step.name === 'ready',
-  );
+
   const hasStarted = useStoreSelector(
     state => state.auth.step.name !== 'starting',
   );
@@ -32,8 +30,12 @@ export function Navigation({ onStarted }: { onStarted?(): void }) {
     [isDark, colors],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      {isSignedIn ? <SignedInStack /> : <SignedOutStack />}
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <RootStack />
     </NavigationContainer>
   );
 }

@@ -7,6 +7,7 @@ import { chatsReducer } from './features/chats/chatsSlice';
 import { deviceSlice } from './features/device/deviceSlice';
 import { filesReducer } from './features/files/filesSlice';
 import { forwardingReducer } from './features/forwarding/forwardingSlice';
+import { friendsReducer } from './features/friends/friendsSlice';
 import { historyReducer } from './features/history/historySlice';
 import { peersReducer } from './features/peers/peersSlice';
 import { referencesReducer } from './features/references/referencesSlice';
@@ -14,6 +15,7 @@ import { searchReducer } from './features/search/searchSlice';
 import { settingsSlice } from './features/settings/settingsSlice';
 import { playbackReducer } from './features/sound/playbackSlice';
 import { recordingSlice } from './features/sound/recordingSlice';
+import { themesSlice } from './features/themes/themesSlice';
 import { toastsSlice } from './features/toasts/toastsSlice';
 
 export const rootReducer = combineReducers({
@@ -25,6 +27,7 @@ export const rootReducer = combineReducers({
   device: deviceSlice.reducer,
   files: filesReducer,
   forwarding: forwardingReducer,
+  friends: friendsReducer,
   history: historyReducer,
   peers: peersReducer,
   playback: playbackReducer,
@@ -32,5 +35,6 @@ export const rootReducer = combineReducers({
   references: referencesReducer,
   search: searchReducer,
   settings: settingsSlice.reducer,
+  themes: themesSlice.reducer,
   toasts: toastsSlice.reducer,
 });

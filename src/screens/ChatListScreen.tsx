@@ -8,14 +8,15 @@ import {
 } from '../components/chatList/NewChatButton';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { Screen } from '../components/Screen';
-import { useTappedAlert } from '../hooks/useTappedAlert';
 import type { ScreenProps } from '../types/navigation';
 
 export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
-  useTappedAlert();
   return (
     <Screen>
-      <ChatListHeader onSettings={() => navigation.navigate('Settings')} />
+      <ChatListHeader
+        onSearch={() => navigation.navigate('Search')}
+        onSettings={() => navigation.navigate('Settings')}
+      />
       <ConnectionBanner />
       <AlertsInvitation />
       <ChatList

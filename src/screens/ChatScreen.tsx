@@ -1,6 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BotStart } from '../components/chat/BotStart';
 import { ChatFooter } from '../components/chat/ChatFooter';
 import { ChatHeader } from '../components/chat/ChatHeader';
 import { Composer, type ComposerHandle } from '../components/chat/Composer';
@@ -15,13 +16,19 @@ import { useStoreDispatch, useStoreSelector } from '../hooks/store';
 import { useChatLinks } from '../hooks/useChatLinks';
 import { useMessageMenu } from '../hooks/useMessageMenu';
 import { selectWriteBarrier } from '../redux/features/chats/chatsSelectors';
-import { closeChat, openChat } from '../redux/features/history/historyThunks';
+import {
+  closeChat,
+  jumpTo,
+  openChat,
+} from '../redux/features/history/historyThunks';
+import { Themed } from '../theme/Themed';
 import { themedStyles } from '../theme/useTheme';
 import type { Message } from '../types/message';
 import type { ScreenProps } from '../types/navigation';
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
-  const { chatId } = route.params;
+  const { params: target } = route;
+  const { chatId } = target;
   const styles = useStyles();
   const dispatch = useStoreDispatch();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -44,6 +51,9 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
     dispatch(openChat(chatId));
     return () => dispatch(closeChat(chatId));
   }, [dispatch, chatId]);
+  useLayoutEffect(() => {
+    if (target.messageId) dispatch(jumpTo({ chatId, id: target.messageId }));
+  }, [dispatch, chatId, target]);
 
   return (
     <KeyboardAvoidingView
@@ -69,13 +79,16 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
       )}
       <ConnectionBanner />
       {firstQuery === undefined && <PinnedBar chatId={chatId} />}
-      <History
-        chatId={chatId}
-        onMenu={menu.open}
-        onLink={links.follow}
-        onReply={onReply}
-      />
+      <Themed ground="background">
+        <History
+          chatId={chatId}
+          onMenu={menu.open}
+          onLink={links.follow}
+          onReply={onReply}
+        />
+      </Themed>
       <ChatFooter>
+        <BotStart target={target} />
         {edited ? (
           <MessageEditor message={edited} onDone={() => setEdited(undefined)} />
         ) : (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../components/ConnectionBanner';
-import { Lock } from '../components/icons';
-import { PeopleList } from '../components/newChat/PeopleList';
+import { Lock, Users } from '../components/icons';
+import { PartnerList } from '../components/newChat/PartnerList';
 import { PeerRow } from '../components/PeerRow';
 import { Screen } from '../components/Screen';
 import { TitleBar } from '../components/TitleBar';
@@ -14,16 +14,24 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
     <Screen>
       <TitleBar title={t('newChat.title')} onBack={navigation.goBack} />
       <ConnectionBanner />
-      <PeopleList
+      <PartnerList
         kind="private"
         above={
-          <PeerRow
-            name={t('secret.new')}
-            icon={Lock}
-            inset={gutter.list}
-            accessibilityHint={t('secret.promise.encrypted')}
-            onPress={() => navigation.navigate('NewSecretChat')}
-          />
+          <>
+            <PeerRow
+              name={t('newGroup.title')}
+              icon={Users}
+              inset={gutter.list}
+              onPress={() => navigation.navigate('NewGroup')}
+            />
+            <PeerRow
+              name={t('secret.new')}
+              icon={Lock}
+              inset={gutter.list}
+              accessibilityHint={t('secret.promise.encrypted')}
+              onPress={() => navigation.navigate('NewSecretChat')}
+            />
+          </>
         }
       />
     </Screen>

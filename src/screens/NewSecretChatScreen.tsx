@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionBanner } from '../components/ConnectionBanner';
-import { PeopleList } from '../components/newChat/PeopleList';
+import { PartnerList } from '../components/newChat/PartnerList';
 import { Screen } from '../components/Screen';
 import { SecretPromises } from '../components/secretChat/SecretPromises';
 import { TitleBar } from '../components/TitleBar';
@@ -16,7 +16,7 @@ export function NewSecretChatScreen({
     <Screen>
       <TitleBar title={t('secret.new')} onBack={navigation.goBack} />
       <ConnectionBanner />
-      <PeopleList
+      <PartnerList
         kind="secret"
         above={
           <View style={styles.promises}>

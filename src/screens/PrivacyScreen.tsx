@@ -24,7 +24,7 @@ export function PrivacyScreen() {
       {TOPICS.map(([topic, Glyph]) => (
         <SettingsGroup key={topic} holds="content">
           <View style={styles.topic}>
-            <Glyph size={20} color={colors.primary} />
+            <Glyph size={20} color={colors.icon} />
             <View style={styles.words}>
               <Text role="heading" style={styles.heading}>
                 {t(`${topic}.heading`)}

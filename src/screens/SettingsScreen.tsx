@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Bell,
   HardDrive,
+  Info,
   LogOut,
   Moon,
+  Palette,
   ShieldCheck,
   Smartphone,
   Sparkles,
@@ -19,6 +21,7 @@ import { selectAlertStatus } from '../redux/features/alerts/alertsSelectors';
 import { signOut } from '../redux/features/auth/authThunks';
 import { APPEARANCES } from '../redux/features/settings/settingsSlice';
 import { chooseAppearance } from '../redux/features/settings/settingsThunks';
+import { selectActiveTheme } from '../redux/features/themes/themesSlice';
 import type { ScreenProps } from '../types/navigation';
 import { hostOf } from '../utils/ai/address';
 
@@ -31,6 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     state => state.settings,
   );
   const alertStatus = useStoreSelector(selectAlertStatus);
+  const theme = useStoreSelector(selectActiveTheme);
   return (
     <SettingsPage title={t('settings.title')}>
       <AccountCard />
@@ -40,6 +44,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           label={t('alerts.title')}
           summary={t(`alerts.status.${alertStatus}`)}
           onPress={() => navigation.navigate('Notifications')}
+        />
+        <SettingsRow
+          hasDivider
+          icon={Palette}
+          label={t('themes.title')}
+          summary={theme?.name ?? t('themes.summary')}
+          onPress={() => navigation.navigate('Themes')}
         />
         <SettingsRow
           hasDivider
@@ -66,6 +77,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           summary={t('privacy.summary')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        <SettingsRow
+          hasDivider
+          icon={Info}
+          label={t('about.title')}
+          summary={t('about.summary')}
+          onPress={() => navigation.navigate('About')}
+        />
       </SettingsGroup>
       <SettingsGroup holds="choices" title={t('settings.appearance')}>
         {APPEARANCES.map((appearance, index) => (
@@ -73,7 +91,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             key={appearance}
             icon={APPEARANCE_ICONS[appearance]}
             label={t(`settings.appearances.${appearance}`)}
-            isChosen={appearance === chosen}
+            isChosen={!theme && appearance === chosen}
             hasDivider={index > 0}
             onPress={() => dispatch(chooseAppearance(appearance))}
           />

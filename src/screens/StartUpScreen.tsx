@@ -21,7 +21,7 @@ function SigningOut() {
   return (
     <Explanation
       picture={
-        <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+        <ActivityIndicator size="large" color={colors.icon} aria-hidden />
       }
       title={t('startUp.signingOut')}
       text={isSlow ? t('startUp.signOutWaits') : undefined}

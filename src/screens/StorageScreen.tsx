@@ -43,7 +43,7 @@ export function StorageScreen() {
               ) : (
                 <ActivityIndicator
                   aria-label={t('common.loading')}
-                  color={colors.primary}
+                  color={colors.icon}
                 />
               )}
             </View>

@@ -5,7 +5,8 @@ import { Screen } from '../components/Screen';
 import { Viewer } from '../components/viewer/Viewer';
 import { useStoreSelector } from '../hooks/store';
 import { selectMessage } from '../redux/features/history/historySelectors';
-import { ThemeContext, themes } from '../theme/useTheme';
+import { nightPalette } from '../theme/palettes';
+import { Themed } from '../theme/Themed';
 import type { ScreenProps } from '../types/navigation';
 import { visualIn } from '../utils/media/content';
 
@@ -19,13 +20,13 @@ export function ViewerScreen({ navigation, route }: ScreenProps<'Viewer'>) {
     if (mustClose) navigation.goBack();
   }, [mustClose, navigation]);
   return (
-    <ThemeContext value={themes.dark}>
+    <Themed palette={nightPalette}>
       {message && media ? (
         <Viewer message={message} media={media} onBack={navigation.goBack} />
       ) : (
         <Screen>{null}</Screen>
       )}
       <PermissionPrompt name="media" />
-    </ThemeContext>
+    </Themed>
   );
 }

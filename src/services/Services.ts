@@ -9,6 +9,8 @@ import type { PushGateway } from './push/PushGateway';
 export interface Preferences {
   getString(key: string): string | undefined;
   set(key: string, value: string): void;
+  remove(key: string): void;
+  getAllKeys(): string[];
 }
 
 /** Everything outside the app. Thunks receive it as their extra argument. */

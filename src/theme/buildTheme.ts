@@ -1,59 +1,71 @@
-import { getContrast, mix, toHex, transparentize } from 'color2k';
-import type { Palette } from './palettes';
+import { transparentize } from 'color2k';
+import type { Palette } from '../types/theme';
+import {
+  BLACK,
+  ICON_CONTRAST,
+  WHITE,
+  blend,
+  isDark,
+  legible,
+  readsOn,
+  starkOn,
+} from './contrast';
 
-const WHITE = '#FFFFFF';
-const BLACK = '#000000';
 const RED = '#EF4444';
 const GREEN = '#22C55E';
-const TEXT_CONTRAST = 4.5;
+/** Text that has to be changed gets this much, which leaves room for muted text. */
+const AMPLE_CONTRAST = 9;
 
-const blend = (ground: string, ink: string, percent: number) =>
-  toHex(mix(ground, ink, percent / 100));
+/** Messages lie on the background, and everything else on the surface. */
+export type Ground = 'surface' | 'background';
 
-/** Derives every other colour from the palette, so a new palette recolours every screen. */
-export function buildTheme(palette: Palette) {
-  const { primary, onPrimary, background, surface, bubbleOut, bubbleIn, text } =
-    palette;
-
-  const inkOn = (ground: string) =>
-    [text, onPrimary, WHITE].find(
-      ink => getContrast(ink, ground) >= TEXT_CONTRAST,
-    ) ?? BLACK;
-
-  /** Moves a colour toward the text colour until it reads on every ground. */
-  function legible(colour: string, fromPercent = 0) {
-    for (let percent = fromPercent; percent < 100; percent += 5) {
-      const ink = blend(colour, text, percent);
-      if (
-        [surface, background, bubbleIn].every(
-          ground => getContrast(ink, ground) >= TEXT_CONTRAST,
-        )
-      )
-        return ink;
-    }
-    return text;
-  }
-
-  const isDark = (ground: string) =>
-    getContrast(WHITE, ground) > getContrast(BLACK, ground);
-
+/**
+ * Derives every other colour from the palette. Fills stay as chosen and inks give
+ * way, so that no palette can hide the words that lead back to another.
+ */
+export function buildTheme(palette: Palette, ground: Ground = 'surface') {
+  const { primary, bubbleOut, bubbleIn } = palette;
+  const base = palette[ground];
+  const text = readsOn(palette.text, base)
+    ? palette.text
+    : legible(palette.text, [base], starkOn(base), AMPLE_CONTRAST);
+  // No one ink reads on both a dark and a pale ground, so the main one stands for both.
+  const [surface, background] = [palette.surface, palette.background].map(
+    fill => (readsOn(text, fill) ? fill : base),
+  );
+  const grounds = [surface, background, bubbleIn].filter(fill =>
+    readsOn(text, fill),
+  );
+  const inkOn = (bubble: string) =>
+    [palette.text, palette.onPrimary].find(ink => readsOn(ink, bubble)) ??
+    starkOn(bubble);
   const onBubbleOut = inkOn(bubbleOut);
 
   return {
-    isDark: isDark(background),
-    isPrimaryDark: !isDark(onPrimary),
+    palette,
+    isDark: isDark(surface),
+    isPrimaryDark: isDark(primary),
     colors: {
-      ...palette,
+      primary,
+      background,
+      surface,
+      bubbleOut,
+      bubbleIn,
+      text,
+      onPrimary: legible(palette.onPrimary, [primary]),
+      accent: legible(palette.accent, [surface, background], text),
+      icon: legible(primary, [surface, background], text, ICON_CONTRAST),
       onBubbleOut,
       onBubbleIn: inkOn(bubbleIn),
-      muted: legible(surface, 70),
-      danger: legible(RED),
-      success: legible(GREEN),
+      linkIn: legible(palette.accent, [bubbleIn]),
+      muted: legible(blend(surface, text, 70), grounds, text),
+      danger: legible(RED, grounds, text),
+      success: legible(GREEN, grounds, text),
       field: blend(surface, text, 6),
       divider: blend(surface, text, 12),
       outline: blend(surface, text, 50),
       tint: blend(surface, primary, 12),
-      quoteOut: blend(bubbleOut, isDark(onBubbleOut) ? WHITE : BLACK, 18),
+      quoteOut: blend(bubbleOut, starkOn(onBubbleOut), 18),
       veil: transparentize(text, 0.82),
       flash: transparentize(primary, 0.76),
       match: '#FCD34D',

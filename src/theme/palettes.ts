@@ -1,14 +1,4 @@
-/** The eight colours a theme is made from. */
-export interface Palette {
-  primary: string;
-  onPrimary: string;
-  background: string;
-  surface: string;
-  bubbleOut: string;
-  bubbleIn: string;
-  text: string;
-  accent: string;
-}
+import type { Palette } from '../types/theme';
 
 export const dayPalette: Palette = {
   primary: '#DB2061',
@@ -31,6 +21,8 @@ export const nightPalette: Palette = {
   text: '#FFFFFF',
   accent: '#FF7FA8',
 };
+
+export const builtInPalettes = { light: dayPalette, dark: nightPalette };
 
 /** Telegram's own four, so that a key's picture looks the same in every app. */
 export const keyShades = ['#FFFFFF', '#D5E6F3', '#2D5775', '#2F99C9'];

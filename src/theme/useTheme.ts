@@ -6,14 +6,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { buildTheme, type Colors, type Theme } from './buildTheme';
-import { dayPalette, nightPalette } from './palettes';
+import { dayPalette } from './palettes';
 
-export const themes = {
-  light: buildTheme(dayPalette),
-  dark: buildTheme(nightPalette),
-};
-
-export const ThemeContext = createContext(themes.light);
+export const ThemeContext = createContext(buildTheme(dayPalette));
 
 export const useTheme = () => useContext(ThemeContext);
 

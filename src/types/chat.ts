@@ -92,6 +92,10 @@ export interface Membership {
   memberCount: number;
   /** A member writes if the chat lets members write; an admin always does. */
   standing: 'admin' | 'member' | WriteBarrier;
+  /** Of a public group or channel. */
+  username?: string;
+  /** How a user who is not a member can become one, if without an invitation. */
+  entry?: 'open' | 'byRequest';
   /** Of a secret chat's key, in base64. */
   keyHash?: string;
 }

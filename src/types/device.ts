@@ -3,7 +3,7 @@ export type Connectivity = 'none' | 'wifi' | 'mobile' | 'other';
 export type Permission = 'ask' | 'granted' | 'denied';
 
 /** 'media' is for saving to the photo library. */
-export type PermissionName = 'microphone' | 'media';
+export type PermissionName = 'contacts' | 'microphone' | 'media';
 
 /**
  * 'switcher' hides the app from the app switcher. 'full' also keeps it from

@@ -33,4 +33,15 @@ export const inColour = (emoji: string) =>
 /** A name or username as typed, in the form that Telegram searches for. */
 export const toNameQuery = (typed: string) => typed.trim().replace(/^@/, '');
 
+export function sortByName<Item>(
+  items: Item[],
+  nameOf: (item: Item) => string,
+) {
+  const collator = new Intl.Collator();
+  return items
+    .map(item => ({ item, name: nameOf(item) }))
+    .sort((a, b) => collator.compare(a.name, b.name))
+    .map(({ item }) => item);
+}
+
 export const formatSize = (bytes: number) => filesize(bytes, { round: 1 });

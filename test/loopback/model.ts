@@ -30,6 +30,8 @@ export interface Profile {
   about?: string;
   photo?: number;
   status?: Out<tl.TypeUserStatus>;
+  /** Privacy settings stop others from adding the user to a group. */
+  refusesGroups?: boolean;
 }
 
 export interface User extends Profile, Box {
@@ -66,6 +68,10 @@ export interface ChatTraits {
   username?: string;
   about?: string;
   photo?: number;
+  /** The end of its link, t.me/+<hash>. */
+  inviteHash?: string;
+  /** What joining takes, if more than a tap. */
+  admission?: 'request' | 'botCheck';
   /** Forbids saving and forwarding, in a group or channel. */
   isProtected?: boolean;
   /** Without this, all are allowed. */

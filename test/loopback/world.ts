@@ -41,6 +41,7 @@ export class World {
   readonly seededMedia: Out<tl.TypeMessageMedia>[] = [];
   /** The latest sign-in attempt for each phone number. */
   readonly logins = new Map<string, Login>();
+  private readonly usersByPhone = new Map<string | undefined, User>();
   // Past 32 bits, like today's real ids.
   private lastId = 5_000_000_000;
 
@@ -62,6 +63,7 @@ export class World {
       mutes: {},
     };
     this.users.set(user.id, user);
+    this.usersByPhone.set(user.phone, user);
     return user;
   }
 
@@ -96,9 +98,7 @@ export class World {
   }
 
   userByPhone(phone: string) {
-    return [...this.users.values()].find(
-      user => user.phone === digitsOf(phone),
-    );
+    return this.usersByPhone.get(digitsOf(phone));
   }
 
   chatsOf(user: User) {

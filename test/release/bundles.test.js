@@ -1,6 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import licences from '../../src/config/licences.json';
 import { buildBundle, compileBundle } from './bundle';
 import { HARMLESS, ON_PHONES } from './phoneGlobals';
 import { readBundle } from './readBundle';
@@ -46,6 +47,15 @@ describe.each(['android', 'ios'])('the %s release bundle', platform => {
     expect(
       findings(({ library, path }) =>
         packages[`node_modules/${library}`]?.dev ? [path] : [],
+      ),
+    ).toEqual({});
+  });
+
+  test('holds no library that About leaves out (npm run licences)', () => {
+    const listed = licences.flatMap(({ works }) => Object.keys(works));
+    expect(
+      findings(({ library }) =>
+        library && !listed.includes(library) ? ['unlisted'] : [],
       ),
     ).toEqual({});
   });

@@ -24,6 +24,14 @@ test('the app declares these permissions alone, each with its reason', () => {
   for (const key of asked) expect(info[key]).toMatch(/^.{30,}\.$/);
 });
 
+test('each permission that the app asks for has its handler built in', () => {
+  const asked = readFileSync('src/services/device/permissions.ts', 'utf8')
+    .match(/(?<=IOS\.)\w+/g)
+    .map(name => name.replace('_', ''));
+  const [built] = /(?<=^setup_permissions).*/m.exec(read('Podfile'));
+  expect(built.toUpperCase().match(/\w+/g)).toEqual(asked);
+});
+
 test('transport security is on, and the Files app cannot see the database', () => {
   expect(info.NSAppTransportSecurity).toEqual({
     NSAllowsArbitraryLoads: false,

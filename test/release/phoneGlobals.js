@@ -7,7 +7,7 @@ const FROM_HERMES = words(`
 
 const FROM_REACT_NATIVE = words(`
   AbortController Blob DOMException FileReader FormData URLSearchParams XMLHttpRequest
-  cancelAnimationFrame cancelIdleCallback clearInterval clearTimeout console fetch
+  cancelAnimationFrame cancelIdleCallback clearImmediate clearInterval clearTimeout console fetch
   navigator.product performance process process.env queueMicrotask requestAnimationFrame
   requestIdleCallback setImmediate setInterval setTimeout window RN$Bridgeless
   regeneratorRuntime nativePerformanceNow __d __r __METRO_GLOBAL_PREFIX__`);

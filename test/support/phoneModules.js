@@ -34,6 +34,17 @@ Object.assign(NativeModules, {
   Shield: { setLevel: jest.fn(), onScreenshot: jest.fn() },
   NotifeeApiModule: nativeAlerts.module,
   ...mockMedia.modules,
+  RCTContacts: {
+    getAllWithoutPhotos: jest.fn(async () => []),
+    // As with limited access on iOS 18.
+    checkPermission: () => new Promise(() => {}),
+  },
+  QuickBase64: {
+    base64FromArrayBuffer: (bytes, isUrlSafe) =>
+      Buffer.from(bytes).toString(isUrlSafe ? 'base64url' : 'base64'),
+    base64ToArrayBuffer: text =>
+      Uint8Array.from(Buffer.from(text, 'base64')).buffer,
+  },
   RNBootSplash: { hide: jest.fn(async () => {}) },
   RNCClipboard: { ...emitter, setString: jest.fn() },
   RNCNetInfo: {

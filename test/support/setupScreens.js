@@ -9,6 +9,8 @@ jest.mock(
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 
+require('react-native').NativeModules.RNNavigationBar = { setStyle: jest.fn() };
+
 // The preset's views lack this method of real ones. Nothing has a size here.
 require('react-native').View.prototype.getBoundingClientRect = () => ({
   height: 0,

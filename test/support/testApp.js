@@ -14,11 +14,19 @@ export function startTestApp(
     preferences = new Map(),
     staged = new Map(),
     languageTag = 'en-GB',
+    addressBook = [],
     push = memoryPush(),
     folder = { exists: async () => false, erase: async () => {} },
   } = {},
 ) {
-  const device = { copied: [], opened: [], shield: 'none' };
+  const device = {
+    copied: [],
+    opened: [],
+    shared: [],
+    asked: [],
+    isAllowed: true,
+    shield: 'none',
+  };
   const { http, calls: aiCalls } = scriptedHttp();
   const { services, sound } = memoryMedia(staged);
   const store = startApp({
@@ -27,13 +35,22 @@ export function startTestApp(
     preferences: {
       getString: key => preferences.get(key),
       set: (key, value) => preferences.set(key, value),
+      remove: key => preferences.delete(key),
+      getAllKeys: () => [...preferences.keys()],
     },
     push: push.gateway,
     device: {
       locale: { languageTag, country: 'GB', uses24HourClock: true },
       copyText: async text => device.copied.push(text),
       openLink: async href => device.opened.push(href),
-      hasPermission: async () => true,
+      shareText: async text => device.shared.push(text),
+      readAddressBook: async () => addressBook,
+      hasPermission: async () => device.isAllowed,
+      async requestPermission(name) {
+        device.asked.push(name);
+        return device.isAllowed;
+      },
+      openSettings: async name => device.opened.push(`settings:${name}`),
       setShield: level => (device.shield = level),
       onScreenshot: listener => (device.takeScreenshot = listener),
       watchConnectivity: listener =>
@@ -62,5 +79,6 @@ export function startTestApp(
     aiCalls,
     secrets,
     preferences,
+    addressBook,
   };
 }

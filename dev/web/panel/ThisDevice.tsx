@@ -9,6 +9,7 @@ const PERMISSIONS = [
   ['notifications', 'alerts'],
   ['microphone', 'recording'],
   ['media', 'saving'],
+  ['contacts', 'contacts'],
 ] as const;
 
 function TestMessages() {

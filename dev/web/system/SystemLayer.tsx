@@ -2,6 +2,7 @@
 import type { Alert } from '../../../src/types/alert';
 import { isInFront, usePhone } from '../phoneState';
 import { touchAlert } from '../simulatedPush';
+import { ShareSheet } from './ShareSheet';
 
 const PURPOSES = {
   contacts: 'read your contacts',
@@ -44,6 +45,7 @@ export function SystemLayer() {
       {phone.isMicrophoneOn && (
         <div className="microphone" role="img" aria-label="Microphone in use" />
       )}
+      {phone.sharedText && <ShareSheet text={phone.sharedText} />}
       {question && (
         <div className="question" role="alertdialog" aria-label="Permission">
           <b>Allow Linnet to {PURPOSES[question.name]}?</b>

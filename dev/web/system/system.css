@@ -58,6 +58,12 @@
   padding: 20px 20px 8px;
   box-shadow: 0 0 0 100vmax #0008;
   text-align: center;
+
+  label {
+    display: grid;
+    margin-top: 8px;
+    text-align: left;
+  }
 }
 
 .cover {

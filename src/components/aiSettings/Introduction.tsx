@@ -11,7 +11,7 @@ export function Introduction({ isOn }: { isOn: boolean }) {
   return (
     <View style={styles.row}>
       <View style={[styles.badge, isOn && styles.lit]}>
-        <Sparkles size={24} color={isOn ? colors.onPrimary : colors.primary} />
+        <Sparkles size={24} color={isOn ? colors.onPrimary : colors.icon} />
       </View>
       <View style={styles.words}>
         <Text style={styles.title}>{t(isOn ? 'active' : 'pitch')}</Text>

@@ -68,7 +68,7 @@ export function ModelList({
             {isBusy && (
               <ActivityIndicator
                 aria-label={t('common.loading')}
-                color={colors.primary}
+                color={colors.icon}
               />
             )}
             {failure && (

@@ -45,7 +45,7 @@ function Content({ assistant, host }: Props) {
     return <FailureNotice failure={answer.failure} host={host} />;
   return (
     <View style={styles.waiting}>
-      <ActivityIndicator color={colors.primary} aria-hidden />
+      <ActivityIndicator color={colors.icon} aria-hidden />
       <Text style={styles.status}>{t(`waiting.${answer.task.action}`)}</Text>
     </View>
   );

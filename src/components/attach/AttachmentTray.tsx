@@ -22,7 +22,7 @@ function Card({ upload, onRemove }: { upload: Upload; onRemove(): void }) {
     <View style={[styles.card, Glyph && styles.named]}>
       {Glyph ? (
         <>
-          <Glyph size={22} color={colors.primary} />
+          <Glyph size={22} color={colors.icon} />
           <Text numberOfLines={2} style={styles.name}>
             {name}
           </Text>
@@ -72,7 +72,7 @@ export function AttachmentTray({
       {tray.stagingCount > 0 && (
         <ActivityIndicator
           aria-label={t('attach.preparing')}
-          color={colors.primary}
+          color={colors.icon}
           style={styles.card}
         />
       )}

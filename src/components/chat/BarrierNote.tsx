@@ -5,12 +5,14 @@ import { useChatActions } from '../../hooks/useChatActions';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { useStartChat } from '../../hooks/useStartChat';
 import { selectSecretPartner } from '../../redux/features/chats/chatsSelectors';
-import { type } from '../../theme/tokens';
+import { selectMembership } from '../../redux/features/peers/peersSelectors';
+import { gutter, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { WriteBarrier } from '../../types/chat';
 import { Button } from '../Button';
+import { JoinButton } from '../JoinButton';
 
-/** In the composer's place: why the user cannot write. */
+/** In the composer's place: why the user cannot write, or the way to. */
 export function BarrierNote({
   chatId,
   barrier,
@@ -28,6 +30,15 @@ export function BarrierNote({
     selectSecretPartner(state, chatId),
   );
   const { start, busyUserId } = useStartChat('secret');
+  const entry = useStoreSelector(
+    state => selectMembership(state, chatId)?.entry,
+  );
+  if (barrier === 'notMember' && entry)
+    return (
+      <View style={styles.join}>
+        <JoinButton chat={chatId} needsApproval={entry === 'byRequest'} />
+      </View>
+    );
   return (
     <View style={styles.note}>
       <Text style={[styles.reason, !unblock && !partnerId && styles.alone]}>
@@ -64,5 +75,6 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 16,
     color: colors.muted,
   },
+  join: { padding: gutter.composer },
   alone: { textAlign: 'center' },
 }));

@@ -39,7 +39,7 @@ function Key({ message, button, onLink }: Props & { button: BotButton }) {
       {isWaiting && (
         <ActivityIndicator
           aria-hidden
-          color={colors.primary}
+          color={colors.icon}
           style={styles.spinner}
         />
       )}

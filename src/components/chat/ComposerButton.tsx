@@ -12,7 +12,7 @@ export function ComposerButton(props: {
   const { colors } = useTheme();
   return (
     <View style={styles.slot}>
-      <IconButton {...props} color={colors.primary} size={22} />
+      <IconButton {...props} color={colors.icon} size={22} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useLayoutEffect, useRef, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { shallowEqual, useStore } from 'react-redux';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
@@ -13,6 +13,7 @@ import {
 import { watchingChanged } from '../../redux/features/history/historySlice';
 import { reportVisible } from '../../redux/features/history/historyThunks';
 import type { RootState } from '../../redux/types';
+import { themedStyles } from '../../theme/useTheme';
 import type { IdRange } from '../../types/message';
 import type { TextFormat } from '../../types/text';
 import { HistoryStatus } from './HistoryStatus';
@@ -92,6 +93,7 @@ function Messages({
 export const History = memo(
   ({ onReply, ...props }: Props & { onReply?(id: number): void }) => {
     const { chatId } = props;
+    const styles = useStyles();
     const store = useStore<RootState>();
     const list = useRef<MessageListHandle>(null);
     const answerableAt = useCallback(
@@ -120,6 +122,10 @@ export const History = memo(
   },
 );
 
-const styles = StyleSheet.create({
-  history: { flex: 1, justifyContent: 'center' },
-});
+const useStyles = themedStyles(colors => ({
+  history: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+}));

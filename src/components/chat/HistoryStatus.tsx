@@ -51,7 +51,7 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
       isSlow && (
         <ActivityIndicator
           aria-label={t('common.loading')}
-          color={colors.primary}
+          color={colors.icon}
           style={styles.spinner}
         />
       )

@@ -118,7 +118,7 @@ export function InputBar({
           aria-label={t('composer.label')}
           placeholder={placeholder ?? t('composer.label')}
           placeholderTextColor={colors.muted}
-          cursorColor={colors.primary}
+          cursorColor={colors.icon}
           ref={input}
           readOnly={isBusy}
           value={text}
@@ -138,7 +138,7 @@ export function InputBar({
             {isBusy || isWaiting ? (
               <ActivityIndicator
                 aria-label={t('common.loading')}
-                color={colors.primary}
+                color={colors.icon}
               />
             ) : (
               <IconButton

@@ -62,7 +62,7 @@ export const JumpButtons = memo(({ chatId }: { chatId: number }) => {
           <ActivityIndicator
             aria-hidden
             size="large"
-            color={colors.primary}
+            color={colors.icon}
             style={styles.spinner}
           />
         </View>

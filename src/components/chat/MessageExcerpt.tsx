@@ -24,7 +24,7 @@ const useStyles = themedStyles(colors => ({
     paddingLeft: 10,
     paddingVertical: 2,
     borderLeftWidth: 3,
-    borderColor: colors.primary,
+    borderColor: colors.icon,
   },
   text: { ...type.body, color: colors.muted },
 }));

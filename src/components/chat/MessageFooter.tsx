@@ -36,7 +36,7 @@ function SendFailure({
         <IconButton
           icon={RotateCw}
           label={t('chat.retry')}
-          color={mustWait ? colors.outline : colors.primary}
+          color={mustWait ? colors.outline : colors.icon}
           size={18}
           isDisabled={mustWait}
           onPress={() => dispatch(retrySend(message))}

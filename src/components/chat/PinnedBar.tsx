@@ -47,7 +47,7 @@ function Bar({ pins }: { pins: Message[] }) {
         }}
         style={styles.target}
       >
-        <Pin size={18} color={colors.primary} />
+        <Pin size={18} color={colors.icon} />
         <View style={styles.words}>
           <Text numberOfLines={1} style={styles.title}>
             {t('pins.title', {

@@ -50,7 +50,7 @@ const useStyles = themedStyles(colors => ({
     paddingLeft: 10,
     paddingVertical: 6,
     borderLeftWidth: 3,
-    borderColor: colors.primary,
+    borderColor: colors.icon,
   },
   title: { ...type.caption, fontFamily: font.bold, color: colors.accent },
   line: { ...type.caption, color: colors.muted },

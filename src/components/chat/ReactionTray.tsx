@@ -76,7 +76,7 @@ const useStyles = themedStyles(colors => ({
   },
   chosen: {
     borderWidth: 1,
-    borderColor: colors.primary,
+    borderColor: colors.icon,
     backgroundColor: colors.tint,
   },
   emoji: { fontSize: 24, color: colors.text },

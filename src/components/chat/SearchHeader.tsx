@@ -91,7 +91,7 @@ export function SearchHeader({ chatId, firstQuery, onClose }: Props) {
             aria-label={t('common.search')}
             placeholder={t('common.search')}
             placeholderTextColor={colors.muted}
-            cursorColor={colors.primary}
+            cursorColor={colors.icon}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
@@ -103,7 +103,7 @@ export function SearchHeader({ chatId, firstQuery, onClose }: Props) {
           {pending && (
             <ActivityIndicator
               aria-label={t('common.loading')}
-              color={colors.primary}
+              color={colors.icon}
             />
           )}
           {!pending && ids.length > 0 && (

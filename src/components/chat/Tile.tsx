@@ -22,7 +22,7 @@ export function Tile({
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const ink = isDanger ? colors.danger : colors.primary;
+  const ink = isDanger ? colors.danger : colors.icon;
   return (
     <Touchable
       aria-label={label}

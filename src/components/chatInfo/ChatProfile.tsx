@@ -5,12 +5,16 @@ import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { useChatStatus } from '../../hooks/useChatStatus';
 import { useLookup } from '../../hooks/useLookup';
 import { selectChat } from '../../redux/features/chats/chatsSelectors';
-import { selectUser } from '../../redux/features/peers/peersSelectors';
+import {
+  selectUser,
+  selectUsername,
+} from '../../redux/features/peers/peersSelectors';
 import { fetchAbout } from '../../redux/features/peers/peersThunks';
 import { type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 import { Avatar } from '../Avatar';
+import { Masthead } from '../Masthead';
 import { SettingsGroup } from '../settings/SettingsGroup';
 
 export function ChatProfile({ chatId }: { chatId: number }) {
@@ -21,20 +25,21 @@ export function ChatProfile({ chatId }: { chatId: number }) {
   const user = useStoreSelector(state =>
     selectUser(state, selectChat(state, chatId)?.userId),
   );
+  const username = useStoreSelector(state =>
+    selectUsername(state, user?.id ?? chatId),
+  );
   const facts = [
     [t('about'), useLookup(fetchAbout, chatId).result],
-    [t('username'), user?.username && `@${user.username}`],
+    [t('username'), username && `@${username}`],
     [t('phone'), user?.phone && formatPhoneNumber(user.phone)],
   ].filter(([, value]) => value && !identity.isSaved);
   return (
     <SettingsGroup holds="content">
-      <View style={styles.identity}>
-        <Avatar {...identity} size={88} />
-        <Text role="heading" style={styles.name}>
-          {identity.name}
-        </Text>
-        {status !== undefined && <Text style={styles.status}>{status}</Text>}
-      </View>
+      <Masthead
+        picture={<Avatar {...identity} size={88} />}
+        title={identity.name}
+        detail={status}
+      />
       {facts.map(([label, value]) => (
         <View key={label}>
           <Text style={styles.label}>{label}</Text>
@@ -48,14 +53,6 @@ export function ChatProfile({ chatId }: { chatId: number }) {
 }
 
 const useStyles = themedStyles(colors => ({
-  identity: { alignItems: 'center', gap: 2, paddingVertical: 8 },
-  name: {
-    ...type.largeTitle,
-    marginTop: 10,
-    color: colors.text,
-    textAlign: 'center',
-  },
-  status: { ...type.body, color: colors.muted },
   label: { ...type.caption, color: colors.muted },
   value: { ...type.message, color: colors.text },
 }));

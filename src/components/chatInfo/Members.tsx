@@ -69,7 +69,7 @@ export function Members({ chatId }: { chatId: number }) {
       return (
         <ActivityIndicator
           aria-label={t('common.loading')}
-          color={colors.primary}
+          color={colors.icon}
           style={styles.spinner}
         />
       );

@@ -45,7 +45,7 @@ function Remainder({
   return (
     <Explanation
       picture={
-        <MessageCircle size={44} strokeWidth={1.5} color={colors.primary} />
+        <MessageCircle size={44} strokeWidth={1.5} color={colors.icon} />
       }
       title={t('chatList.empty', { context: list })}
       text={t('chatList.emptyHint', { context: list })}

@@ -51,7 +51,7 @@ export const ChatRow = memo(({ chatId, onOpen, onHold }: Props) => {
         <View style={styles.line}>
           {chat.type === 'secret' && (
             <View role="img" aria-label={t('chatList.secret')}>
-              <Lock size={13} color={colors.primary} />
+              <Lock size={13} color={colors.icon} />
             </View>
           )}
           <Text numberOfLines={1} style={styles.name}>

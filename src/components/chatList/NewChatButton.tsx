@@ -8,8 +8,10 @@ import { Touchable } from '../Touchable';
 const SIZE = 56;
 const MARGIN = 16;
 
+/** From the bottom of the screen to the top of the button. */
+export const NEW_CHAT_REACH = SIZE + MARGIN;
 /** What a list leaves free at its end, so that the button covers no row for good. */
-export const NEW_CHAT_CLEARANCE = SIZE + MARGIN * 2;
+export const NEW_CHAT_CLEARANCE = NEW_CHAT_REACH + MARGIN;
 
 export function NewChatButton({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import { useStoreDispatch } from '../../hooks/store';
 import { useForwardTargets } from '../../hooks/useForwardTargets';
 import { moreChatsWanted } from '../../redux/features/chats/chatsSlice';
 import { forwardMessage } from '../../redux/features/forwarding/forwardingThunks';
-import { gutter, radius, type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { gutter, type } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
 import type { Message } from '../../types/message';
+import { toggled } from '../../utils/toggled';
 import { Button } from '../Button';
 import { MessageExcerpt } from '../chat/MessageExcerpt';
-import { Check } from '../icons';
 import { NothingFound } from '../NothingFound';
 import { SearchBox } from '../SearchBox';
 import { ForwardResults } from './ForwardResults';
@@ -19,7 +19,6 @@ import { TargetRow } from './TargetRow';
 function Picker({ onSend }: { onSend(chatIds: number[]): void }) {
   const { t } = useTranslation('translation', { keyPrefix: 'forward' });
   const styles = useStyles();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<number[]>([]);
@@ -41,28 +40,13 @@ function Picker({ onSend }: { onSend(chatIds: number[]): void }) {
         ListEmptyComponent={
           isLoading ? undefined : <NothingFound>{t('noMatch')}</NothingFound>
         }
-        renderItem={({ item: chatId }) => {
-          const isChecked = chosen.includes(chatId);
-          return (
-            <TargetRow
-              chatId={chatId}
-              isChecked={isChecked}
-              onPress={() =>
-                setChosen(
-                  isChecked
-                    ? chosen.filter(id => id !== chatId)
-                    : [...chosen, chatId],
-                )
-              }
-            >
-              <View style={[styles.circle, isChecked && styles.checked]}>
-                {isChecked && (
-                  <Check size={16} strokeWidth={3} color={colors.onPrimary} />
-                )}
-              </View>
-            </TargetRow>
-          );
-        }}
+        renderItem={({ item: chatId }) => (
+          <TargetRow
+            chatId={chatId}
+            isChecked={chosen.includes(chatId)}
+            onPress={() => setChosen(toggled(chosen, chatId))}
+          />
+        )}
       />
       <View style={styles.foot}>
         <Button
@@ -117,14 +101,4 @@ const useStyles = themedStyles(colors => ({
   head: { gap: 12, paddingBottom: 6, paddingHorizontal: gutter.list },
   title: { ...type.title, color: colors.text },
   foot: { paddingHorizontal: gutter.list, paddingVertical: 12 },
-  circle: {
-    width: 24,
-    height: 24,
-    borderRadius: radius.full,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

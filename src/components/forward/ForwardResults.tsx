@@ -23,7 +23,7 @@ export function ForwardResults({ onAllSent }: { onAllSent(): void }) {
   }, [areAllSent]);
 
   const marks = {
-    pending: <ActivityIndicator aria-hidden color={colors.primary} />,
+    pending: <ActivityIndicator aria-hidden color={colors.icon} />,
     sent: <CircleCheck size={24} color={colors.success} />,
     failed: <CircleAlert size={24} color={colors.danger} />,
   };

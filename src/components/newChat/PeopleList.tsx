@@ -1,35 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLookup } from '../../hooks/useLookup';
-import { useStartChat } from '../../hooks/useStartChat';
 import { describeFailure } from '../../i18n/describe';
 import { findPeople } from '../../redux/features/peers/peersThunks';
-import { gutter } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
 import { toNameQuery } from '../../utils/text';
 import { ChatListSkeleton } from '../chatList/ChatListSkeleton';
 import { ErrorState } from '../ErrorState';
 import { NothingFound } from '../NothingFound';
 import { SearchBox } from '../SearchBox';
-import { UserRow } from '../UserRow';
 
 interface Props {
-  /** The chat that a tap starts. */
-  kind: 'private' | 'secret';
   /** Hidden during a search. */
-  above: ReactElement;
+  above?: ReactElement;
+  renderPerson(userId: number): ReactElement;
 }
 
-export function PeopleList({ kind, above }: Props) {
+export function PeopleList({ above, renderPerson }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [typed, setTyped] = useState('');
   const query = toNameQuery(typed);
   const { result, failure, retry } = useLookup(findPeople, query);
-  const { start, busyUserId } = useStartChat(kind);
 
   function inPlaceOfPeople() {
     if (failure)
@@ -57,28 +50,13 @@ export function PeopleList({ kind, above }: Props) {
       />
       <FlatList
         data={failure ? [] : result}
-        extraData={busyUserId}
         keyExtractor={String}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: bottom }}
         ListHeaderComponent={query ? undefined : above}
         ListEmptyComponent={inPlaceOfPeople()}
-        renderItem={({ item: userId }) => (
-          <UserRow
-            userId={userId}
-            inset={gutter.list}
-            accessibilityHint={t(`newChat.hint.${kind}`)}
-            onPress={() => start(userId)}
-          >
-            {userId === busyUserId && (
-              <ActivityIndicator
-                aria-label={t('common.loading')}
-                color={colors.primary}
-              />
-            )}
-          </UserRow>
-        )}
+        renderItem={({ item }) => renderPerson(item)}
       />
     </>
   );

@@ -14,7 +14,7 @@ export function SecretIntroduction() {
     <ScrollView contentContainerStyle={styles.stage}>
       <View style={styles.card}>
         <View style={styles.badge}>
-          <Lock size={26} color={colors.primary} />
+          <Lock size={26} color={colors.icon} />
         </View>
         <Text role="heading" style={styles.title}>
           {t('secret.introduction')}

@@ -123,6 +123,6 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 2,
     borderColor: colors.outline,
   },
-  chosen: { borderColor: colors.primary },
+  chosen: { borderColor: colors.icon },
   dot: { flex: 1, borderRadius: radius.full, backgroundColor: colors.primary },
 }));

@@ -17,9 +17,7 @@ export function LostKey() {
   return (
     <>
       <Explanation
-        picture={
-          <KeyRound size={44} strokeWidth={1.5} color={colors.primary} />
-        }
+        picture={<KeyRound size={44} strokeWidth={1.5} color={colors.icon} />}
         title={t('startUp.stopped')}
         text={t('failure.databaseKeyLost')}
         action={

@@ -69,7 +69,7 @@ export function VoiceRecorder({ chatId, replyToId }: Props) {
             onPress={press}
             style={styles.button}
           >
-            {!isLive && <Mic size={22} color={colors.primary} />}
+            {!isLive && <Mic size={22} color={colors.icon} />}
           </Touchable>
           {isLive && (
             <Animated.View

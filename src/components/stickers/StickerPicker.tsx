@@ -49,7 +49,7 @@ export function StickerPicker({
       return (
         <ActivityIndicator
           aria-label={t('common.loading')}
-          color={colors.primary}
+          color={colors.icon}
           style={styles.spinner}
         />
       );
@@ -59,7 +59,7 @@ export function StickerPicker({
     ) : (
       <Explanation
         picture={
-          <icons.Sticker size={44} strokeWidth={1.5} color={colors.primary} />
+          <icons.Sticker size={44} strokeWidth={1.5} color={colors.icon} />
         }
         title={t('stickers.none')}
         text={t('stickers.noneHint')}
@@ -110,7 +110,7 @@ const useStyles = themedStyles(colors => ({
     borderBottomWidth: 2,
     borderColor: colors.surface,
   },
-  chosenTab: { borderColor: colors.primary },
+  chosenTab: { borderColor: colors.icon },
   title: { ...type.name, color: colors.muted },
   chosenTitle: { color: colors.accent },
 }));

@@ -1,7 +1,7 @@
 import { createParser } from 'eventsource-parser';
 import { AiError } from '../../utils/ai/failure';
 import { errorIn, toAiError } from './errors';
-import { parseJson } from './json';
+import { parseJson } from '../../utils/json';
 import type { Ending, Protocol } from './protocols/Protocol';
 import { withoutReasoning } from './reasoning';
 

@@ -1,6 +1,6 @@
 import type { AiFailureReason } from '../../types/ai';
 import { AiError } from '../../utils/ai/failure';
-import { textAt, valueAt } from './json';
+import { textAt, valueAt } from '../../utils/json';
 
 /** Every part that is given must match. `names` are the error's type, code, status and details. */
 type Rule = [

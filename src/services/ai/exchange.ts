@@ -4,7 +4,7 @@ import { hostOf, isLoopback } from '../../utils/ai/address';
 import { AiError } from '../../utils/ai/failure';
 import { toAiError } from './errors';
 import type { Http } from './http';
-import { parseJson } from './json';
+import { parseJson } from '../../utils/json';
 import type { Credentials } from './keyring';
 import { PROTOCOLS } from './protocols';
 

@@ -3,7 +3,7 @@ import { AI_PROVIDERS, type AiAccount, type AiSetup } from '../../types/ai';
 import { isSameDestination } from '../../utils/ai/address';
 import { AiError } from '../../utils/ai/failure';
 import type { SecretStore } from '../device/SecretStore';
-import { parseJson, textAt } from './json';
+import { parseJson, textAt } from '../../utils/json';
 
 export type Credentials = Required<AiSetup>;
 

@@ -2,7 +2,7 @@ import { MAKERS } from '../../config/aiServices';
 import { AI_MODEL_PAGES_MAX } from '../../config/limits';
 import { AiError, aiFailureOf } from '../../utils/ai/failure';
 import { exchange, type Line } from './exchange';
-import { parseJson } from './json';
+import { parseJson } from '../../utils/json';
 import { PROTOCOLS } from './protocols';
 
 // Lists say little about their models, so names have to do. Any name can still be typed.

@@ -4,12 +4,15 @@ import type {
   PermissionName,
   ShieldLevel,
 } from '../../types/device';
+import type { DeviceContact } from '../../types/discovery';
 
 /** Each `watch` reports the present value, then every change. */
 export interface Device {
   locale: DeviceLocale;
   copyText(text: string): Promise<void>;
   openLink(href: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  readAddressBook(): Promise<DeviceContact[]>;
   hasPermission(name: PermissionName): Promise<boolean>;
   /** Asks the user only if the system still has to. */
   requestPermission(name: PermissionName): Promise<boolean>;

@@ -13,12 +13,20 @@ const ANDROID_10 = 29;
 function systemName(name: PermissionName) {
   const { ANDROID, IOS } = PERMISSIONS;
   if (Platform.OS !== 'android')
-    // The camera-roll library reads back what it saved, so the right to add is not enough.
-    return name === 'media' ? IOS.PHOTO_LIBRARY : IOS.MICROPHONE;
-  if (name === 'microphone') return ANDROID.RECORD_AUDIO;
-  return Platform.Version < ANDROID_10
-    ? ANDROID.WRITE_EXTERNAL_STORAGE
-    : undefined;
+    return {
+      contacts: IOS.CONTACTS,
+      microphone: IOS.MICROPHONE,
+      // The camera-roll library reads back what it saved, so the right to add is not enough.
+      media: IOS.PHOTO_LIBRARY,
+    }[name];
+  return {
+    contacts: ANDROID.READ_CONTACTS,
+    microphone: ANDROID.RECORD_AUDIO,
+    media:
+      Platform.Version < ANDROID_10
+        ? ANDROID.WRITE_EXTERNAL_STORAGE
+        : undefined,
+  }[name];
 }
 
 const answerOf = (ask: typeof check) => async (name: PermissionName) => {

@@ -3,7 +3,9 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, Linking } from 'react-native';
 import { getCountry, getLocales, uses24HourClock } from 'react-native-localize';
+import Share from 'react-native-share';
 import type { Connectivity } from '../../types/device';
+import { readAddressBook } from './addressBook';
 import type { Device } from './Device';
 import { permissions } from './permissions';
 
@@ -24,6 +26,10 @@ export const phone: Device = {
     Clipboard.setString(text);
   },
   openLink: href => Linking.openURL(href),
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
+  },
+  readAddressBook,
   setShield: level => Shield.setLevel(level),
   onScreenshot: listener => Shield.onScreenshot(listener),
   watchConnectivity(listener) {

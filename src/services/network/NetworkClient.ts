@@ -12,6 +12,12 @@ import type {
 } from '../../types/chat';
 import type { Connectivity } from '../../types/device';
 import type {
+  CreatedGroup,
+  ImportRecord,
+  LinkTarget,
+  NumberedContact,
+} from '../../types/discovery';
+import type {
   Animation,
   Sticker,
   StickerSet,
@@ -55,8 +61,6 @@ export interface ChatsClient {
   /** The chats arrive as events, possibly fewer than `limit`. */
   loadChats(list: ChatListName, limit: number): Promise<{ hasMore: boolean }>;
   loadChat(chatId: number): Promise<void>;
-  /** Ids of the user's own chats. The server also knows those not loaded yet. */
-  searchChats(query: string, where: 'device' | 'server'): Promise<number[]>;
   openChat(chatId: number): Promise<void>;
   closeChat(chatId: number): Promise<void>;
   setDraft(chatId: number, draft: Draft): Promise<void>;
@@ -94,9 +98,30 @@ export interface AlertsClient {
   dismissAlerts(items: AlertItem[]): Promise<void>;
 }
 
-export interface PeersClient {
+export interface DiscoveryClient {
+  /** Ids of the user's own chats. The server also knows those not loaded yet. */
+  searchChats(query: string, where: 'device' | 'server'): Promise<number[]>;
+  /** Ids of public chats that are not the user's own. */
+  searchPublic(query: string): Promise<number[]>;
+  /** Nothing for a link that leads to neither a chat nor an invitation. */
+  resolveLink(link: string): Promise<LinkTarget | undefined>;
+  /** By id or invite link. Resolves with the chat's id, or nothing if admins must agree first. */
+  joinChat(chat: number | string): Promise<number | undefined>;
+  createGroup(title: string, userIds: number[]): Promise<CreatedGroup>;
+  startBot(botId: number, parameter: string): Promise<void>;
+}
+
+export interface ContactsClient {
   /** User ids. An empty query finds them all. */
   searchContacts(query: string): Promise<number[]>;
+  /** Uploads them. Resolves with a user id for each, or 0. */
+  importContacts(contacts: NumberedContact[]): Promise<number[]>;
+  /** Kept with the account on this device. Nothing until it is first set. */
+  getImportRecord(): Promise<ImportRecord | undefined>;
+  setImportRecord(record: ImportRecord): Promise<void>;
+}
+
+export interface PeersClient {
   /** The id of the chat with a user id or a username. */
   findChatWith(peer: number | string): Promise<number>;
   /** A person's bio, or the description of a bot, group or channel. */
@@ -177,6 +202,8 @@ export type NetworkClient = SessionClient &
   ChatActionsClient &
   SecretChatsClient &
   AlertsClient &
+  DiscoveryClient &
+  ContactsClient &
   PeersClient &
   HistoryClient &
   MessagesClient &

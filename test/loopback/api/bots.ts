@@ -1,5 +1,5 @@
 // A bot answers from the script in its profile.
-import { post, revise } from '../events';
+import { post, revise, updatesView } from '../events';
 import type { Chat } from '../model';
 import { refuse } from '../rpcError';
 import type { Handlers } from './handlers';
@@ -15,6 +15,17 @@ export function letBotsAnswer(chat: Chat, text: string) {
 }
 
 export const bots: Handlers = {
+  'messages.startBot'({ bot, randomId, startParam }, call) {
+    const { world, me } = call;
+    const chat = world.privateChat(me, world.user(bot, me));
+    letBotsAnswer(chat, `/start ${startParam}`);
+    return updatesView(
+      me,
+      chat,
+      post(call, chat, { text: '/start' }, randomId),
+    );
+  },
+
   'messages.getBotCallbackAnswer'({ peer, msgId, data }, { world, me }) {
     const message = world.message(peer, msgId, me);
     const bot = message.from;

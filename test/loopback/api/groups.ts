@@ -7,7 +7,6 @@ import {
   botInfoView,
   fullPhotoView,
   notifySettingsView,
-  peerView,
   peersView,
   userView,
 } from '../views/peers';
@@ -34,7 +33,8 @@ const detailsView = (chat: Chat, me: User) => ({
 export const groups: Handlers = {
   'messages.createChat'({ users, title }, call) {
     const { world, me } = call;
-    const members = [me, ...users.map(input => world.user(input, me))];
+    const invited = users.map(input => world.user(input, me));
+    const members = [me, ...invited.filter(user => !user.refusesGroups)];
     const chat = world.addChat('group', members, { title });
     const action = {
       _: 'messageActionChatCreate' as const,
@@ -46,6 +46,9 @@ export const groups: Handlers = {
     return {
       _: 'messages.invitedUsers',
       updates: updatesView(me, chat, updates),
+      missingInvitees: invited
+        .filter(user => user.refusesGroups)
+        .map(user => ({ _: 'missingInvitee', userId: user.id })),
     };
   },
 
@@ -76,24 +79,6 @@ export const groups: Handlers = {
     };
   },
 
-  'contacts.search'({ q }, { world, me }) {
-    const found = [...world.chats.values()].filter(
-      ({ title, username }) =>
-        username &&
-        `${title} ${username}`.toLowerCase().includes(q.toLowerCase()),
-    );
-    const peers = (isJoined: boolean) =>
-      found
-        .filter(chat => chat.members.has(me) === isJoined)
-        .map(chat => peerView(chat, me));
-    return {
-      _: 'contacts.found',
-      myResults: peers(true),
-      results: peers(false),
-      ...peersView(me, found),
-    };
-  },
-
   'messages.getChats'({ id: ids }, { world, me }) {
     const chats = ids.map(id => world.chatById(id));
     return { _: 'messages.chats', chats: peersView(me, chats).chats };
@@ -118,16 +103,6 @@ export const groups: Handlers = {
         ...readStateView(chat, me),
       },
     };
-  },
-
-  'channels.joinChannel'({ channel }, { world, me }) {
-    const chat = world.chat(channel, me);
-    chat.members.add(me);
-    chat.readUpTo.set(me, chat.lastMessageId);
-    const updates = updatesView(me, chat, [
-      { _: 'updateChannel', channelId: chat.id },
-    ]);
-    return { _: 'messages.chatInviteJoinResultOk', updates };
   },
 
   'channels.getParticipants'(

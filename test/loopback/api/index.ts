@@ -6,6 +6,7 @@ import { bots } from './bots';
 import { chatActions } from './chatActions';
 import { config } from './config';
 import { dialogs } from './dialogs';
+import { discovery } from './discovery';
 import { files } from './files';
 import { groups } from './groups';
 import type { Call, GuestCall, Handlers } from './handlers';
@@ -34,6 +35,7 @@ const forUsers = routesOf<Call>(
   bots,
   chatActions,
   dialogs,
+  discovery,
   files,
   groups,
   history,

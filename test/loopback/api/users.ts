@@ -1,10 +1,8 @@
-import { refuse } from '../rpcError';
 import { pinnedMessageId } from '../views/dialogs';
 import {
   botInfoView,
   fullPhotoView,
   notifySettingsView,
-  peerUser,
   userView,
 } from '../views/peers';
 import type { Handlers } from './handlers';
@@ -31,18 +29,6 @@ export const users: Handlers = {
         blocked: me.blocked.has(user),
         botInfo: botInfoView(user),
       },
-    };
-  },
-
-  'contacts.resolveUsername'({ username }, { world, me }) {
-    const user =
-      [...world.users.values()].find(
-        each => each.username === username.toLowerCase(),
-      ) ?? refuse(400, 'USERNAME_NOT_OCCUPIED');
-    return {
-      _: 'contacts.resolvedPeer',
-      peer: peerUser(user),
-      users: [userView(user, me)],
     };
   },
 

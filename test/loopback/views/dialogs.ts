@@ -42,7 +42,8 @@ export function readStateView(chat: Chat, me: User) {
     readInboxMaxId: chat.readUpTo.get(me),
     readOutboxMaxId: lastSeen && idOf(lastSeen, me),
     unreadCount: history.filter(
-      message => message.from !== me && !hasRead(me, message),
+      message =>
+        chat.members.has(me) && message.from !== me && !hasRead(me, message),
     ).length,
   };
 }

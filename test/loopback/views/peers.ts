@@ -91,6 +91,7 @@ function chatView(chat: Chat, me: User): Out<tl.TypeChat> {
     megagroup: chat.kind === 'supergroup',
     accessHash: chat.accessHash,
     username: chat.username,
+    joinRequest: chat.admission === 'request',
   };
 }
 

@@ -3,6 +3,7 @@ import type { PermissionName } from '../../../types/device';
 import type { AppThunk } from '../../types';
 import { checkAlertPermission } from '../alerts/alertsThunks';
 import { retryKeychain } from '../auth/authThunks';
+import { recheckFriends } from '../friends/friendsThunks';
 import { reportScreenshot } from '../secretChats/secretChatsThunks';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { deviceChanged } from './deviceSlice';
@@ -46,6 +47,7 @@ export const watchDevice =
       if (!isForeground) return;
       dispatch(retryKeychain());
       dispatch(checkAlertPermission());
+      dispatch(recheckFriends());
     });
     device.onScreenshot(() => dispatch(reportScreenshot()));
   };

@@ -16,6 +16,10 @@ export const selectIsOtherPerson = (state: RootState, userId?: number) =>
 export const selectMembership = (state: RootState, chatId: number) =>
   lookUp(state.peers.memberships, chatId);
 
+/** Of a user, or of a public group or channel. */
+export const selectUsername = (state: RootState, peerId: number) =>
+  (selectUser(state, peerId) ?? selectMembership(state, peerId))?.username;
+
 /** Empty for a deleted account. */
 export const selectSenderName = (
   state: RootState,

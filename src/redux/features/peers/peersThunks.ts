@@ -2,6 +2,7 @@ import { ANSWER_PATIENCE_MS } from '../../../config/limits';
 import type { BotCommand } from '../../../types/bot';
 import type { Member, MemberSearch } from '../../../types/chat';
 import { withPatience } from '../../../utils/failure';
+import { sortByName } from '../../../utils/text';
 import type { AppThunk } from '../../types';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { selectIsOtherPerson, selectSenderName } from './peersSelectors';
@@ -31,11 +32,10 @@ export const findPeople =
       ANSWER_PATIENCE_MS,
     );
     const state = getState();
-    const nameOf = (id: number) => selectSenderName(state, id, 'fullName');
-    const collator = new Intl.Collator();
-    return [...new Set(found.flat())]
-      .filter(id => selectIsOtherPerson(state, id))
-      .sort((a, b) => collator.compare(nameOf(a), nameOf(b)));
+    return sortByName(
+      [...new Set(found.flat())].filter(id => selectIsOtherPerson(state, id)),
+      id => selectSenderName(state, id, 'fullName'),
+    );
   };
 
 export const fetchAbout =

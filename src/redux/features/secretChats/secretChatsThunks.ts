@@ -1,7 +1,8 @@
 import { ANSWER_PATIENCE_MS } from '../../../config/limits';
-import { FailureError, withPatience } from '../../../utils/failure';
+import { withPatience } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import type { AppThunk } from '../../types';
+import { requireConnection } from '../auth/authSelectors';
 import { selectIsSecret } from '../chats/chatsSelectors';
 import { selectVisibleIds } from '../history/historySelectors';
 import { toastOnFailure } from '../toasts/toastsThunks';
@@ -14,9 +15,7 @@ export const startSecretChat =
   (dispatch, getState) =>
     dispatch(
       toastOnFailure(async ({ network }) => {
-        // TDLib would wait for a connection, then make one chat for each try.
-        if (getState().auth.connection === 'connecting')
-          throw new FailureError({ reason: 'needsConnection' });
+        requireConnection(getState());
         onStarted(
           await withPatience(
             network.startSecretChat(userId),

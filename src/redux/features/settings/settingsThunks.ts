@@ -1,6 +1,7 @@
 import { AI_LANGUAGES, type AiLanguage } from '../../../types/ai';
 import type { AlertSettings } from '../../../types/alert';
 import type { AppThunk } from '../../types';
+import { applyTheme } from '../themes/themesThunks';
 import {
   APPEARANCES,
   aiLanguageSet,
@@ -42,6 +43,7 @@ export const chooseAppearance =
   (appearance: Appearance): AppThunk =>
   (dispatch, _, { preferences }) => {
     dispatch(appearanceSet(appearance));
+    dispatch(applyTheme());
     preferences.set(APPEARANCE_KEY, appearance);
   };
 

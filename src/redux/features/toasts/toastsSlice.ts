@@ -11,7 +11,10 @@ export type Success =
   | 'modelSaved'
   | 'saved'
   | 'cacheCleared'
-  | 'microphoneAllowed';
+  | 'microphoneAllowed'
+  | 'joinRequested'
+  | 'themeSaved'
+  | 'themeApplied';
 type News = { success: Success } | { failure: Failure } | { botSays: string };
 export type Toast = News & { id: string };
 

@@ -1,5 +1,5 @@
 import { AI_OUTPUT_TOKENS } from '../../../config/limits';
-import { listAt, textAt, valueAt } from '../json';
+import { listAt, textAt, valueAt } from '../../../utils/json';
 import { endings, type Prompt, type Protocol } from './Protocol';
 
 const endingOf = endings({

@@ -1,11 +1,8 @@
-import { CHAT_PAGE_SIZE } from '../../../config/limits';
 import type { ChatsClient } from '../NetworkClient';
 import type { Request } from './connection';
-import { TdError } from './errors';
+import { isNotFound } from './errors';
 import { asChatList, asReplyTo } from './inputs';
 import { asFormattedText } from './markedText';
-
-const ALL_LOADED = 404;
 
 export const createChatsClient = (request: Request): ChatsClient => ({
   async loadChats(list, limit) {
@@ -13,21 +10,12 @@ export const createChatsClient = (request: Request): ChatsClient => ({
       await request({ _: 'loadChats', chat_list: asChatList(list), limit });
       return { hasMore: true };
     } catch (error) {
-      if (error instanceof TdError && error.code === ALL_LOADED)
-        return { hasMore: false };
+      if (isNotFound(error)) return { hasMore: false };
       throw error;
     }
   },
   async loadChat(chat_id) {
     await request({ _: 'getChat', chat_id });
-  },
-  async searchChats(query, where) {
-    const { chat_ids } = await request({
-      _: where === 'device' ? 'searchChats' : 'searchChatsOnServer',
-      query,
-      limit: CHAT_PAGE_SIZE,
-    });
-    return chat_ids;
   },
   async openChat(chat_id) {
     await request({ _: 'openChat', chat_id });

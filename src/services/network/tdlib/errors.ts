@@ -2,6 +2,7 @@ import type * as Td from 'tdlib-types';
 import type { Failure, FailureReason } from '../../../types/failure';
 import { FailureError } from '../../../utils/failure';
 
+const NOT_FOUND = 404;
 const NEVER_SHOWN = 406;
 
 const REASONS: [RegExp, FailureReason][] = [
@@ -26,6 +27,13 @@ const REASONS: [RegExp, FailureReason][] = [
   [/^REACTION_INVALID|^The reaction isn't available/, 'reactionRefused'],
   [/^PINNED_DIALOGS_TOO_MUCH|number of pinned chats/, 'tooManyPins'],
   [/^USERNAME_(NOT_OCCUPIED|INVALID)|^Username is invalid/, 'noSuchUser'],
+  [/^PHONE_NOT_OCCUPIED/, 'noSuchNumber'],
+  [/^INVITE_HASH_|^Wrong invite link/, 'inviteExpired'],
+  [/^CHANNEL_PRIVATE|^Can't return to kicked/, 'chatClosed'],
+  [/^USERS_TOO_MUCH/, 'chatFull'],
+  [/^CHANNELS_TOO_MUCH/, 'tooManyChats'],
+  [/^STARS_PAYMENT_REQUIRED/, 'joinUnsupported'],
+  [/^CHAT_TITLE_EMPTY|^Title must be non-empty/, 'untitledGroup'],
   [/STAGED_FILE_GONE/, 'fileGone'],
   [/^Member list is inaccessible/, 'membersHidden'],
   [/^BOT_RESPONSE_TIMEOUT|^The bot is not responding/, 'botSilent'],
@@ -54,3 +62,6 @@ export class TdError extends FailureError {
     this.code = error.code;
   }
 }
+
+export const isNotFound = (error: unknown) =>
+  error instanceof TdError && error.code === NOT_FOUND;

@@ -3,6 +3,8 @@ import { createAlertsClient } from './alerts';
 import { createAuthClient } from './auth';
 import { createChatActionsClient } from './chatActions';
 import { createChatsClient } from './chats';
+import { createContactsClient } from './contacts';
+import { createDiscoveryClient } from './discovery';
 import { createFilesClient } from './files';
 import { createHistoryClient } from './history';
 import { createInteractionsClient } from './interactions';
@@ -22,6 +24,8 @@ export function createTdlibClient(settings: TdlibSettings): NetworkClient {
     ...createSecretChatsClient(request),
     ...createAlertsClient(request),
     ...createPeersClient(request),
+    ...createContactsClient(request),
+    ...createDiscoveryClient(request),
     ...createHistoryClient(request),
     ...createMessagesClient(request),
     ...createMediaClient(request),

@@ -1,9 +1,5 @@
 import type * as Td from 'tdlib-types';
-import {
-  MEMBERS_SHOWN,
-  SEARCH_PAGE_SIZE,
-  SUGGESTIONS_MAX,
-} from '../../../config/limits';
+import { MEMBERS_SHOWN, SUGGESTIONS_MAX } from '../../../config/limits';
 import type { Member } from '../../../types/chat';
 import type { PeersClient } from '../NetworkClient';
 import type { Request } from './connection';
@@ -45,12 +41,6 @@ async function getFullInfo(
 }
 
 export const createPeersClient = (request: Request): PeersClient => ({
-  async searchContacts(query) {
-    const { user_ids } = await (query
-      ? request({ _: 'searchContacts', query, limit: SEARCH_PAGE_SIZE })
-      : request({ _: 'getContacts' }));
-    return user_ids;
-  },
   async findChatWith(peer) {
     const chat = await (typeof peer === 'string'
       ? request({ _: 'searchPublicChat', username: peer })

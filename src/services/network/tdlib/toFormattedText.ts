@@ -1,5 +1,6 @@
 import type * as Td from 'tdlib-types';
 import type { FormattedText, TextFormat, TextRun } from '../../../types/text';
+import { findThemeLinks } from '../../../utils/links';
 
 const OPENABLE = /^(https?:\/\/|mailto:|tel:)/i;
 const HAS_SCHEME = /^[a-z]+:\/\//i;
@@ -22,7 +23,7 @@ const FORMATS: Partial<Record<Td.TextEntityType['_'], TextFormat>> = {
   textEntityTypeBankCardNumber: LITERAL,
 };
 
-/** Every address from the network passes through here, so only these schemes can open. */
+/** Every address from the network passes through here, so only these schemes can leave the app. */
 export const linkTo = (href: string, format?: TextFormat) =>
   OPENABLE.test(href) ? { ...format, href } : undefined;
 
@@ -58,6 +59,14 @@ function toFormat(
   }
 }
 
+/** Telegram marks no link whose scheme it does not know. */
+const themeLinksIn = (text: string) =>
+  findThemeLinks(text).map(({ 0: href, index: start }) => ({
+    start,
+    end: start + href.length,
+    format: { ...LITERAL, href },
+  }));
+
 /** Entities nest and overlap; runs do not. */
 export function toFormattedText({
   text,
@@ -69,6 +78,7 @@ export function toFormattedText({
       const format = toFormat(type, text.slice(start, end));
       return format ? { start, end, format } : [];
     })
+    .concat(themeLinksIn(text))
     .sort((a, b) => a.start - b.start);
   if (spans.length === 0) return { text };
 

@@ -69,6 +69,14 @@ function toStanding(
   }
 }
 
+function toEntry(group: Td.supergroup): Membership['entry'] {
+  const isPublic =
+    group.usernames?.active_usernames.length || group.has_linked_chat;
+  if (!isPublic || group.status._ === 'chatMemberStatusBanned')
+    return undefined;
+  return group.join_by_request ? 'byRequest' : 'open';
+}
+
 export function toMembership(
   peer: Td.basicGroup | Td.supergroup | Td.secretChat,
 ): Membership {
@@ -84,6 +92,8 @@ export function toMembership(
         chatId: chatOfSupergroup(peer.id),
         memberCount: peer.member_count,
         standing: toStanding(peer.status, peer.is_channel),
+        username: peer.usernames?.active_usernames[0],
+        entry: toEntry(peer),
       };
     case 'secretChat':
       return {

@@ -3,6 +3,8 @@
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/surface</item>
         <item name="colorAccent">@color/primary</item>
+        <!-- Lists scroll under the three navigation buttons, which need a ground of their own. -->
+        <item name="enforceNavigationBarContrast">true</item>
     </style>
 
     <style name="SplashTheme" parent="Theme.BootSplash">

@@ -1,4 +1,4 @@
-// Providers' JSON varies, and a missing or odd field must read as empty.
+// JSON from outside varies, and a missing or odd field must read as empty.
 
 type Path = (string | number)[];
 
