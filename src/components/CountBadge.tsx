@@ -46,5 +46,5 @@ const useStyles = themedStyles(colors => ({
     fontVariant: ['tabular-nums'],
     color: colors.onPrimary,
   },
-  mutedCount: { color: colors.text },
+  mutedCount: { color: colors.onDivider },
 }));

@@ -39,6 +39,7 @@ export function buildTheme(palette: Palette, ground: Ground = 'surface') {
   const inkOn = (bubble: string) =>
     [palette.text, palette.onPrimary].find(ink => readsOn(ink, bubble)) ??
     starkOn(bubble);
+  const divider = blend(surface, text, 12);
   const onBubbleOut = inkOn(bubbleOut);
 
   return {
@@ -62,7 +63,8 @@ export function buildTheme(palette: Palette, ground: Ground = 'surface') {
       danger: legible(RED, grounds, text),
       success: legible(GREEN, grounds, text),
       field: blend(surface, text, 6),
-      divider: blend(surface, text, 12),
+      divider,
+      onDivider: legible(text, [divider]),
       outline: blend(surface, text, 50),
       tint: blend(surface, primary, 12),
       quoteOut: blend(bubbleOut, starkOn(onBubbleOut), 18),

@@ -12,6 +12,7 @@ function asDevice(page) {
     text: text =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
     link: name => page.getByRole('link', { name, exact: true }),
+    tab: name => page.getByRole('tab', { name, exact: true }),
     checkbox: name => page.getByRole('checkbox', { name, exact: true }),
     /** The row that is flashing. */
     flashing: page.getByTestId('flash').locator('..'),

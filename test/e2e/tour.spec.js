@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { ANSWERS } from '../aiStandIn/answers';
 import { picture } from '../support/sampleFiles';
+import { REED, payloadOf } from '../support/themes';
 import { expect, test } from './assistantFixtures';
 
-const ROUTES = readFileSync('src/navigation/SignedInStack.tsx', 'utf8').match(
-  /(?<=name=")\w+/g,
+const ROUTES = ['RootStack', 'SignedInStack', 'Tabs'].flatMap(navigator =>
+  readFileSync(`src/navigation/${navigator}.tsx`, 'utf8').match(
+    /(?<=component=\{)\w+(?=Screen)/g,
+  ),
 );
 
 test('a tour of every screen reaches nothing but the preview’s own server', async ({
@@ -39,6 +42,13 @@ test('a tour of every screen reaches nothing but the preview’s own server', as
     title: 'Club',
     members: [ben.id, ann.id],
   });
+  const inviteHash = `tour${ann.id}`;
+  await server('addChat', {
+    kind: 'group',
+    title: 'Others',
+    inviteHash,
+    members: [ben.id],
+  });
   await server('post', clubId, { from: ann.id, text: 'Hello' });
   await device.send('🌞');
   await page.locator('canvas').waitFor();
@@ -57,6 +67,8 @@ test('a tour of every screen reaches nothing but the preview’s own server', as
     failOnStatusCode: true,
   });
 
+  const search = text => () => page.getByRole('textbox').fill(text);
+  const tab = name => () => device.tab(name).click();
   const tour = [
     ['Chat', ['Close search'], 'Ben'],
     ['Viewer', ['Photo'], 'Ben'],
@@ -70,15 +82,33 @@ test('a tour of every screen reaches nothing but the preview’s own server', as
     ],
     ['NewChat', ['Back', 'Back', 'Back', 'New chat'], 'New chat'],
     ['NewSecretChat', ['New secret chat'], 'New secret chat'],
+    ['NewGroup', ['Back', 'New group'], 'New group'],
     ['NewPoll', ['Back', 'Back', /^Club/, 'Attach', 'Poll'], 'New poll'],
+    [
+      'FindFriends',
+      ['Back', 'Back', tab('Find friends'), 'Allow', 'Continue'],
+      'Find friends',
+    ],
+    ['Search', [tab('All'), 'Search', search('estuary')], 'Public results'],
+    ['Invite', [search(`t.me/+${inviteHash}`), 'Open this link'], 'Invitation'],
+    [
+      'ThemeImport',
+      ['Back', search(`linnet://theme/${payloadOf(REED)}`), 'Open this link'],
+      'Import theme',
+    ],
     ['Settings', ['Back', 'Back', 'Settings'], 'Settings'],
-    ['Notifications', ['Notifications'], 'Notifications'],
+    ['Themes', ['Themes'], 'Themes'],
+    ['ThemeEditor', ['New theme', 'Pick Text', 'Done'], 'New theme'],
+    ['About', ['Back', 'Back', 'About'], 'About'],
+    ['Licence', ['Boost Software License 1.0'], 'BSL-1.0'],
+    ['Notifications', ['Back', 'Back', 'Notifications'], 'Notifications'],
     ['AiSettings', ['Back', 'AI assistant'], 'AI assistant'],
     ['Storage', ['Back', 'Storage'], 'Storage'],
     ['Privacy', ['Back', 'Privacy note'], 'Linnet collects nothing'],
   ];
   for (const [, taps, name] of tour) {
-    for (const tap of taps) await device.button(tap).click();
+    for (const tap of taps)
+      await (typeof tap === 'function' ? tap() : device.button(tap).click());
     await expect(
       page.getByRole('heading', { name, exact: true }),
     ).toBeVisible();

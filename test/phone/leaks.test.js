@@ -91,6 +91,19 @@ test('no text, code, password or key is logged or stored in the clear, and sign-
     }),
   ).toEqual(['New message in alert']);
 
+  NativeModules.RCTContacts.getAllWithoutPhotos.mockResolvedValueOnce([
+    {
+      givenName: 'marker-contact',
+      phoneNumbers: [ann.ben.phone, '+447400123456'].map(number => ({
+        number,
+      })),
+    },
+  ]);
+  await userEvent.press(screen.getByRole('tab', { name: 'Find friends' }));
+  await press('Continue');
+  await button(/marker-contact/);
+  await userEvent.press(screen.getByRole('tab', { name: 'All' }));
+
   await ann.receive('marker-received');
   await eventually(() =>
     expect([...nativeAlerts.shown.values()]).toMatchObject([
@@ -101,6 +114,7 @@ test('no text, code, password or key is logged or stored in the clear, and sign-
   const markers = [
     'marker-',
     'Good morning',
+    '447400123456',
     ANSWERS.translate.it,
     code,
     standIn.key,

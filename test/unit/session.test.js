@@ -1,8 +1,10 @@
 import { startNetwork } from '../../src/redux/features/auth/authThunks';
 import { sendDraft } from '../../src/redux/features/history/messageThunks';
+import { selectActiveTheme } from '../../src/redux/features/themes/themesSlice';
 import { FRIEND, authState } from '../support/factories';
 import { membersOf, td } from '../support/schema';
 import { startScriptedApp, startSignedIn } from '../support/scriptedApp';
+import { REED } from '../support/themes';
 
 const keysSent = app =>
   app
@@ -33,7 +35,16 @@ test('what storage format 1 holds is opened as it is', async () => {
       ['v1.alerts', 'off'],
       ['v1.alertText', 'off'],
       ['v1.stayConnected', 'on'],
+      ['v1.activeTheme', 'V1StGXR8_Z5jdHi6B-myT'],
+      [
+        'v1.theme.V1StGXR8_Z5jdHi6B-myT',
+        '{"name":"Reed bed","colors":{"primary":"#14664F","onPrimary":"#FFFFFF","background":"#EEF5EA","surface":"#FDFFFB","bubbleOut":"#1A7055","bubbleIn":"#DDE8D5","text":"#112211","accent":"#0B5A44"},"createdAt":1799000000000}',
+      ],
     ]),
+  });
+  expect(selectActiveTheme(app.state())).toMatchObject({
+    ...REED,
+    createdAt: 1799000000000,
   });
   expect(app.state().settings).toEqual({
     appearance: 'dark',

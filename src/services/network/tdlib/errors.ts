@@ -27,7 +27,6 @@ const REASONS: [RegExp, FailureReason][] = [
   [/^REACTION_INVALID|^The reaction isn't available/, 'reactionRefused'],
   [/^PINNED_DIALOGS_TOO_MUCH|number of pinned chats/, 'tooManyPins'],
   [/^USERNAME_(NOT_OCCUPIED|INVALID)|^Username is invalid/, 'noSuchUser'],
-  [/^PHONE_NOT_OCCUPIED/, 'noSuchNumber'],
   [/^INVITE_HASH_|^Wrong invite link/, 'inviteExpired'],
   [/^CHANNEL_PRIVATE|^Can't return to kicked/, 'chatClosed'],
   [/^USERS_TOO_MUCH/, 'chatFull'],

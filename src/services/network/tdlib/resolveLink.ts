@@ -14,14 +14,16 @@ const toInvite = (link: string, info: Td.chatInviteLinkInfo): Invite => ({
   needsApproval: info.creates_join_request,
 });
 
+function allowNotFound(error: unknown): undefined {
+  if (!isNotFound(error)) throw error;
+}
+
 export async function resolveLink(
   request: Request,
   link: string,
 ): Promise<LinkTarget | undefined> {
   const type = await request({ _: 'getInternalLinkType', link }).catch(
-    error => {
-      if (!isNotFound(error)) throw error;
-    },
+    allowNotFound,
   );
   const chatNamed = async (username: string) =>
     (await request({ _: 'searchPublicChat', username })).id;
@@ -35,13 +37,13 @@ export async function resolveLink(
         startParameter: type.start_parameter,
       };
     case 'internalLinkTypeUserPhoneNumber': {
-      const { id: user_id } = await request({
+      const user = await request({
         _: 'searchUserByPhoneNumber',
         phone_number: type.phone_number,
-      });
-      return {
-        chatId: (await request({ _: 'createPrivateChat', user_id })).id,
-      };
+      }).catch(allowNotFound);
+      if (!user) throw new FailureError({ reason: 'noSuchNumber' });
+      await request({ _: 'createPrivateChat', user_id: user.id });
+      return { chatId: user.id };
     }
     case 'internalLinkTypeMessage': {
       const { chat_id, message } = await request({
