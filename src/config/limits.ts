@@ -22,6 +22,8 @@ export const PINS_MAX = 100;
 /** A group's info lists this many; the rest are found by name. */
 export const MEMBERS_SHOWN = 50;
 export const SUGGESTIONS_MAX = 20;
+/** A list of people or chats to choose from keeps this many screens of rows drawn. */
+export const PICKER_SCREENS = 5;
 
 /** In characters. Telegram's limit for one text message. */
 export const MESSAGE_MAX_LENGTH = 4096;

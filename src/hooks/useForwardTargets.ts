@@ -1,11 +1,12 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDebounce } from 'use-debounce';
-import { SEARCH_DELAY_MS } from '../config/limits';
+import { CHAT_PAGE_SIZE, SEARCH_DELAY_MS } from '../config/limits';
 import {
   selectChat,
   selectWriteBarrier,
 } from '../redux/features/chats/chatsSelectors';
+import { moreChatsWanted } from '../redux/features/chats/chatsSlice';
 import { findChats } from '../redux/features/chats/chatsThunks';
 import { findChatWith } from '../redux/features/peers/peersThunks';
 import { toNameQuery } from '../utils/text';
@@ -17,6 +18,7 @@ import { useLookup } from './useLookup';
 export function useForwardTargets(typed: string) {
   const dispatch = useStoreDispatch();
   const ownId = useStoreSelector(state => state.peers.ownId ?? 0);
+  const [limit, setLimit] = useState(CHAT_PAGE_SIZE);
   const query = toNameQuery(typed);
   const [settled] = useDebounce(query, SEARCH_DELAY_MS);
   const near = useLookup(
@@ -41,9 +43,20 @@ export function useForwardTargets(typed: string) {
     const found = query
       ? [near.result ?? [], far.result ?? []]
       : [main.ids, archive.ids];
-    return [...new Set([matchesSaved ? [ownId] : [], ...found].flat())].filter(
-      id => selectChat(state, id) && !selectWriteBarrier(state, id),
-    );
+    // This runs on every change to the store, so it stops at what has been scrolled to.
+    const shown = new Set<number>();
+    for (const list of [matchesSaved ? [ownId] : [], ...found])
+      for (const id of list) {
+        if (shown.size === limit) break;
+        if (selectChat(state, id) && !selectWriteBarrier(state, id))
+          shown.add(id);
+      }
+    return [...shown];
   }, shallowEqual);
-  return { ids, isLoading: near.isLoading };
+
+  function showMore() {
+    setLimit(ids.length + CHAT_PAGE_SIZE);
+    if (!query) dispatch(moreChatsWanted('main'));
+  }
+  return { ids, isLoading: near.isLoading, showMore };
 }

@@ -1,7 +1,11 @@
-import { useMemo, type ReactNode } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { ReactNode } from 'react';
 import type { Palette } from '../types/theme';
 import { buildTheme, type Ground } from './buildTheme';
 import { ThemeContext, useTheme } from './useTheme';
+
+// Style sheets are kept by theme, so every chat must get the same one.
+const themeOf = weakMapMemoize(buildTheme);
 
 interface Props {
   /** Without one, that of the surroundings. */
@@ -12,7 +16,6 @@ interface Props {
 
 export function Themed({ palette, ground, children }: Props) {
   const inherited = useTheme().palette;
-  const shown = palette ?? inherited;
-  const theme = useMemo(() => buildTheme(shown, ground), [shown, ground]);
+  const theme = themeOf(palette ?? inherited, ground);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Text, View } from 'react-native';
+import { PICKER_SCREENS } from '../../config/limits';
 import { useStoreDispatch } from '../../hooks/store';
 import { useForwardTargets } from '../../hooks/useForwardTargets';
-import { moreChatsWanted } from '../../redux/features/chats/chatsSlice';
 import { forwardMessage } from '../../redux/features/forwarding/forwardingThunks';
 import { gutter, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
@@ -19,10 +19,9 @@ import { TargetRow } from './TargetRow';
 function Picker({ onSend }: { onSend(chatIds: number[]): void }) {
   const { t } = useTranslation('translation', { keyPrefix: 'forward' });
   const styles = useStyles();
-  const dispatch = useStoreDispatch();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<number[]>([]);
-  const { ids, isLoading } = useForwardTargets(query);
+  const { ids, isLoading, showMore } = useForwardTargets(query);
   return (
     <>
       <SearchBox
@@ -36,7 +35,8 @@ function Picker({ onSend }: { onSend(chatIds: number[]): void }) {
         keyExtractor={String}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onEndReached={() => query || dispatch(moreChatsWanted('main'))}
+        windowSize={PICKER_SCREENS}
+        onEndReached={showMore}
         ListEmptyComponent={
           isLoading ? undefined : <NothingFound>{t('noMatch')}</NothingFound>
         }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { PICKER_SCREENS } from '../../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useOpenChat } from '../../hooks/useOpenChat';
 import { describeFailure } from '../../i18n/describe';
@@ -31,6 +32,7 @@ export function FriendList() {
       {progress && <Strip text={t('friends.progress', progress)} />}
       <FlatList
         data={matches}
+        windowSize={PICKER_SCREENS}
         keyExtractor={({ userId }) => String(userId)}
         ListHeaderComponent={
           failure ? (

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PICKER_SCREENS } from '../../config/limits';
 import { useLookup } from '../../hooks/useLookup';
 import { describeFailure } from '../../i18n/describe';
 import { findPeople } from '../../redux/features/peers/peersThunks';
@@ -51,6 +52,7 @@ export function PeopleList({ above, renderPerson }: Props) {
       <FlatList
         data={failure ? [] : result}
         keyExtractor={String}
+        windowSize={PICKER_SCREENS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: bottom }}
