@@ -1,9 +1,11 @@
-import Contacts from 'react-native-contacts';
+import type Contacts from 'react-native-contacts';
 import type { DeviceContact } from '../../types/discovery';
 
 /** Only with the permission: without it, the library crashes the app on Android. */
 export async function readAddressBook(): Promise<DeviceContact[]> {
-  const contacts = await Contacts.getAllWithoutPhotos();
+  // Loaded only now, because on iOS the library builds a contact editor as it starts.
+  const library: typeof Contacts = require('react-native-contacts').default;
+  const contacts = await library.getAllWithoutPhotos();
   // Whatever the types say, Android gives null for a missing part.
   return contacts.map(
     ({ givenName, familyName, displayName, company, phoneNumbers }) => ({
