@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { ErrorState } from '../components/ErrorState';
 import { Cloud, Trash } from '../components/icons';
 import { Note } from '../components/Note';
 import { DangerRow } from '../components/settings/DangerRow';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SettingsPage } from '../components/settings/SettingsPage';
+import { Spinner } from '../components/Spinner';
 import { useStoreDispatch } from '../hooks/store';
 import { useLookup } from '../hooks/useLookup';
 import { describeFailure } from '../i18n/describe';
@@ -14,7 +15,7 @@ import {
   fetchStorageUse,
 } from '../redux/features/files/filesThunks';
 import { type } from '../theme/tokens';
-import { themedStyles, useTheme } from '../theme/useTheme';
+import { themedStyles } from '../theme/useTheme';
 import { formatSize } from '../utils/text';
 
 const PARTS = ['media', 'messages'] as const;
@@ -22,7 +23,6 @@ const PARTS = ['media', 'messages'] as const;
 export function StorageScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const { result, failure, retry } = useLookup(fetchStorageUse, null);
   return (
@@ -41,10 +41,7 @@ export function StorageScreen() {
               {result ? (
                 <Text style={styles.size}>{formatSize(result[part])}</Text>
               ) : (
-                <ActivityIndicator
-                  aria-label={t('common.loading')}
-                  color={colors.icon}
-                />
+                <Spinner />
               )}
             </View>
           ))}

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useStoreDispatch } from '../../hooks/store';
 import { useAiCall } from '../../hooks/useAiCall';
 import { listAiModels } from '../../redux/features/ai/accountThunks';
 import { gutter } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
 import type { AiSetup } from '../../types/ai';
 import { hostOf } from '../../utils/ai/address';
 import { searchModels } from '../../utils/ai/searchModels';
@@ -13,6 +12,7 @@ import { FailureNotice } from '../assistant/FailureNotice';
 import { Button } from '../Button';
 import { SearchBox } from '../SearchBox';
 import { SettingsRow } from '../settings/SettingsRow';
+import { Spinner } from '../Spinner';
 
 export function ModelList({
   setup,
@@ -22,7 +22,6 @@ export function ModelList({
   onChoose(model: string): void;
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const [query, setQuery] = useState('');
   const { result: models = [], isBusy, failure, start } = useAiCall<string[]>();
@@ -65,12 +64,7 @@ export function ModelList({
         )}
         ListFooterComponent={
           <View style={styles.status}>
-            {isBusy && (
-              <ActivityIndicator
-                aria-label={t('common.loading')}
-                color={colors.icon}
-              />
-            )}
+            {isBusy && <Spinner />}
             {failure && (
               <>
                 <FailureNotice failure={failure} host={hostOf(setup.baseUrl)} />

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPINNER_DELAY_MS } from '../../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
@@ -12,16 +12,15 @@ import {
 } from '../../redux/features/chats/chatsSelectors';
 import { selectWindow } from '../../redux/features/history/historySelectors';
 import { historyRetried } from '../../redux/features/history/historySlice';
-import { useTheme } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { ErrorState } from '../ErrorState';
 import { Explanation } from '../Explanation';
 import { SecretIntroduction } from '../secretChat/SecretIntroduction';
+import { Spinner } from '../Spinner';
 
 /** What lies before the oldest loaded message: more to come, a failure, or an empty chat. */
 export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const identity = useChatIdentity(chatId);
   const failure = useStoreSelector(
@@ -46,16 +45,7 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
       />
     );
   }
-  if (hasOlder)
-    return (
-      isSlow && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.icon}
-          style={styles.spinner}
-        />
-      )
-    );
+  if (hasOlder) return isSlow && <Spinner style={styles.spinner} />;
   if (isEmpty && isSecret) return <SecretIntroduction />;
   return (
     isEmpty && (

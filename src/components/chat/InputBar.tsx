@@ -6,12 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  TextInput,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { describeFailure } from '../../i18n/describe';
 import { MIN_TOUCH_SIZE, gutter, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -20,6 +15,7 @@ import { countCharacters } from '../../utils/text';
 import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
 import { SendHorizontal } from '../icons';
+import { Spinner } from '../Spinner';
 
 /** Each new one focuses the input. */
 export interface FocusRequest {
@@ -136,10 +132,7 @@ export function InputBar({
         {alternative || (
           <View style={styles.button}>
             {isBusy || isWaiting ? (
-              <ActivityIndicator
-                aria-label={t('common.loading')}
-                color={colors.icon}
-              />
+              <Spinner />
             ) : (
               <IconButton
                 icon={SendHorizontal}

@@ -1,12 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  Keyboard,
-  Text,
-  TextInput,
-  View,
-} from 'react-native';
+import { Keyboard, Text, TextInput, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { SEARCH_DELAY_MS } from '../../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
@@ -23,6 +17,7 @@ import { themedStyles, useTheme } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
 import { ChevronDown, ChevronUp } from '../icons';
 import { Strip } from '../Strip';
+import { Spinner } from '../Spinner';
 import { HeaderBar } from './ChatHeader';
 
 interface Props {
@@ -100,12 +95,7 @@ export function SearchHeader({ chatId, firstQuery, onClose }: Props) {
             onSubmitEditing={() => dispatch(searchChat(chatId, typed))}
             style={styles.query}
           />
-          {pending && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={colors.icon}
-            />
-          )}
+          {pending && <Spinner />}
           {!pending && ids.length > 0 && (
             <Text aria-live="polite" style={styles.counter}>
               {t('search.counter', {

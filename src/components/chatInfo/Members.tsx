@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Text } from 'react-native';
+import { Text } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { MEMBERS_SHOWN, SEARCH_DELAY_MS } from '../../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
@@ -13,7 +13,7 @@ import {
   findMembers,
 } from '../../redux/features/peers/peersThunks';
 import { type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { themedStyles } from '../../theme/useTheme';
 import type { Member } from '../../types/chat';
 import { toNameQuery } from '../../utils/text';
 import { ErrorState } from '../ErrorState';
@@ -21,6 +21,7 @@ import { NothingFound } from '../NothingFound';
 import { SearchBox } from '../SearchBox';
 import { SettingsGroup } from '../settings/SettingsGroup';
 import { UserRow } from '../UserRow';
+import { Spinner } from '../Spinner';
 
 function MemberRow({ userId, role }: Member) {
   const { t } = useTranslation();
@@ -41,7 +42,6 @@ function MemberRow({ userId, role }: Member) {
 export function Members({ chatId }: { chatId: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const [typed, setTyped] = useState('');
   const [query] = useDebounce(toNameQuery(typed), SEARCH_DELAY_MS);
   const isLarge = useStoreSelector(
@@ -65,14 +65,7 @@ export function Members({ chatId }: { chatId: number }) {
           onRetry={retry}
         />
       );
-    if (!result)
-      return (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.icon}
-          style={styles.spinner}
-        />
-      );
+    if (!result) return <Spinner style={styles.spinner} />;
     if (result.length === 0)
       return <NothingFound>{t('chatInfo.noMember')}</NothingFound>;
     return result.map(member => <MemberRow key={member.userId} {...member} />);

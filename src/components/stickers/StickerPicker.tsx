@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { useLookup } from '../../hooks/useLookup';
 import { describeFailure } from '../../i18n/describe';
 import {
@@ -14,6 +14,7 @@ import { ErrorState } from '../ErrorState';
 import { Explanation } from '../Explanation';
 import * as icons from '../icons';
 import { Touchable } from '../Touchable';
+import { Spinner } from '../Spinner';
 import { StickerGrid } from './StickerGrid';
 
 const RECENT = 'recent';
@@ -46,13 +47,7 @@ export function StickerPicker({
       );
     }
     if (isLoading) {
-      return (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.icon}
-          style={styles.spinner}
-        />
-      );
+      return <Spinner style={styles.spinner} />;
     }
     return tabId ? (
       <StickerGrid stickers={set.result ?? recent} onChoose={onChoose} />

@@ -1,4 +1,3 @@
-import { FailureError } from '../../../utils/failure';
 import type { SignInAnswer } from '../../../types/auth';
 import type { RootState } from '../../types';
 
@@ -8,9 +7,3 @@ export const waitKey = (state: RootState, answer: SignInAnswer) =>
 
 export const selectWaitEnd = (state: RootState, answer: SignInAnswer) =>
   state.auth.waits[waitKey(state, answer)] ?? 0;
-
-/** For work that TDLib would hold until it is online, and then do once for each try. */
-export function requireConnection(state: RootState) {
-  if (state.auth.connection === 'connecting')
-    throw new FailureError({ reason: 'needsConnection' });
-}
