@@ -2,15 +2,15 @@ import { CONTACTS_PER_TURN, NAME_MAX_LENGTH } from '../config/limits';
 import type { DeviceContact, NumberedContact } from '../types/discovery';
 import { readSavedNumber } from './phoneNumber';
 import { cutText } from './text';
+import { pause } from './time';
 
 const fitName = (name: string) => cutText(name.trim(), NAME_MAX_LENGTH);
-const letScreenDraw = () => new Promise<void>(resolve => setTimeout(resolve));
 
 /** Each distinct number once, under the first name that it was saved with. */
 export async function listNumbers(book: DeviceContact[], countries: string[]) {
   const byDigits = new Map<string, NumberedContact>();
   for (const [index, { firstName, lastName, numbers }] of book.entries()) {
-    if ((index + 1) % CONTACTS_PER_TURN === 0) await letScreenDraw();
+    if ((index + 1) % CONTACTS_PER_TURN === 0) await pause(0);
     for (const saved of numbers) {
       const digits = readSavedNumber(saved, countries);
       if (digits && !byDigits.get(digits)?.firstName)

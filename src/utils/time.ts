@@ -64,3 +64,6 @@ export function roundToSpan(seconds: number) {
 /** Such as 0:07 or 12:30. */
 export const formatPlayTime = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds) % 60).padStart(2, '0')}`;
+
+export const pause = (ms: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, ms));

@@ -82,7 +82,7 @@ test('R8: from far back, the button and sending both lead to the latest message'
   await expect(device.button(/^400:/)).toBeInViewport();
 });
 
-test('the chat list loads more as it is scrolled', async ({
+test('the chat list and the forward picker load more as they are scrolled', async ({
   device,
   server,
   newUser,
@@ -101,6 +101,16 @@ test('the chat list loads more as it is scrolled', async ({
   await expect(async () => {
     await device.page.mouse.wheel(0, 1500);
     await expect(device.text('Friend 110.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await device.openChat('Friend 110');
+  await device.choose('Forward', 'hi');
+  await device.checkbox(/^Friend 1\./).hover();
+  await expect(async () => {
+    await device.page.mouse.wheel(0, 1500);
+    await expect(device.checkbox(/^Friend 110/)).toBeInViewport({
+      timeout: 200,
+    });
   }).toPass({ intervals: [0] });
 });
 

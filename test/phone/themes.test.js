@@ -7,7 +7,7 @@ import { createPhoneServices } from '../../src/bootstrap/phoneServices';
 import { startApp } from '../../src/bootstrap/startApp';
 import { nightPalette } from '../../src/theme/palettes';
 import { eventually } from '../support/eventually';
-import { addAnn, button, press } from '../support/phoneUser';
+import { addAnn, button, press, type } from '../support/phoneUser';
 import { withRealNetwork } from '../support/realNetwork';
 import { payloadOf } from '../support/themes';
 
@@ -47,7 +47,7 @@ test('a link that starts the app outlasts a slow start, and Apply turns the syst
   expect(NativeModules.RNNavigationBar.setStyle.mock.lastCall).toEqual(
     Platform.select({ android: ['light-content'] }),
   );
-  await press('Themes', /^Edit Ночь/, 'Share link');
+  await press('Themes', /^Edit Ночь/, 'Pick Text', 'Done', 'Share link');
   expect(NativeModules.RNShare.open.mock.lastCall[0].message).toBe(LINK);
 
   await press('Back', 'Back');
@@ -57,7 +57,7 @@ test('a link that starts the app outlasts a slow start, and Apply turns the syst
 
 test('a link to a running app opens while signed out, and can lead nowhere else', async () => {
   await launch();
-  await button('Continue');
+  await type('Phone number', '555');
   for (const url of [
     'linnet://',
     'linnet://Main?screen=Settings',
@@ -69,5 +69,7 @@ test('a link to a running app opens while signed out, and can lead nowhere else'
   await screen.findByText('Theme link invalid');
   openLink(LINK);
   await press('Save');
-  expect(await screen.findByText('Welcome to Linnet')).toBeVisible();
+  expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue(
+    '555',
+  );
 });

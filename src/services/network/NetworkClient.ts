@@ -122,8 +122,11 @@ export interface ContactsClient {
 }
 
 export interface PeersClient {
-  /** The id of the chat with a user id or a username. */
-  findChatWith(peer: number | string): Promise<number>;
+  /** The id of the chat with a user id or a username. `isLocal` does not wait for a new one's details. */
+  findChatWith(
+    peer: number | string,
+    options?: { isLocal: boolean },
+  ): Promise<number>;
   /** A person's bio, or the description of a bot, group or channel. */
   getAbout(chatId: number): Promise<string>;
   getCommands(chatId: number): Promise<BotCommand[]>;

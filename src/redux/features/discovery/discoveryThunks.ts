@@ -2,7 +2,7 @@ import { ANSWER_PATIENCE_MS } from '../../../config/limits';
 import type { CreatedGroup, LinkTarget } from '../../../types/discovery';
 import { FailureError, withPatience } from '../../../utils/failure';
 import type { AppThunk } from '../../types';
-import { requireConnection } from '../auth/authSelectors';
+import { requireConnection } from '../auth/requireConnection';
 import { selectMembership } from '../peers/peersSelectors';
 import { toastShown } from '../toasts/toastsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
@@ -63,7 +63,7 @@ export const joinChat =
   (dispatch, getState) =>
     dispatch(
       toastOnFailure(async ({ network }) => {
-        requireConnection(getState());
+        await requireConnection(getState);
         const chatId = await network.joinChat(chat);
         if (!chatId) dispatch(toastShown({ success: 'joinRequested' }));
         onAnswer(chatId);
@@ -74,7 +74,7 @@ export const joinChat =
 export const createGroup =
   (title: string, userIds: number[]): AppThunk<Promise<CreatedGroup>> =>
   async (_dispatch, getState, { network }) => {
-    requireConnection(getState());
+    await requireConnection(getState);
     return network.createGroup(title, userIds);
   };
 

@@ -60,7 +60,7 @@ async function match(
   const stored = await network.getImportRecord();
   const needsConsent = !stored && !consents;
   run.report({ needsConsent });
-  if (needsConsent) return;
+  if (needsConsent || !run.isLive()) return;
   const record = stored ?? {};
   if (!stored) await network.setImportRecord(record);
 

@@ -8,13 +8,22 @@ import { toastOnFailure } from '../toasts/toastsThunks';
 import { selectIsOtherPerson, selectSenderName } from './peersSelectors';
 
 /** `peer` is a user id or a username. */
-export const findChatWith = (
-  peer: number | string,
-  onFound?: (chatId: number) => void,
-) =>
-  toastOnFailure(({ network }) =>
-    withPatience(network.findChatWith(peer), ANSWER_PATIENCE_MS).then(onFound),
-  );
+export const findChatWith =
+  (
+    peer: number | string,
+    onFound?: (chatId: number) => void,
+  ): AppThunk<Promise<boolean>> =>
+  (dispatch, getState) => {
+    const isLocal = getState().auth.connection === 'connecting';
+    return dispatch(
+      toastOnFailure(({ network }) =>
+        withPatience(
+          network.findChatWith(peer, { isLocal }),
+          ANSWER_PATIENCE_MS,
+        ).then(onFound),
+      ),
+    );
+  };
 
 /** Among contacts and the user's chats, in the order of their names. */
 export const findPeople =

@@ -2,7 +2,7 @@ import { ANSWER_PATIENCE_MS } from '../../../config/limits';
 import { withPatience } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import type { AppThunk } from '../../types';
-import { requireConnection } from '../auth/authSelectors';
+import { requireConnection } from '../auth/requireConnection';
 import { selectIsSecret } from '../chats/chatsSelectors';
 import { selectVisibleIds } from '../history/historySelectors';
 import { toastOnFailure } from '../toasts/toastsThunks';
@@ -15,7 +15,7 @@ export const startSecretChat =
   (dispatch, getState) =>
     dispatch(
       toastOnFailure(async ({ network }) => {
-        requireConnection(getState());
+        await requireConnection(getState);
         onStarted(
           await withPatience(
             network.startSecretChat(userId),

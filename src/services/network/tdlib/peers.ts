@@ -41,10 +41,14 @@ async function getFullInfo(
 }
 
 export const createPeersClient = (request: Request): PeersClient => ({
-  async findChatWith(peer) {
+  async findChatWith(peer, options) {
     const chat = await (typeof peer === 'string'
       ? request({ _: 'searchPublicChat', username: peer })
-      : request({ _: 'createPrivateChat', user_id: peer }));
+      : request({
+          _: 'createPrivateChat',
+          user_id: peer,
+          force: options?.isLocal,
+        }));
     return chat.id;
   },
   getAbout: async chatId => (await getFullInfo(request, chatId)).description,
