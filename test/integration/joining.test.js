@@ -41,7 +41,7 @@ const follow = link => outcomeOf(followTelegramLink, link);
 const join = chat => outcomeOf(joinChat, chat);
 
 test('every form of a public link leads to its chat', async () => {
-  await addChat({ username: 'harbour_news' });
+  const id = await addChat({ username: 'harbour_news' });
   const { chatId } = await follow('t.me/harbour_news');
   expect(selectChat(app.state(), chatId).title).toBe('Harbour');
   for (const link of [
@@ -53,6 +53,10 @@ test('every form of a public link leads to its chat', async () => {
   ])
     expect([link, await follow(link)]).toEqual([link, { chatId }]);
   expect(await follow('t.me/harbour_news/1')).toEqual({
+    chatId,
+    messageId: 2 ** 20,
+  });
+  expect(await follow(`t.me/c/${id}/1`)).toEqual({
     chatId,
     messageId: 2 ** 20,
   });
@@ -117,6 +121,7 @@ test.each([
 test.each([
   ['INVITE_REQUEST_DECLINED', 'joinDeclined'],
   ['CHANNELS_TOO_MUCH', 'tooManyChats'],
+  ['STARS_PAYMENT_REQUIRED', 'joinUnsupported'],
   ['USERS_TOO_MUCH', 'chatFull'],
   ['CHANNEL_PRIVATE', 'chatClosed'],
 ])(
