@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
+import { Emblem } from './Emblem';
 import { Explanation } from './Explanation';
 import { CircleAlert } from './icons';
 
@@ -12,12 +12,9 @@ interface Props {
 
 export function ErrorState({ title, reason, onRetry }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Explanation
-      picture={
-        <CircleAlert size={44} strokeWidth={1.5} color={colors.danger} />
-      }
+      picture={<Emblem icon={CircleAlert} tone="danger" />}
       title={title}
       text={reason}
       action={<Button label={t('common.tryAgain')} onPress={onRetry} />}

@@ -3,6 +3,7 @@ import {
   GLOBAL_SEARCH_DELAY_MS,
   GLOBAL_SEARCH_MIN_LENGTH,
 } from '../config/limits';
+import { selectIsOffline } from '../redux/features/auth/authSelectors';
 import { findChats } from '../redux/features/chats/chatsThunks';
 import {
   findContacts,
@@ -22,9 +23,7 @@ export function useGlobalSearch(typed: string) {
   const query =
     countCharacters(words) >= GLOBAL_SEARCH_MIN_LENGTH ? words : undefined;
   const [settled] = useDebounce(query, GLOBAL_SEARCH_DELAY_MS);
-  const isOffline = useStoreSelector(
-    state => state.auth.connection === 'connecting',
-  );
+  const isOffline = useStoreSelector(selectIsOffline);
   const ownId = useStoreSelector(state => state.peers.ownId ?? 0);
   const savedName = useChatIdentity(ownId).name;
 

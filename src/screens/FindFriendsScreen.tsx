@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { ConnectionBanner } from '../components/ConnectionBanner';
+import { Emblem } from '../components/Emblem';
 import { Explanation } from '../components/Explanation';
 import { ContactsConsent } from '../components/friends/ContactsConsent';
 import { FriendList } from '../components/friends/FriendList';
@@ -17,11 +18,9 @@ import {
   openFriendsTab,
 } from '../redux/features/friends/friendsThunks';
 import { motion } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
 
 function Content() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const { hasPermission, needsConsent, failure } = useStoreSelector(
     state => state.friends,
@@ -31,7 +30,7 @@ function Content() {
   if (hasPermission === false)
     return (
       <Explanation
-        picture={<BookUser size={44} strokeWidth={1.5} color={colors.icon} />}
+        picture={<Emblem icon={BookUser} />}
         title={t('permission.contacts.title')}
         text={t('permission.contacts.reason')}
         action={

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../components/Button';
+import { Emblem } from '../components/Emblem';
 import { Explanation } from '../components/Explanation';
 import { CircleAlert } from '../components/icons';
 import { Masthead } from '../components/Masthead';
@@ -11,7 +12,6 @@ import { ThemePreview } from '../components/themes/ThemePreview';
 import { TitleBar } from '../components/TitleBar';
 import { useStoreDispatch } from '../hooks/store';
 import { saveTheme } from '../redux/features/themes/themesThunks';
-import { useTheme } from '../theme/useTheme';
 import type { ScreenProps } from '../types/navigation';
 import { decodeTheme } from '../utils/themes/payload';
 
@@ -21,7 +21,6 @@ export function ThemeImportScreen({
 }: ScreenProps<'ThemeImport'>) {
   const { payload } = route.params;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const theme = useMemo(() => decodeTheme(payload), [payload]);
 
@@ -30,9 +29,7 @@ export function ThemeImportScreen({
       <Screen>
         <TitleBar title={t('themes.import')} onBack={navigation.goBack} />
         <Explanation
-          picture={
-            <CircleAlert size={44} strokeWidth={1.5} color={colors.danger} />
-          }
+          picture={<Emblem icon={CircleAlert} tone="danger" />}
           title={t('themes.invalid')}
           text={t('themes.invalidReason')}
           action={

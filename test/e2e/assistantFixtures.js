@@ -5,9 +5,6 @@ export const test = base.extend({
   async ai({ request, device }, provide) {
     const journal = async () => (await request.get('/dev/ai')).json();
     const { key, requests: earlier } = await journal();
-    const tap = async (...names) => {
-      for (const name of names) await device.button(name).click();
-    };
     await provide({
       key,
       requests: async () => (await journal()).requests.slice(earlier.length),
@@ -15,14 +12,14 @@ export const test = base.extend({
         request.post('/dev/ai/next', { data, failOnStatusCode: true }),
       /** Starts and ends on the chat list. */
       async saveKey({ typed = key, provider } = {}) {
-        await tap('Settings', 'AI assistant');
+        await device.tap('Settings', 'AI assistant');
         await device.field('API key').fill(typed);
         if (provider) await device.pick(provider);
         if (provider === 'Other')
           await device.field('Address').fill('llm.example');
-        await tap('Save', 'Agree and save');
+        await device.tap('Save', 'Agree and save');
         await expect(device.field('API key')).toHaveValue('');
-        await tap('Back', 'Back');
+        await device.tap('Back', 'Back');
       },
     });
   },

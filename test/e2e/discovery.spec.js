@@ -138,9 +138,9 @@ test('acceptance 12: with contacts denied, Find friends explains and offers Sett
   await device.tab('Find friends').click();
   await expect(device.text('Linnet can’t see your contacts')).toBeVisible();
 
-  for (const name of ['Settings', 'Allow']) await device.button(name).click();
+  await device.tap('Settings', 'Allow');
   await expect(device.text(/names and numbers go to Telegram/)).toBeVisible();
-  for (const name of ['Continue', 'Benny']) await device.button(name).click();
+  await device.tap('Continue', 'Benny');
   await device.send('found you');
   await expect(device.mark('Sent')).toBeVisible();
 });
@@ -162,11 +162,9 @@ test('a new group reaches its members, and its maker is told who could not be ad
   );
   const [ann, ben] = [await deviceOf(users[0]), await deviceOf(users[1])];
   async function create(title, names) {
-    for (const name of ['New chat', 'New group'])
-      await ann.button(name).click();
+    await ann.tap('New chat', 'New group');
     for (const name of ['Dan', ...names]) await ann.checkbox(name).click();
-    for (const name of ['Remove Dan', /^Continue with/])
-      await ann.button(name).click();
+    await ann.tap('Remove Dan', /^Continue with/);
     await ann.field('Group title').fill(title);
     await ann.button('Create group').click();
   }

@@ -19,6 +19,9 @@ function asDevice(page) {
     mark: name => page.getByRole('img', { name, exact: true }),
     set: data => page.request.post('/dev/device', { data }),
     alerts: async () => (await page.request.get('/dev/notifications')).json(),
+    async tap(...names) {
+      for (const name of names) await button(name).click();
+    },
     async answer(label, text) {
       await field(label).fill(text);
       await button('Continue').click();

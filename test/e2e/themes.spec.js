@@ -13,10 +13,6 @@ const TYPED = {
   Accent: '#0B5A44',
 };
 
-async function tap(device, ...names) {
-  for (const name of names) await device.button(name).click();
-}
-
 const storedThemes = async ({ page }) =>
   Object.entries(await page.evaluate('({ ...localStorage })'))
     .filter(([key]) => key.startsWith('v1.theme.'))
@@ -30,11 +26,11 @@ test('acceptance 11: a saved theme’s link shows a preview on a second device, 
   deviceOf,
 }) => {
   const ann = await deviceOf(await newUser('Ann'));
-  await tap(ann, 'Settings', 'Themes', 'New theme');
+  await ann.tap('Settings', 'Themes', 'New theme');
   await ann.field('Name').fill(REED.name);
   for (const [label, text] of Object.entries(TYPED))
     await ann.field(label).fill(text);
-  await tap(ann, 'Save', 'Share link');
+  await ann.tap('Save', 'Share link');
   await expect(ann.field('Link')).toHaveValue(
     `linnet://theme/${payloadOf(REED)}`,
   );
@@ -56,7 +52,7 @@ test('acceptance 11: a saved theme’s link shows a preview on a second device, 
   await expect(ben.page).toHaveURL('/');
   await ben.page.reload();
   await expectPrimary(ben, 'New chat');
-  await tap(ben, 'Settings', 'Sign out');
+  await ben.tap('Settings', 'Sign out');
   await ben.confirm('Sign out');
   await expectPrimary(ben, 'Continue');
 });
@@ -94,10 +90,9 @@ test('a link in a message recolours the open chat; copies are numbered, edited a
   );
   await expect(device.field('Message')).toHaveValue('half a thought');
 
-  await tap(device, 'Back', 'Search');
+  await device.tap('Back', 'Search');
   await device.field('Search').fill(` ${link}. `);
-  await tap(
-    device,
+  await device.tap(
     'Open this link',
     'Save',
     'Open this link',
@@ -114,7 +109,7 @@ test('a link in a message recolours the open chat; copies are numbered, edited a
     'Reed bed (3)',
   ]);
 
-  await tap(device, 'Edit Reed bed', 'Pick Primary');
+  await device.tap('Edit Reed bed', 'Pick Primary');
   await expect(device.field('Hue').locator('img').first()).toHaveAttribute(
     'src',
     /Hue/,

@@ -7,10 +7,10 @@ import { useChatActionSheet } from '../../hooks/useChatActions';
 import { useOpenChat } from '../../hooks/useOpenChat';
 import { describeFailure } from '../../i18n/describe';
 import { moreChatsWanted } from '../../redux/features/chats/chatsSlice';
-import { useTheme } from '../../theme/useTheme';
 import type { ChatListName } from '../../types/chat';
 import { ChatActionSheet } from '../chatInfo/ChatActionSheet';
 import { ErrorState } from '../ErrorState';
+import { Emblem } from '../Emblem';
 import { Explanation } from '../Explanation';
 import { MessageCircle } from '../icons';
 import { ChatListSkeleton } from './ChatListSkeleton';
@@ -25,7 +25,6 @@ function Remainder({
   isWholeList?: boolean;
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const { status, failure } = useStoreSelector(
     state => state.chats[list].paging,
@@ -44,9 +43,7 @@ function Remainder({
   if (!isWholeList) return null;
   return (
     <Explanation
-      picture={
-        <MessageCircle size={44} strokeWidth={1.5} color={colors.icon} />
-      }
+      picture={<Emblem icon={MessageCircle} />}
       title={t('chatList.empty', { context: list })}
       text={t('chatList.emptyHint', { context: list })}
     />

@@ -6,6 +6,7 @@ import { useInk } from '../../hooks/useInk';
 import { vote } from '../../redux/features/attachments/pollThunks';
 import { MIN_TOUCH_SIZE, type } from '../../theme/tokens';
 import type { Poll } from '../../types/poll';
+import { toggled } from '../../utils/toggled';
 import type { MediaProps } from '../media/mediaProps';
 import { Touchable } from '../Touchable';
 import { PollOptionRow } from './PollOptionRow';
@@ -36,9 +37,7 @@ export function PollView({ message, media: poll, onMenu }: MediaProps<Poll>) {
   function choose(index: number) {
     if (!canVote) openMenu();
     else if (!poll.allowsMany) submit([index]);
-    else if (ticks.includes(index))
-      setUnsent(ticks.filter(each => each !== index));
-    else setUnsent([...ticks, index]);
+    else setUnsent(toggled(ticks, index));
   }
 
   const action = t(poll.canRetract ? 'retract' : 'vote');

@@ -2,22 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoreDispatch } from '../../hooks/store';
 import { startNetwork } from '../../redux/features/auth/authThunks';
-import { useTheme } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { ConfirmationSheet } from '../Confirmation';
+import { Emblem } from '../Emblem';
 import { Explanation } from '../Explanation';
 import { KeyRound } from '../icons';
 
 /** The way on from a database that can no longer be opened. */
 export function LostKey() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useStoreDispatch();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
       <Explanation
-        picture={<KeyRound size={44} strokeWidth={1.5} color={colors.icon} />}
+        picture={<Emblem icon={KeyRound} />}
         title={t('startUp.stopped')}
         text={t('failure.databaseKeyLost')}
         action={

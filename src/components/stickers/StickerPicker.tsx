@@ -8,9 +8,10 @@ import {
   fetchStickers,
 } from '../../redux/features/attachments/stickerThunks';
 import { MIN_TOUCH_SIZE, type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { themedStyles } from '../../theme/useTheme';
 import type { Sticker } from '../../types/media';
 import { ErrorState } from '../ErrorState';
+import { Emblem } from '../Emblem';
 import { Explanation } from '../Explanation';
 import * as icons from '../icons';
 import { Touchable } from '../Touchable';
@@ -26,7 +27,6 @@ export function StickerPicker({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const shelf = useLookup(fetchStickerShelf, null);
   const { recent = [], sets = [] } = shelf.result ?? {};
   const tabs = recent.length
@@ -53,9 +53,7 @@ export function StickerPicker({
       <StickerGrid stickers={set.result ?? recent} onChoose={onChoose} />
     ) : (
       <Explanation
-        picture={
-          <icons.Sticker size={44} strokeWidth={1.5} color={colors.icon} />
-        }
+        picture={<Emblem icon={icons.Sticker} />}
         title={t('stickers.none')}
         text={t('stickers.noneHint')}
       />

@@ -7,3 +7,7 @@ export const waitKey = (state: RootState, answer: SignInAnswer) =>
 
 export const selectWaitEnd = (state: RootState, answer: SignInAnswer) =>
   state.auth.waits[waitKey(state, answer)] ?? 0;
+
+/** Out of Telegram's reach, whether or not the phone has a network. */
+export const selectIsOffline = (state: RootState) =>
+  state.auth.connection === 'connecting';

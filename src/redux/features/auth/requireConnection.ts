@@ -2,6 +2,7 @@ import { ANSWER_PATIENCE_MS } from '../../../config/limits';
 import { FailureError } from '../../../utils/failure';
 import { pause } from '../../../utils/time';
 import type { RootState } from '../../types';
+import { selectIsOffline } from './authSelectors';
 
 const RECHECK_MS = 100;
 
@@ -11,7 +12,7 @@ const RECHECK_MS = 100;
  */
 export async function requireConnection(getState: () => RootState) {
   const deadline = Date.now() + ANSWER_PATIENCE_MS;
-  while (getState().auth.connection === 'connecting') {
+  while (selectIsOffline(getState())) {
     if (!getState().device.isOnline || Date.now() >= deadline)
       throw new FailureError({ reason: 'needsConnection' });
     await pause(RECHECK_MS);

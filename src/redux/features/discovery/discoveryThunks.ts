@@ -29,30 +29,24 @@ export const searchServer =
   };
 
 /** A kind of link that Linnet has no screen for goes to the browser, if that can take it. */
-export const followTelegramLink =
-  (
-    link: string,
-    open: (target: LinkTarget) => void,
-  ): AppThunk<Promise<boolean>> =>
-  (dispatch, getState) =>
-    dispatch(
-      toastOnFailure(async ({ network, device }) => {
-        const target = await withPatience(
-          network.resolveLink(link),
-          ANSWER_PATIENCE_MS,
-        );
-        if (!target) {
-          if (/^https?:/i.test(link)) return device.openLink(link);
-          throw new FailureError({ reason: 'unsupportedLink' });
-        }
-        const { chatId } = target;
-        const { standing = 'notMember' } =
-          selectMembership(getState(), chatId) ?? {};
-        open(
-          'link' in target && standing !== 'notMember' ? { chatId } : target,
-        );
-      }),
+export const followTelegramLink = (
+  link: string,
+  open: (target: LinkTarget) => void,
+) =>
+  toastOnFailure(async ({ network, device }, getState) => {
+    const target = await withPatience(
+      network.resolveLink(link),
+      ANSWER_PATIENCE_MS,
     );
+    if (!target) {
+      if (/^https?:/i.test(link)) return device.openLink(link);
+      throw new FailureError({ reason: 'unsupportedLink' });
+    }
+    const { chatId } = target;
+    const { standing = 'notMember' } =
+      selectMembership(getState(), chatId) ?? {};
+    open('link' in target && standing !== 'notMember' ? { chatId } : target);
+  });
 
 /** `chat` is an id or an invite link. `onAnswer` gets no id while admins have yet to agree. */
 export const joinChat =

@@ -4,6 +4,7 @@ import { attempt } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import { chatClosed, chatOpened } from '../../openChats';
 import type { AppThunk } from '../../types';
+import { selectIsOffline } from '../auth/authSelectors';
 import { selectChat } from '../chats/chatsSelectors';
 import { toastShown } from '../toasts/toastsSlice';
 import {
@@ -40,7 +41,7 @@ const finishJump =
         ),
       );
     // Without a connection TDLib would wait, however much of the page it has.
-    if (getState().auth.connection === 'connecting') await load(true);
+    if (selectIsOffline(getState())) await load(true);
     const failure = seeking() === jump ? await load(false) : undefined;
     if (seeking() !== jump) return;
     if (selectMessageIds(getState(), chatId).length === 0) {

@@ -4,26 +4,21 @@ import type { Member, MemberSearch } from '../../../types/chat';
 import { withPatience } from '../../../utils/failure';
 import { sortByName } from '../../../utils/text';
 import type { AppThunk } from '../../types';
+import { selectIsOffline } from '../auth/authSelectors';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { selectIsOtherPerson, selectSenderName } from './peersSelectors';
 
 /** `peer` is a user id or a username. */
-export const findChatWith =
-  (
-    peer: number | string,
-    onFound?: (chatId: number) => void,
-  ): AppThunk<Promise<boolean>> =>
-  (dispatch, getState) => {
-    const isLocal = getState().auth.connection === 'connecting';
-    return dispatch(
-      toastOnFailure(({ network }) =>
-        withPatience(
-          network.findChatWith(peer, { isLocal }),
-          ANSWER_PATIENCE_MS,
-        ).then(onFound),
-      ),
-    );
-  };
+export const findChatWith = (
+  peer: number | string,
+  onFound?: (chatId: number) => void,
+) =>
+  toastOnFailure(({ network }, getState) =>
+    withPatience(
+      network.findChatWith(peer, { isLocal: selectIsOffline(getState()) }),
+      ANSWER_PATIENCE_MS,
+    ).then(onFound),
+  );
 
 /** Among contacts and the user's chats, in the order of their names. */
 export const findPeople =

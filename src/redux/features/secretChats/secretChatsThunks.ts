@@ -7,23 +7,16 @@ import { selectIsSecret } from '../chats/chatsSelectors';
 import { selectVisibleIds } from '../history/historySelectors';
 import { toastOnFailure } from '../toasts/toastsThunks';
 
-export const startSecretChat =
-  (
-    userId: number,
-    onStarted: (chatId: number) => void,
-  ): AppThunk<Promise<boolean>> =>
-  (dispatch, getState) =>
-    dispatch(
-      toastOnFailure(async ({ network }) => {
-        await requireConnection(getState);
-        onStarted(
-          await withPatience(
-            network.startSecretChat(userId),
-            ANSWER_PATIENCE_MS,
-          ),
-        );
-      }),
+export const startSecretChat = (
+  userId: number,
+  onStarted: (chatId: number) => void,
+) =>
+  toastOnFailure(async ({ network }, getState) => {
+    await requireConnection(getState);
+    onStarted(
+      await withPatience(network.startSecretChat(userId), ANSWER_PATIENCE_MS),
     );
+  });
 
 export const endSecretChat = (chatId: number) =>
   toastOnFailure(({ network }) => network.endSecretChat(chatId));

@@ -1,18 +1,17 @@
 import type { ChatsClient } from '../NetworkClient';
 import type { Request } from './connection';
-import { isNotFound } from './errors';
+import { allowNotFound } from './errors';
 import { asChatList, asReplyTo } from './inputs';
 import { asFormattedText } from './markedText';
 
 export const createChatsClient = (request: Request): ChatsClient => ({
   async loadChats(list, limit) {
-    try {
-      await request({ _: 'loadChats', chat_list: asChatList(list), limit });
-      return { hasMore: true };
-    } catch (error) {
-      if (isNotFound(error)) return { hasMore: false };
-      throw error;
-    }
+    const reply = await request({
+      _: 'loadChats',
+      chat_list: asChatList(list),
+      limit,
+    }).catch(allowNotFound);
+    return { hasMore: reply !== undefined };
   },
   async loadChat(chat_id) {
     await request({ _: 'getChat', chat_id });

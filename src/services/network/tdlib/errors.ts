@@ -62,5 +62,7 @@ export class TdError extends FailureError {
   }
 }
 
-export const isNotFound = (error: unknown) =>
-  error instanceof TdError && error.code === NOT_FOUND;
+/** For a `catch`: "not found" becomes nothing, and any other error goes on. */
+export function allowNotFound(error: unknown): undefined {
+  if (!(error instanceof TdError && error.code === NOT_FOUND)) throw error;
+}

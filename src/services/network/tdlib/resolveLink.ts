@@ -2,7 +2,7 @@ import type * as Td from 'tdlib-types';
 import type { Invite, LinkTarget } from '../../../types/discovery';
 import { FailureError } from '../../../utils/failure';
 import type { Request } from './connection';
-import { isNotFound } from './errors';
+import { allowNotFound } from './errors';
 
 const toInvite = (link: string, info: Td.chatInviteLinkInfo): Invite => ({
   link,
@@ -13,10 +13,6 @@ const toInvite = (link: string, info: Td.chatInviteLinkInfo): Invite => ({
   memberCount: info.member_count,
   needsApproval: info.creates_join_request,
 });
-
-function allowNotFound(error: unknown): undefined {
-  if (!isNotFound(error)) throw error;
-}
 
 export async function resolveLink(
   request: Request,
