@@ -39,8 +39,13 @@ export async function runBeside(host: LoopbackHost, program: string[]) {
     lines: createInterface(child.stdout),
     write: (line: string) =>
       child.stdin.writable && child.stdin.write(`${line}\n`),
-    async stop() {
-      child.stdin.end();
+    async stop(signal?: NodeJS.Signals) {
+      if (signal) {
+        child.stdin.destroy();
+        child.kill(signal);
+      } else {
+        child.stdin.end();
+      }
       const [[status], log] = await ending;
       return { status, log };
     },

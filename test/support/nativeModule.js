@@ -9,7 +9,7 @@ const RELAY = `
     print(JSON.stringify([id, result]));
   };`;
 
-async function startModule(host) {
+export async function startModule(host) {
   const { folder, lines, write, stop } = await runBeside(host, [
     HOST_PROGRAM,
     RELAY,
@@ -29,7 +29,13 @@ async function startModule(host) {
   return {
     folder,
     call,
-    stop: () => stop().finally(() => routes.forEach(route => route.stop())),
+    async stop(signal) {
+      const ending = await stop(signal);
+      routes.forEach(route => route.stop());
+      // Ends the output, so that the app stops with its process.
+      if (signal) for (const resolve of waiting) resolve('');
+      return ending;
+    },
     /** The module as the app calls it, with each client led to the loopback server. */
     tdlib: {
       execute: json => call('execute', json),
@@ -39,7 +45,10 @@ async function startModule(host) {
         routes.set(id, toLoopback(port)(send));
         return id;
       },
-      send: (id, json) => routes.get(id).fromApp(JSON.parse(json)),
+      send(id, requests) {
+        for (const json of requests.split('\n'))
+          routes.get(id).fromApp(JSON.parse(json));
+      },
       async next(id) {
         const batch = await call('next', id);
         return (

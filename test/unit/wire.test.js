@@ -44,7 +44,9 @@ test('only keys are renamed, whatever the text holds', () => {
 test('half an emoji never reaches TDLib', () => {
   fc.assert(
     fc.property(
-      fc.string({ unit: fc.constantFrom('\ud83c', '\udf89', 'a') }),
+      fc.string({
+        unit: fc.constantFrom('\ud83c', '\udf89', 'a', '\\', 'ud83c'),
+      }),
       x => {
         expect(JSON.parse(encodeRequest({ _: 'testCallString', x }, 1)).x).toBe(
           x.toWellFormed(),

@@ -1,6 +1,6 @@
 // Runs a script in JavaScriptCore, with the Tdlib module and three globals:
 // print(line), reload(), and the script's own onLine(line) for standard input.
-#include <TdReceiver.h>
+#include <TdClients.h>
 #include <TdlibModule.h>
 #include <jsc/JSCRuntime.h>
 
@@ -86,5 +86,5 @@ int main(int, char **argv) {
   std::jthread input(readInput, tasks);
   while (run(argv[1], tasks)) {
   }
-  linnet::TdReceiver::shared().closeBeforeExit();
+  linnet::TdClients::shared().closeBeforeExit();
 }

@@ -2,7 +2,7 @@
 import type * as Td from 'tdlib-types';
 import type { NetworkEvent } from '../../../types/networkEvent';
 import { FailureError } from '../../../utils/failure';
-import type { TdTransport } from '../transport';
+import type { TdChannel, TdTransport } from '../transport';
 import { TdError } from './errors';
 import { decodeBatch, encodeRequest, type Reply } from './wire';
 
@@ -14,9 +14,10 @@ export type Request = <Name extends Td.$FunctionName>(
   toEvent?: (result: ResultOf<Name>) => NetworkEvent,
 ) => Promise<ResultOf<Name>>;
 
-interface Waiting {
-  succeed(reply: unknown): NetworkEvent | undefined;
-  fail(error: unknown): void;
+interface Caller {
+  resolve(result: never): void;
+  reject(error: unknown): void;
+  toEvent?(result: never): NetworkEvent;
 }
 
 interface Handlers {
@@ -25,9 +26,6 @@ interface Handlers {
   onLost(error: unknown): void;
 }
 
-/** So that a reply can be sent back as part of another request. */
-const NO_ENVELOPE = { '@extra': undefined, '@client_id': undefined };
-
 const isError = (reply: Reply): reply is Reply & Td.error =>
   reply._ === 'error';
 
@@ -35,14 +33,14 @@ export function connect(
   transport: TdTransport,
   { translate, onEvents, onLost }: Handlers,
 ) {
-  const waiting = new Map<number, Waiting>();
+  const waiting = new Map<number | undefined, Caller>();
   let lastId = 0;
   let hasEnded = false;
   const stopped = () => new FailureError({ reason: 'libraryStopped' });
 
   function end() {
     hasEnded = true;
-    for (const { fail } of waiting.values()) fail(stopped());
+    for (const { reject } of waiting.values()) reject(stopped());
     waiting.clear();
   }
 
@@ -54,38 +52,49 @@ export function connect(
   function settle(reply: Reply) {
     const caller = waiting.get(reply['@extra']);
     waiting.delete(reply['@extra']);
-    if (!isError(reply))
-      return caller?.succeed(Object.assign(reply, NO_ENVELOPE));
-    caller?.fail(new TdError(reply));
-    return undefined;
+    if (isError(reply)) {
+      caller?.reject(new TdError(reply));
+      return undefined;
+    }
+    // So that a reply can be sent back as part of another request.
+    reply['@extra'] = reply['@client_id'] = undefined;
+    caller?.resolve(reply as never);
+    return caller?.toEvent?.(reply as never);
+  }
+
+  /** An update that cannot be read must not cost the rest of its batch. */
+  function read(update: Td.Update) {
+    try {
+      return translate(update);
+    } catch {
+      return undefined;
+    }
   }
 
   function onBatch(json: string) {
     if (hasEnded) return;
     const events: NetworkEvent[] = [];
     for (const object of decodeBatch(json)) {
-      const event = '@extra' in object ? settle(object) : translate(object);
+      const event = '@extra' in object ? settle(object) : read(object);
       if (event) events.push(event);
     }
     if (events.length > 0) onEvents(events);
   }
 
-  const channel = transport({ onBatch, onLost: () => lose(stopped()) });
-  channel.catch(lose);
+  const early: string[] = [];
+  let channel: TdChannel = { send: json => early.push(json) };
+  transport({ onBatch, onLost: () => lose(stopped()) })
+    .then(opened => {
+      channel = opened;
+      for (const json of early.splice(0)) channel.send(json);
+    })
+    .catch(lose);
 
   const request: Request = (query, toEvent) =>
-    new Promise((resolve, fail) => {
+    new Promise((resolve, reject) => {
       if (hasEnded) throw stopped();
-      const id = ++lastId;
-      waiting.set(id, {
-        fail,
-        succeed(reply) {
-          const result = reply as ResultOf<typeof query._>;
-          resolve(result);
-          return toEvent?.(result);
-        },
-      });
-      channel.then(({ send }) => send(encodeRequest(query, id))).catch(fail);
+      waiting.set(++lastId, { resolve, reject, toEvent });
+      channel.send(encodeRequest(query, lastId));
     });
 
   return { request, end, hasEnded: () => hasEnded };

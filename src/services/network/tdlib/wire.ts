@@ -2,21 +2,20 @@
 // Quotes inside JSON strings are escaped, so these patterns can only match keys.
 import type * as Td from 'tdlib-types';
 
-export type Reply = { _: string; '@extra': number };
-type Incoming = Td.Update | Reply;
+export type Reply = { _: string; '@extra'?: number; '@client_id'?: number };
+type Incoming = Td.Update | Required<Reply>;
 
-const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+// JSON escapes a surrogate only when it stands alone. Backslashes match so as to be skipped.
+const HALF_PAIR_OR_BACKSLASH = /\\ud[89a-f]..|(\\\\)/g;
 
 /** TDLib refuses half of a surrogate pair, and can abort on one. */
-const wellFormed = (_key: string, value: unknown) =>
-  typeof value === 'string'
-    ? value.replace(SURROGATES, match =>
-        match.length === 2 ? match : '\ufffd',
-      )
-    : value;
+const wellFormed = (json: string) =>
+  json.includes('\\ud')
+    ? json.replace(HALF_PAIR_OR_BACKSLASH, (_, kept = '\ufffd') => kept)
+    : json;
 
 export const encodeRequest = (request: Td.$Function, id: number) =>
-  JSON.stringify({ ...request, '@extra': id }, wellFormed).replaceAll(
+  wellFormed(JSON.stringify({ ...request, '@extra': id })).replaceAll(
     '"_":',
     '"@type":',
   );
