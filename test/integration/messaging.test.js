@@ -18,6 +18,7 @@ import {
   saveDraft,
   sendDraft,
 } from '../../src/redux/features/history/messageThunks';
+import { lookUp } from '../../src/utils/table';
 import { range } from '../support/factories';
 import { eventually } from '../support/eventually';
 import { withRealNetwork } from '../support/realNetwork';
@@ -298,7 +299,7 @@ test.each(['private', 'supergroup'])(
     let reached = await ann.expectLast({ content: { text: '900' } });
     while (reached.replyToId) {
       await ann.dispatch(jumpTo({ chatId, id: reached.replyToId }));
-      reached = ann.window().byId[reached.replyToId];
+      reached = lookUp(ann.window().byId, reached.replyToId);
     }
     expect(reached.content.text).toBe('150');
 

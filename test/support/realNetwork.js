@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { submitAnswer } from '../../src/redux/features/auth/authThunks';
 import { moreChatsWanted } from '../../src/redux/features/chats/chatsSlice';
 import { selectWindow } from '../../src/redux/features/history/historySelectors';
+import { lookUp } from '../../src/utils/table';
 import { startLoopbackHost } from '../tdlib/host';
 import { eventually } from './eventually';
 import { nextPhone } from './phones';
@@ -46,10 +47,10 @@ export function withRealNetwork() {
         exists: () => network.host.hasFolder(deviceId),
         erase: () => network.host.eraseFolder(deviceId),
       };
-      const app = startTestApp(transport, { ...stored, folder });
+      const app = startTestApp(transport, { folder, ...stored });
       const messages = chatId => {
         const { ids, byId } = selectWindow(app.state(), chatId);
-        return ids.map(id => byId[id]);
+        return ids.map(id => lookUp(byId, id));
       };
       return {
         ...app,

@@ -11,6 +11,7 @@ import {
 import { nextRequest } from '../../src/redux/features/history/historyWindow';
 import { eventsArrived } from '../../src/redux/networkEvents';
 import { chatOpened } from '../../src/redux/openChats';
+import { lookUp, recordsOf } from '../../src/utils/table';
 import { range } from '../support/factories';
 
 const chatId = 1;
@@ -144,13 +145,13 @@ test('under any interleaving the window is a bounded, gap-free run of the true h
         const step = startModel(length, Math.min(unread, length));
         for (const move of script) {
           const { truth, window } = step(move);
-          const held = window.ids.map(id => window.byId[id]);
+          const held = window.ids.map(id => lookUp(window.byId, id));
           const start = held.length
             ? truth.findIndex(({ id }) => id === held[0].id)
             : truth.length;
           expect({
             held: JSON.stringify(held),
-            records: Object.keys(window.byId).length,
+            records: recordsOf(window.byId).length,
             hidesOlder: !window.hasOlder && start > 0,
             hidesNewer: !window.hasNewer && start + held.length < truth.length,
           }).toEqual({
@@ -171,4 +172,25 @@ test('under any interleaving the window is a bounded, gap-free run of the true h
   expect(
     Math.min(reached.detached, reached.full, reached.farJumps.size),
   ).toBeGreaterThan(50);
+});
+
+test.each([
+  ['at the end is carried along by', 100, 600],
+  ['scrolled up is left in place by', 99, 99],
+])('a reader who is %s a flood', (_, seen, held) => {
+  const arrivals = (from, to) =>
+    eventsArrived(
+      range(from, to).map(id => ({
+        type: 'messageAdded',
+        chatId,
+        message: { id },
+      })),
+    );
+  const state = [
+    chatOpened({ chatId }),
+    arrivals(1, 100),
+    visibleChanged({ chatId, visible: { oldest: seen, newest: seen } }),
+    arrivals(101, 600),
+  ].reduce(historyReducer, undefined);
+  expect(state[chatId].ids).toContain(held);
 });

@@ -121,10 +121,15 @@ export function MessageList({
   const oldestMounted = useDeferredValue(ids[0], Infinity);
   const firstNeeded =
     countWhile(ids, id => id <= (destination?.id ?? id)) - SCREENFUL_OF_ROWS;
+  // So do those that a flood has carried past the screen before they were drawn.
+  const newestMounted = useDeferredValue(ids[ids.length - 1]);
+  const lastScreen = followsNewest ? ids.length - SCREENFUL_OF_ROWS : 0;
   const cells = [];
   for (let index = ids.length - 1; index >= 0; index--) {
     const id = ids[index];
     if (id < oldestMounted && index < firstNeeded) break;
+    if (id > newestMounted && index < lastScreen && id !== destination?.id)
+      continue;
     const isSwiped = swipe?.id === id;
     cells.push(
       <Cell

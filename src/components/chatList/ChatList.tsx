@@ -1,4 +1,10 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,51 +56,69 @@ function Remainder({
   );
 }
 
-export function ChatList({
-  list,
-  above,
-  clearance = 0,
-}: {
+interface Props {
   list: ChatListName;
   above?: ReactElement;
   /** Free space after the last row. */
   clearance?: number;
-}) {
-  const dispatch = useStoreDispatch();
-  const { bottom } = useSafeAreaInsets();
-  const ids = useStoreSelector(state => state.chats[list].ids);
-  const sheet = useChatActionSheet();
-  const openChat = useOpenChat();
-  const loadMore = useCallback(() => {
-    dispatch(moreChatsWanted(list));
-  }, [dispatch, list]);
-  useEffect(loadMore, [loadMore]);
-  const renderItem = useCallback(
-    ({ item }: { item: number }) => (
-      <ChatRow chatId={item} onOpen={openChat} onHold={sheet.open} />
-    ),
-    [openChat, sheet.open],
-  );
-  return (
-    <>
-      {ids.length === 0 ? (
+}
+
+const Rows = memo(
+  ({
+    list,
+    ids,
+    above,
+    clearance = 0,
+    onHold,
+  }: Props & { ids: number[]; onHold(chatId: number): void }) => {
+    const dispatch = useStoreDispatch();
+    const { bottom } = useSafeAreaInsets();
+    const openChat = useOpenChat();
+    const loadMore = useCallback(() => {
+      dispatch(moreChatsWanted(list));
+    }, [dispatch, list]);
+    useEffect(loadMore, [loadMore]);
+    const renderItem = useCallback(
+      ({ item }: { item: number }) => (
+        <ChatRow chatId={item} onOpen={openChat} onHold={onHold} />
+      ),
+      [openChat, onHold],
+    );
+    if (ids.length === 0)
+      return (
         <>
           {above}
           <Remainder list={list} isWholeList />
         </>
-      ) : (
-        <FlatList
-          data={ids}
-          keyExtractor={String}
-          renderItem={renderItem}
-          initialNumToRender={12}
-          windowSize={7}
-          onEndReached={loadMore}
-          ListHeaderComponent={above}
-          ListFooterComponent={<Remainder list={list} />}
-          ListFooterComponentStyle={{ paddingBottom: bottom + clearance }}
-        />
-      )}
+      );
+    return (
+      <FlatList
+        data={ids}
+        keyExtractor={String}
+        renderItem={renderItem}
+        initialNumToRender={12}
+        windowSize={7}
+        onEndReached={loadMore}
+        ListHeaderComponent={above}
+        ListFooterComponent={<Remainder list={list} />}
+        ListFooterComponentStyle={{ paddingBottom: bottom + clearance }}
+      />
+    );
+  },
+);
+
+export function ChatList(props: Props) {
+  const ids = useStoreSelector(state => state.chats[props.list].ids);
+  // A burst reorders the list with every batch, and only its last order is worth drawing.
+  const settled = useDeferredValue(ids);
+  const sheet = useChatActionSheet();
+  return (
+    <>
+      <Rows
+        {...props}
+        ids={settled.length > 0 ? settled : ids}
+        onHold={sheet.open}
+      />
       <ChatActionSheet sheet={sheet} />
     </>
   );

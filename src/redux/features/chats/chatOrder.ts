@@ -2,7 +2,7 @@ import type { Chat, ChatListName } from '../../../types/chat';
 import { countWhile } from '../../../utils/countWhile';
 import { lookUp, type Table } from '../../../utils/table';
 
-const orderIn = (list: ChatListName, chat?: Chat) =>
+export const orderIn = (list: ChatListName, chat?: Chat) =>
   chat?.list === list ? chat.order : '0';
 
 /** Orders exceed what a number can tell apart, so they are compared as digits. */
@@ -11,21 +11,34 @@ function ranksAbove(a: Chat, b: Chat) {
   return a.order === b.order ? a.id > b.id : a.order > b.order;
 }
 
-const placeOf = (chat: Chat, ids: number[], chats: Table<Chat>) =>
-  countWhile(ids, id => ranksAbove(lookUp(chats, id) ?? chat, chat));
+interface Move {
+  chat: Chat;
+  from: Chat['order'];
+}
 
-/** The ids of a list with `chat` in its new place. `chats` still holds its old record. */
-export function withChatPlaced(
+/** The ids of a list with each moved chat in its new place. */
+export function withChatsPlaced(
   list: ChatListName,
   ids: number[],
   chats: Table<Chat>,
-  chat: Chat,
+  moves: Move[],
 ) {
-  const before = lookUp(chats, chat.id);
-  const [from, to] = [orderIn(list, before), orderIn(list, chat)];
-  if (from === to) return ids;
-  const next = ids.slice();
-  if (before && from !== '0') next.splice(placeOf(before, next, chats), 1);
-  if (to !== '0') next.splice(placeOf(chat, next, chats), 0, chat.id);
-  return next;
+  const leaving = new Set(
+    moves.flatMap(({ chat, from }) => (from === '0' ? [] : chat.id)),
+  );
+  const others = leaving.size > 0 ? ids.filter(id => !leaving.has(id)) : ids;
+  const arrivals = moves
+    .map(({ chat }) => chat)
+    .filter(chat => orderIn(list, chat) !== '0')
+    .sort((a, b) => (ranksAbove(a, b) ? -1 : 1));
+  const pieces = [];
+  let start = 0;
+  for (const chat of arrivals) {
+    const place = countWhile(others, id =>
+      ranksAbove(lookUp(chats, id) ?? chat, chat),
+    );
+    pieces.push(others.slice(start, place), chat.id);
+    start = place;
+  }
+  return pieces.flat().concat(others.slice(start));
 }

@@ -9,8 +9,8 @@ import {
   withRecord,
   type Table,
 } from '../../../utils/table';
-import { mirrorReducer } from '../../networkEvents';
-import { withChatPlaced } from './chatOrder';
+import { eventsArrived, mirrorReducer } from '../../networkEvents';
+import { orderIn, withChatsPlaced } from './chatOrder';
 
 export const CHAT_LISTS: ChatListName[] = ['main', 'archive'];
 
@@ -41,10 +41,6 @@ export const chatPagingChanged = createAction<{ list: ChatListName } & Paging>(
 
 function withChat(state: ChatsState, chat: Chat): ChatsState {
   const next = { ...state, byId: withRecord(state.byId, chat.id, chat) };
-  for (const list of CHAT_LISTS) {
-    const ids = withChatPlaced(list, state[list].ids, state.byId, chat);
-    if (ids !== state[list].ids) next[list] = { ...state[list], ids };
-  }
   if (chat.type === 'secret') {
     const others = state.listedSecretIds.filter(id => id !== chat.id);
     next.listedSecretIds = chat.order === '0' ? others : [...others, chat.id];
@@ -114,15 +110,44 @@ function onAction(state: ChatsState, action: UnknownAction): ChatsState {
 
 const UNLOADED: ChatList = { ids: [], wanted: 0, paging: { status: 'idle' } };
 
-export const chatsReducer = mirrorReducer<ChatsState>(
-  {
-    byId: emptyTable,
-    main: UNLOADED,
-    archive: UNLOADED,
-    listedSecretIds: [],
-    mutedByDefault: {},
-    unreadInArchive: 0,
-  },
-  onEvent,
-  onAction,
-);
+const INITIAL: ChatsState = {
+  byId: emptyTable,
+  main: UNLOADED,
+  archive: UNLOADED,
+  listedSecretIds: [],
+  mutedByDefault: {},
+  unreadInArchive: 0,
+};
+
+/** Once for a whole batch, since placing a chat copies its list. */
+function reordered(
+  state: ChatsState,
+  earlier: Table<Chat>,
+  events: NetworkEvent[],
+) {
+  const touched = new Set<Chat>();
+  for (const event of events) {
+    if (event.type === 'accountClosed') earlier = emptyTable;
+    const id =
+      event.type === 'chat' ? event.chat.id : 'chatId' in event && event.chatId;
+    const chat = id !== false && lookUp(state.byId, id);
+    if (chat) touched.add(chat);
+  }
+  return CHAT_LISTS.reduce((next, list) => {
+    const moves = [...touched]
+      .map(chat => ({ chat, from: orderIn(list, lookUp(earlier, chat.id)) }))
+      .filter(({ chat, from }) => from !== orderIn(list, chat));
+    if (moves.length === 0) return next;
+    const ids = withChatsPlaced(list, next[list].ids, next.byId, moves);
+    return { ...next, [list]: { ...next[list], ids } };
+  }, state);
+}
+
+const reduceRecords = mirrorReducer(INITIAL, onEvent, onAction);
+
+export function chatsReducer(before = INITIAL, action: UnknownAction) {
+  const after = reduceRecords(before, action);
+  return eventsArrived.match(action)
+    ? reordered(after, before.byId, action.payload)
+    : after;
+}

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { IdRange, MessageRef } from '../../../types/message';
+import type { IdRange, Message, MessageRef } from '../../../types/message';
 import { countWhile } from '../../../utils/countWhile';
 import { joinsAlbum } from '../../../utils/media/album';
 import { wordsIn } from '../../../utils/runs';
+import { emptyTable, lookUp } from '../../../utils/table';
 import type { RootState } from '../../types';
 import type { HistoryWindow } from './historyWindow';
 
@@ -17,7 +18,7 @@ export const selectMessageIds = (state: RootState, chatId: number) =>
   selectWindow(state, chatId)?.ids ?? NO_IDS;
 
 export const selectMessage = (state: RootState, chatId: number, id?: number) =>
-  id === undefined ? undefined : selectWindow(state, chatId)?.byId[id];
+  lookUp<Message>(selectWindow(state, chatId)?.byId ?? emptyTable, id);
 
 export const selectWords = (state: RootState, { chatId, id }: MessageRef) =>
   wordsIn(selectMessage(state, chatId, id)?.content);
@@ -48,7 +49,10 @@ export function selectIsOnScreen(state: RootState, { chatId, id }: MessageRef) {
 const rowIdsOf = createSelector(
   [(window: HistoryWindow) => window.ids, window => window.byId],
   (ids, byId) =>
-    ids.filter((id, index) => !joinsAlbum(byId[ids[index - 1]], byId[id])),
+    ids.filter(
+      (id, index) =>
+        !joinsAlbum(lookUp(byId, ids[index - 1]), lookUp(byId, id)),
+    ),
 );
 
 /** An album is one row, named by its first message. */

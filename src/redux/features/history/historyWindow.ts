@@ -13,12 +13,19 @@ import type {
 } from '../../../types/message';
 import type { ChatEvent } from '../../../types/networkEvent';
 import { countWhile } from '../../../utils/countWhile';
+import {
+  emptyTable,
+  lookUp,
+  withRecord,
+  withoutRecord,
+  type Table,
+} from '../../../utils/table';
 
 export interface HistoryWindow {
   chatId: number;
   /** Oldest first. */
   ids: number[];
-  byId: Partial<Record<number, Message>>;
+  byId: Table<Message>;
   hasOlder: boolean;
   hasNewer: boolean;
   /** No message is newer than this. Infinity while that is unknown. */
@@ -65,7 +72,7 @@ export const withRun = (
       trail,
       firstUnreadId,
       ids: [],
-      byId: {},
+      byId: emptyTable,
       hasOlder: true,
       hasNewer,
     },
@@ -83,34 +90,44 @@ function margins({ ids, visible, destination }: HistoryWindow) {
 }
 
 function without(window: HistoryWindow, unwanted: number[]): HistoryWindow {
-  if (!unwanted.some(id => window.byId[id])) return window;
-  const byId = { ...window.byId };
-  for (const id of unwanted) delete byId[id];
-  const ids = window.ids.filter(id => byId[id]);
+  if (!unwanted.some(id => lookUp(window.byId, id))) return window;
+  const byId = unwanted.reduce(withoutRecord, window.byId);
+  const gone = new Set(unwanted);
+  const ids = window.ids.filter(id => !gone.has(id));
   // With no message left to page from, only the latest ones can be asked for.
   return ids.length === 0 && window.hasNewer
     ? withRun(window, [], false)
     : { ...window, ids, byId };
 }
 
+/** Such a reader is carried along by arrivals, faster than the list reports. */
+const followsArrivals = ({
+  isScrolledUp,
+  hasNewer,
+  leftAtId,
+  visible,
+}: HistoryWindow) =>
+  visible && !isScrolledUp && !hasNewer && leftAtId === undefined;
+
 /** Drops the overflow from whichever end is farther from the reader. */
 function trimmed(window: HistoryWindow): HistoryWindow {
   const excess = window.ids.length - HISTORY_WINDOW_SIZE;
   if (excess <= 0) return window;
   const { older, newer } = margins(window);
-  return older >= newer
+  return older >= newer || followsArrivals(window)
     ? { ...without(window, window.ids.slice(0, excess)), hasOlder: true }
     : { ...without(window, window.ids.slice(-excess)), hasNewer: true };
 }
 
 function merged(window: HistoryWindow, messages: Message[]): HistoryWindow {
-  const byId = { ...window.byId };
+  let { byId } = window;
   const ids = window.ids.slice();
   for (const message of messages) {
-    if (!byId[message.id]) ids.push(message.id);
-    byId[message.id] = message;
+    const place = countWhile(ids, id => id < message.id);
+    if (ids[place] !== message.id) ids.splice(place, 0, message.id);
+    byId = withRecord(byId, message.id, message);
   }
-  return trimmed({ ...window, byId, ids: ids.sort((a, b) => a - b) });
+  return trimmed({ ...window, byId, ids });
 }
 
 /** Ignores a message beyond an open end, where it would hide a gap. */
@@ -164,14 +181,14 @@ export function applyToWindow(
     case 'messageSettled':
       return withArrival(without(window, [event.oldId]), event.message);
     case 'messageChanged': {
-      const message = window.byId[event.id];
+      const message = lookUp(window.byId, event.id);
       return message
         ? {
             ...window,
-            byId: {
-              ...window.byId,
-              [event.id]: { ...message, ...event.changes },
-            },
+            byId: withRecord(window.byId, event.id, {
+              ...message,
+              ...event.changes,
+            }),
           }
         : window;
     }
@@ -179,7 +196,7 @@ export function applyToWindow(
       return without(window, event.ids);
     case 'messagesFetched': {
       const started = event.messages.filter(
-        ({ id, timer }) => timer?.endsAt && window.byId[id],
+        ({ id, timer }) => timer?.endsAt && lookUp(window.byId, id),
       );
       return started.length > 0 ? merged(window, started) : window;
     }

@@ -7,6 +7,7 @@ import type {
   Message,
 } from '../../../types/message';
 import { joinsAlbum } from '../../../utils/media/album';
+import { lookUp } from '../../../utils/table';
 import type { OpenedChat } from '../../openChats';
 import { withRun, type HistoryWindow } from './historyWindow';
 
@@ -23,7 +24,8 @@ const headingFor = (
 /** An album's row goes by the id of its first message. */
 function rowOf({ ids, byId }: HistoryWindow, id: number) {
   let index = ids.indexOf(id);
-  while (joinsAlbum(byId[ids[index - 1]], byId[ids[index]])) index--;
+  while (joinsAlbum(lookUp(byId, ids[index - 1]), lookUp(byId, ids[index])))
+    index--;
   return ids[index];
 }
 
@@ -35,7 +37,9 @@ function landed(window: HistoryWindow, jump: Destination) {
     return undefined;
   if (jump.kind !== 'unread')
     return headingFor(window, { ...jump, id: rowOf(window, nearest) });
-  const unreadId = ids.find(id => id > jump.id && !byId[id]?.isOutgoing);
+  const unreadId = ids.find(
+    id => id > jump.id && !lookUp(byId, id)?.isOutgoing,
+  );
   const firstUnreadId = unreadId && rowOf(window, unreadId);
   return headingFor(
     { ...window, firstUnreadId },
@@ -88,7 +92,7 @@ export function withJump(
 ): HistoryWindow {
   const trail = trailAfter(window, jump);
   return (
-    (window.byId[jump.id] && landed({ ...window, trail }, jump)) ?? {
+    (lookUp(window.byId, jump.id) && landed({ ...window, trail }, jump)) ?? {
       ...window,
       seeking: jump,
     }

@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { ignore } from '../../../utils/ignore';
+import { lookUp } from '../../../utils/table';
 import type { Listen, RootState } from '../../types';
 import { selectChat } from '../chats/chatsSelectors';
 import { selectMessageIds } from '../history/historySelectors';
@@ -36,13 +37,13 @@ export const keepReferencesLoaded = (listen: Listen) =>
         );
         if (!references) continue;
         const mentioned = new Set([
-          ...ids.map(id => byId[id]?.replyToId),
+          ...ids.map(id => lookUp(byId, id)?.replyToId),
           ...references.pinIds,
           draftReplyId,
           keyboardId,
         ]);
         const wanted = [...mentioned].flatMap(id =>
-          id && !byId[id] ? id : [],
+          id && !lookUp(byId, id) ? id : [],
         );
         const missing = wanted.filter(id => !references.byId[id]);
         if (

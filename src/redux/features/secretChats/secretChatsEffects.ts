@@ -1,6 +1,7 @@
 import { TIMER_RECHECKS_MS } from '../../../config/limits';
 import type { ShieldLevel } from '../../../types/device';
 import { ignore } from '../../../utils/ignore';
+import { lookUp } from '../../../utils/table';
 import type { Listen, RootState } from '../../types';
 import { selectChat, selectIsSecret } from '../chats/chatsSelectors';
 
@@ -29,7 +30,7 @@ const awaitingTimer = (state: RootState) =>
     const { readUpTo = 0, readByPeerUpTo = 0 } =
       selectChat(state, chatId) ?? {};
     return ids.flatMap(id => {
-      const message = byId[id];
+      const message = lookUp(byId, id);
       const isRead = id <= (message?.isOutgoing ? readByPeerUpTo : readUpTo);
       return message?.timer && !message.timer.endsAt && isRead ? message : [];
     });
