@@ -49,6 +49,7 @@ export function createBridgeClient(
         await askFolder('DELETE');
       },
     },
+    freeBytes: device.freeBytes,
     apiId: 0,
     apiHash: '',
     deviceModel: 'Linnet preview',

@@ -15,6 +15,7 @@ export const deviceChange = z
   .strictObject({
     locked: z.boolean(),
     online: z.boolean(),
+    freeBytes: z.number().nonnegative(),
     permissions: z.partialRecord(systemPermission, permission),
     addressBook: z.array(
       z.strictObject({

@@ -26,6 +26,7 @@ export class Devices extends EventEmitter<{ change: [] }> {
   private common: DeviceState = {
     locked: false,
     online: true,
+    freeBytes: 64e9,
     addressBook: [],
     permissions: {
       contacts: 'ask',

@@ -24,6 +24,7 @@ const listeners = new Set<() => void>();
 let state: PhoneState = {
   locked: false,
   online: true,
+  freeBytes: 0,
   permissions: {},
   addressBook: [],
   alerts: [],
@@ -66,6 +67,10 @@ export function watchPhone(
 
 const socket = openSocket(bridge, 'device');
 const opened = new Promise(resolve => (socket.onopen = resolve));
+/** Until then, the state is only a guess. */
+export const firstReport = new Promise(resolve =>
+  socket.addEventListener('message', () => setTimeout(resolve), { once: true }),
+);
 socket.onmessage = (event: MessageEvent<string>) =>
   changePhone(JSON.parse(event.data));
 

@@ -1,6 +1,12 @@
 import type { Device } from '../../src/services/device/Device';
 import { ignore } from '../../src/utils/ignore';
-import { changePhone, isInFront, phoneState, watchPhone } from './phoneState';
+import {
+  changePhone,
+  firstReport,
+  isInFront,
+  phoneState,
+  watchPhone,
+} from './phoneState';
 import { askOnce, askUser, permissionFor } from './simulatedPermissions';
 
 const { locale, hour12 } = new Intl.DateTimeFormat(undefined, {
@@ -19,6 +25,7 @@ export const simulatedDevice: Device = {
   },
   shareText: async sharedText => changePhone({ sharedText }),
   readAddressBook: async () => phoneState().addressBook,
+  freeBytes: () => firstReport.then(() => phoneState().freeBytes),
   hasPermission: async name => permissionFor(name) === 'granted',
   requestPermission: async name => (await askOnce(name)) === 'granted',
   async openSettings(name) {

@@ -37,12 +37,17 @@ export function createPhoneServices(): Services {
     files: phoneFiles,
     recorder: phoneRecorder,
     player: phonePlayer,
-    preferences: createMMKV(),
+    // By default, one damaged byte discards every setting and theme.
+    preferences: createMMKV({
+      id: 'mmkv.default',
+      recoveryStrategy: 'recover-on-error',
+    }),
     network: createTdlibClient({
       ...apiCredentials,
       transport: nativeTransport(Tdlib),
       secrets,
       folder: phoneFolder,
+      freeBytes: phone.freeBytes,
       deviceModel: deviceModel(),
       languageTag: phone.locale.languageTag,
       appVersion: version,

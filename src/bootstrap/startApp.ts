@@ -2,7 +2,6 @@ import { watchAlerts } from '../redux/features/alerts/alertsThunks';
 import { startNetwork } from '../redux/features/auth/authThunks';
 import { watchDevice } from '../redux/features/device/deviceThunks';
 import { restoreSettings } from '../redux/features/settings/settingsThunks';
-import { restoreThemes } from '../redux/features/themes/themesThunks';
 import { createStore } from '../redux/store';
 import type { Services } from '../services/Services';
 
@@ -10,7 +9,6 @@ import type { Services } from '../services/Services';
 export function startApp(services: Services) {
   const store = createStore(services);
   store.dispatch(restoreSettings());
-  store.dispatch(restoreThemes());
   store.dispatch(watchDevice());
   store.dispatch(watchAlerts());
   store.dispatch(startNetwork());

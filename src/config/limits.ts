@@ -69,6 +69,10 @@ export const TIMER_RECHECKS_MS = [50, 250, 1000, 0];
 export const ALERTED_CHATS_MAX = 20;
 
 const MEGABYTE = 1024 * 1024;
+/** TDLib is not started with less than this free. */
+export const DISK_MIN_BYTES = 8 * MEGABYTE;
+/** Files leave this much free, so that messages go on working. */
+export const DISK_RESERVE_BYTES = 50 * MEGABYTE;
 /** On screen, media up to this size downloads by itself. */
 export const AUTO_DOWNLOAD_MAX_BYTES = 2 * MEGABYTE;
 /** TDLib's limit. Below it, the server decides. */

@@ -53,11 +53,25 @@ export const en = {
       'Your chats will come back from Telegram. Secret chats and unsent messages were only on this device, so they are lost.',
     eraseAndSignIn: 'Erase and sign in',
   },
+  damage: {
+    title: 'Some settings couldn’t be read',
+    explanation:
+      'What was saved for {{areas}} is damaged. Linnet works without it, and your chats are not affected.',
+    areas: {
+      appearance: 'appearance',
+      alerts: 'notifications',
+      aiLanguage: 'the assistant’s language',
+      theme: 'a theme',
+      aiKey: 'the AI key',
+    },
+    reset: 'Reset those settings',
+  },
   signIn: {
     changeNumber: 'Change number',
     phone: {
       title: 'Welcome to Linnet',
       lead: 'Sign in with the phone number of your Telegram account.',
+      lost: 'The chats stored on this device couldn’t be read. Sign in again and they will come back from Telegram, except for secret chats.',
       label: 'Phone number',
       missing: 'Enter your phone number.',
       hint: 'With or without the country code.',
@@ -142,6 +156,11 @@ export const en = {
       'This device’s secure storage isn’t answering. Your chats are untouched. If trying again doesn’t help, restart the device.',
     databaseKeyLost:
       'This device no longer has the key to the chats stored on it. That can happen after a restore or a system update.',
+    databaseUnreadable:
+      'The chats stored on this device can’t be read. Nothing has been erased. Restarting the device may help.',
+    diskFull: 'This device is out of storage. Free some space, then try again.',
+    notSaved:
+      'That couldn’t be saved. Check that this device has storage free.',
     libraryStopped: 'The Telegram library has stopped.',
     floodWait: 'Too many attempts. Try again in {{wait}}.',
     floodWaitOver: 'You can try again now.',

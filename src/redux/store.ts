@@ -8,6 +8,7 @@ import {
   withdrawStaleAlerts,
 } from './features/alerts/alertsEffects';
 import { manageStaging } from './features/attachments/attachmentsEffects';
+import { noticeLostAccount } from './features/auth/authEffects';
 import { keepChatListsFilled } from './features/chats/chatsEffects';
 import {
   keepHistoryFilled,
@@ -37,6 +38,7 @@ export function createStore(services: Services) {
     stayConnected,
     shieldSecretChats,
     findStartedTimers,
+    noticeLostAccount,
     fetchAnswers,
     loadAiAccount,
     keepChatListsFilled,

@@ -8,6 +8,7 @@ import {
 } from '../components/chatList/NewChatButton';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { Screen } from '../components/Screen';
+import { DamagePrompt } from '../components/settings/DamagePrompt';
 import type { ScreenProps } from '../types/navigation';
 
 export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
@@ -25,6 +26,7 @@ export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
         above={<ArchiveEntry onPress={() => navigation.navigate('Archive')} />}
       />
       <NewChatButton onPress={() => navigation.navigate('NewChat')} />
+      <DamagePrompt />
     </Screen>
   );
 }

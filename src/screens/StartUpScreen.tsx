@@ -5,7 +5,7 @@ import { ErrorState } from '../components/ErrorState';
 import { Explanation } from '../components/Explanation';
 import { Logo } from '../components/Logo';
 import { Screen } from '../components/Screen';
-import { LostKey } from '../components/signIn/LostKey';
+import { UnopenedDatabase } from '../components/signIn/UnopenedDatabase';
 import { SIGN_OUT_PATIENCE_MS } from '../config/limits';
 import { useStoreDispatch, useStoreSelector } from '../hooks/store';
 import { useLasting } from '../hooks/useLasting';
@@ -49,8 +49,9 @@ export function StartUpScreen() {
       )}
       {step.name === 'signingOut' && <SigningOut />}
       {step.name === 'stopped' &&
-        (step.failure.reason === 'databaseKeyLost' ? (
-          <LostKey />
+        (step.failure.reason === 'databaseKeyLost' ||
+        step.failure.reason === 'databaseUnreadable' ? (
+          <UnopenedDatabase reason={describeFailure(t, step.failure)} />
         ) : (
           <ErrorState
             title={t('startUp.stopped')}

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { render, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { withPhoneModules } from '../support/phoneModules';
 import '../../src/bootstrap/polyfills';
 import App from '../../App';
@@ -43,7 +43,7 @@ test('TDLib is told of each change of network, and of leaving the foreground', a
     'networkTypeMobile',
     'networkTypeNone',
   ]);
-  expect(JSON.parse(send.mock.lastCall[1])).toMatchObject({
+  expect(JSON.parse(send.mock.lastCall[1].split('\n').at(-1))).toMatchObject({
     name: 'online',
     value: { value: false },
   });
@@ -73,4 +73,14 @@ test('a key that the keystore has lost leads to a fresh sign-in', async () => {
   await press('Sign in again', 'Erase and sign in');
   await ann.signIn();
   expect(databaseKey()).not.toBe(key);
+});
+
+test('space that Android keeps for itself does not count as free', async () => {
+  NativeModules.ReactNativeFs.getFSInfo.mockResolvedValueOnce({
+    freeSpace: 130e6,
+  });
+  await launch();
+  const expected =
+    Platform.OS === 'android' ? /out of storage/ : 'Welcome to Linnet';
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ test('a link that starts the app outlasts a slow start, and Apply turns the syst
   const { preferences, state } = await launch();
   await eventually(() => expect(state().auth.step.name).toBe('ready'));
   await screen.findByText('Ночь ??? 🌙');
-  expect(preferences.getAllKeys()).toEqual([]);
+  expect(preferences.getAllKeys()).toEqual(['v1.signedIn']);
 
   await press('Apply', 'Settings');
   expect(setScheme).toHaveBeenLastCalledWith('dark');

@@ -70,7 +70,7 @@ test('the editor names each fault, stores and shares nothing faulty, and asks be
   expect(
     screen.getByText('A name can have up to 30 characters.'),
   ).toBeVisible();
-  expect([app.preferences.size, app.device.shared]).toEqual([2, []]);
+  expect([app.preferences.size, app.device.shared]).toEqual([3, []]);
 
   await app.type('Name', ' 夜の 海 ');
   await app.type('Accent', ' eee');

@@ -25,6 +25,7 @@ export function nativeMedia(onDisk) {
 
   const modules = {
     ReactNativeFs: {
+      getFSInfo: jest.fn(async () => ({ freeSpace: 64e9 })),
       getConstants: () => ({
         DocumentDirectoryPath: 'Documents',
         CachesDirectoryPath: '/phone/caches',

@@ -6,6 +6,8 @@ import { memoryPush } from './memoryPush';
 import { memorySecrets } from './memorySecrets';
 import { scriptedHttp } from './scriptedHttp';
 
+const freeBytes = async () => 64e9;
+
 /** The real store and adapter on `transport`, on a device that a test controls. */
 export function startTestApp(
   transport,
@@ -15,6 +17,7 @@ export function startTestApp(
     staged = new Map(),
     languageTag = 'en-GB',
     addressBook = [],
+    connectivity = 'wifi',
     push = memoryPush(),
     folder = { exists: async () => false, erase: async () => {} },
   } = {},
@@ -45,6 +48,7 @@ export function startTestApp(
       openLink: async href => device.opened.push(href),
       shareText: async text => device.shared.push(text),
       readAddressBook: async () => addressBook,
+      freeBytes,
       hasPermission: async () => device.isAllowed,
       async requestPermission(name) {
         device.asked.push(name);
@@ -54,15 +58,16 @@ export function startTestApp(
       setShield: level => (device.shield = level),
       onScreenshot: listener => (device.takeScreenshot = listener),
       watchConnectivity: listener =>
-        (device.setConnectivity = listener)('wifi'),
+        (device.setConnectivity = listener)(connectivity),
       watchForeground: listener => (device.setForeground = listener)(true),
     },
     network: createTdlibClient({
       transport,
       secrets: memorySecrets(secrets),
+      freeBytes,
       apiId: 0,
       apiHash: '',
-      folder: { ...folder, create: async () => '' },
+      folder: { create: async () => '', ...folder },
       deviceModel: 'Test',
       languageTag: 'en',
       appVersion: '0',

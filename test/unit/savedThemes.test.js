@@ -61,6 +61,6 @@ test('a theme that cannot be stored is reported, and not passed off as saved', a
   ).toBeUndefined();
   expect(names(app.state())).toEqual([]);
   expect(app.state().toasts.shown).toMatchObject([
-    { failure: { detail: 'No space left' } },
+    { failure: { reason: 'notSaved' } },
   ]);
 });

@@ -33,7 +33,7 @@ export interface AiClient {
   /** The smallest and fastest first. */
   listModels(setup: AiSetup, signal?: AbortSignal): Promise<string[]>;
 
-  loadAccount(): Promise<AiAccount | undefined>;
+  loadAccount(): Promise<AiAccount | 'damaged' | undefined>;
   saveAccount(setup: AiSetup): Promise<AiAccount>;
   removeAccount(): Promise<void>;
 }

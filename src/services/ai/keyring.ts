@@ -44,7 +44,9 @@ export function createKeyring(secrets: SecretStore) {
   return {
     credentialsFor,
     async loadAccount() {
-      saved = readRecord(await secrets.get(NAME));
+      const stored = await secrets.get(NAME);
+      saved = readRecord(stored);
+      if (stored && !saved) return 'damaged' as const;
       return saved && toAccount(saved);
     },
     async saveAccount(setup: AiSetup) {

@@ -13,6 +13,7 @@ export interface Device {
   openLink(href: string): Promise<void>;
   shareText(text: string): Promise<void>;
   readAddressBook(): Promise<DeviceContact[]>;
+  freeBytes(): Promise<number>;
   hasPermission(name: PermissionName): Promise<boolean>;
   /** Asks the user only if the system still has to. */
   requestPermission(name: PermissionName): Promise<boolean>;

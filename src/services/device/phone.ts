@@ -8,6 +8,7 @@ import type { Connectivity } from '../../types/device';
 import { readAddressBook } from './addressBook';
 import type { Device } from './Device';
 import { permissions } from './permissions';
+import { freeBytes } from './phoneFolder';
 
 function toConnectivity({ type, isConnected }: NetInfoState): Connectivity {
   if (isConnected === false) return 'none';
@@ -30,6 +31,7 @@ export const phone: Device = {
     await Share.open({ message, failOnCancel: false });
   },
   readAddressBook,
+  freeBytes,
   setShield: level => Shield.setLevel(level),
   onScreenshot: listener => Shield.onScreenshot(listener),
   watchConnectivity(listener) {

@@ -2,7 +2,7 @@ import { aiFailureOf } from '../../../utils/ai/failure';
 import { toAiInput } from '../../../utils/ai/input';
 import { ignore } from '../../../utils/ignore';
 import type { Listen } from '../../types';
-import { aiAccountSet } from '../settings/settingsSlice';
+import { aiAccountSet, damageFound } from '../settings/settingsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { answerProgressed, answerRequested, isAwaited } from './answersSlice';
 
@@ -13,9 +13,14 @@ export const loadAiAccount = (listen: Listen) =>
       now.auth.step.name === 'ready' && before.auth.step.name !== 'ready',
     effect(_, { dispatch }) {
       dispatch(
-        toastOnFailure(async ({ ai }) =>
-          dispatch(aiAccountSet(await ai.loadAccount())),
-        ),
+        toastOnFailure(async ({ ai }) => {
+          const account = await ai.loadAccount();
+          dispatch(
+            account === 'damaged'
+              ? damageFound({ area: 'aiKey' })
+              : aiAccountSet(account),
+          );
+        }),
       );
     },
   });

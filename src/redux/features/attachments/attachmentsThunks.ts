@@ -51,8 +51,10 @@ export const attach =
     dispatch(countStaging(chatId, taken.length));
     for (const file of taken) {
       await dispatch(
-        toastOnFailure(async () =>
-          dispatch(putInTray(chatId, [await toUpload(files, file, isSecret)])),
+        toastOnFailure(async services =>
+          dispatch(
+            putInTray(chatId, [await toUpload(services, file, isSecret)]),
+          ),
         ),
       );
       dispatch(countStaging(chatId, -1));

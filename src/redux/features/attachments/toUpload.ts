@@ -8,12 +8,13 @@ import type { FailureReason } from '../../../types/failure';
 import type { PickedFile, Upload } from '../../../types/media';
 import { FailureError } from '../../../utils/failure';
 import { plainFileName } from '../../../utils/media/fileName';
+import { requireRoom } from '../../../utils/room';
 
 /** TDLib refuses a fraction. */
 const whole = (value = 0) => Math.ceil(value) || undefined;
 
 export async function toUpload(
-  files: Services['files'],
+  { device, files }: Services,
   picked: PickedFile,
   isSecret: boolean,
 ): Promise<Upload> {
@@ -24,6 +25,8 @@ export async function toUpload(
   }
   const unreadable = () => refuse('unreadableFile');
   if (size > FILE_MAX_BYTES) refuse('fileTooBig');
+  // For the staged copy, and TDLib's.
+  await requireRoom(device, 2 * size);
 
   if (kind === 'photo') {
     const shrunk = (uri: string, edge: number) =>

@@ -11,6 +11,8 @@ interface AuthState {
   /** When each flood wait ends, by `waitKey`. */
   waits: Partial<Record<string, number>>;
   countries: Country[];
+  /** It was gone at start-up, though nobody signed out. */
+  hasLostAccount: boolean;
 }
 
 const initialState: AuthState = {
@@ -19,6 +21,7 @@ const initialState: AuthState = {
   phone: '',
   waits: {},
   countries: [],
+  hasLostAccount: false,
 };
 
 function enterStep(state: AuthState, step: AuthStep) {
@@ -30,6 +33,7 @@ function enterStep(state: AuthState, step: AuthStep) {
   if (step.name === 'ready') {
     state.phone = '';
     state.waits = {};
+    state.hasLostAccount = false;
   }
 }
 
@@ -46,6 +50,9 @@ export const authSlice = createSlice({
     ) {
       state.waits[payload.key] = payload.until;
     },
+    accountLost(state) {
+      state.hasLostAccount = true;
+    },
     countriesLoaded(state, { payload }: PayloadAction<Country[]>) {
       state.countries = payload;
     },
@@ -59,5 +66,5 @@ export const authSlice = createSlice({
     }),
 });
 
-export const { phoneSubmitted, waitImposed, countriesLoaded } =
+export const { phoneSubmitted, waitImposed, accountLost, countriesLoaded } =
   authSlice.actions;

@@ -6,10 +6,13 @@ import type {
   StorageUse,
 } from '../../../types/media';
 import type { Message } from '../../../types/message';
+import { failureOf } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
+import { requireRoom } from '../../../utils/room';
 import { recordsOf } from '../../../utils/table';
 import type { AppThunk } from '../../types';
 import { askPermission } from '../device/deviceThunks';
+import { toastShown } from '../toasts/toastsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import { selectFile } from './filesSelectors';
 import { haltChanged } from './filesSlice';
@@ -20,14 +23,22 @@ export const download =
     named: MediaFile,
     urgency: 'automatic' | 'wanted' = 'wanted',
   ): AppThunk<Promise<string | undefined>> =>
-  (dispatch, getState, { network }) => {
-    const { id } = selectFile(getState(), named);
+  (dispatch, getState, { device, network }) => {
+    const { id, path, size, downloadedSize } = selectFile(getState(), named);
     const isHalted = () => getState().files.halts[id];
     if (isHalted()) dispatch(haltChanged({ id }));
-    return network.downloadFile(id, urgency).catch(() => {
-      if (!isHalted()) dispatch(haltChanged({ id, halt: 'failed' }));
-      return undefined;
-    });
+    const room = path
+      ? Promise.resolve()
+      : requireRoom(device, size - downloadedSize);
+    return room
+      .then(() => network.downloadFile(id, urgency))
+      .catch(error => {
+        const failure = failureOf(error);
+        if (failure.reason === 'diskFull' && urgency === 'wanted')
+          dispatch(toastShown({ failure }));
+        if (!isHalted()) dispatch(haltChanged({ id, halt: 'failed' }));
+        return undefined;
+      });
   };
 
 export const cancelDownload =

@@ -5,6 +5,7 @@ import type { Upload } from '../../../types/media';
 import { FailureError } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import { toWaveform } from '../../../utils/media/waveform';
+import { requireRoom } from '../../../utils/room';
 import type { AppDispatch, Listen, RootState } from '../../types';
 import { putInTray } from '../attachments/attachmentsThunks';
 import { askPermission } from '../device/deviceThunks';
@@ -48,6 +49,7 @@ async function record(chatId: number, api: Api): Promise<Upload | undefined> {
     getState().recording?.ending ??
     (getState().alerts.watchedChatId === chatId ? undefined : 'cancel');
 
+  await requireRoom(extra.device);
   dispatch(playbackEnded());
   const levels: number[] = [];
   const stop = await extra.recorder

@@ -5,6 +5,8 @@ import { THEME_LINK_START } from '../../../utils/links';
 import { mapSlots, readTheme, uniqueName } from '../../../utils/themes/form';
 import { encodeTheme } from '../../../utils/themes/payload';
 import type { AppThunk } from '../../types';
+import { savePreferences } from '../settings/preferenceThunks';
+import { damageFound } from '../settings/settingsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
 import {
   selectTheme,
@@ -34,7 +36,11 @@ export const restoreThemes =
     const themes = preferences
       .getAllKeys()
       .filter(key => key.startsWith(THEME_KEY))
-      .flatMap(key => readStored(key, preferences.getString(key)) ?? []);
+      .flatMap(key => {
+        const theme = readStored(key, preferences.getString(key));
+        if (!theme) dispatch(damageFound({ area: 'theme', key }));
+        return theme ?? [];
+      });
     dispatch(themesStored(themes));
     dispatch(themeApplied(preferences.getString(ACTIVE_KEY) ?? ''));
   };
@@ -45,7 +51,7 @@ export const applyTheme =
   dispatch => {
     dispatch(themeApplied(id));
     dispatch(
-      toastOnFailure(async ({ preferences }) =>
+      savePreferences(preferences =>
         id ? preferences.set(ACTIVE_KEY, id) : preferences.remove(ACTIVE_KEY),
       ),
     );
@@ -67,8 +73,8 @@ export const saveTheme =
       createdAt: selectTheme(getState(), id)?.createdAt ?? Date.now(),
     };
     const hasWorked = await dispatch(
-      toastOnFailure(
-        async ({ preferences }) => {
+      savePreferences(
+        preferences => {
           preferences.set(THEME_KEY + id, JSON.stringify(record));
           dispatch(themesStored([{ ...record, id }]));
           if (applies) dispatch(applyTheme(id));
@@ -83,7 +89,7 @@ export const deleteTheme =
   (id: string): AppThunk<Promise<boolean>> =>
   (dispatch, getState) =>
     dispatch(
-      toastOnFailure(async ({ preferences }) => {
+      savePreferences(preferences => {
         preferences.remove(THEME_KEY + id);
         if (getState().themes.activeId === id) dispatch(applyTheme());
         dispatch(themeDeleted(id));

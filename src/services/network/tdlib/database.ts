@@ -1,13 +1,16 @@
 // A key is stored before its folder is made and removed after it, so a folder
 // without a key means that the key was lost.
 import { fromByteArray } from 'base64-js';
-import { FailureError } from '../../../utils/failure';
+import { DISK_MIN_BYTES } from '../../../config/limits';
+import { FailureError, failureOf } from '../../../utils/failure';
+import { requireRoom } from '../../../utils/room';
 import type { DatabaseFolder } from '../../device/DatabaseFolder';
 import type { SecretStore } from '../../device/SecretStore';
 
 export interface Database {
   folder: DatabaseFolder;
   secrets: SecretStore;
+  freeBytes(): Promise<number>;
 }
 
 const NAME = 'databaseKey';
@@ -27,10 +30,18 @@ async function createKey({ folder, secrets }: Database) {
 }
 
 export async function prepareDatabase(database: Database) {
+  await requireRoom(database, 0, DISK_MIN_BYTES);
   const key =
     (await database.secrets.get(NAME).catch(unavailable)) ??
     (await createKey(database));
   return { key, path: await database.folder.create() };
+}
+
+/** For a `catch`. TDLib's own words for it are a system error and a path. */
+export function blameDatabase(error: unknown): never {
+  throw failureOf(error).reason === 'unknown'
+    ? new FailureError({ reason: 'databaseUnreadable' })
+    : error;
 }
 
 export async function eraseDatabase({ folder, secrets }: Database) {

@@ -16,6 +16,7 @@ const REASONS: [RegExp, FailureReason][] = [
   [/^(FIRST|LAST)NAME_INVALID|^First name must be/, 'invalidName'],
   [/^API_ID_|^Valid api_(id|hash)/, 'invalidApiId'],
   [/^Wrong database encryption key/, 'databaseKeyLost'],
+  [/No space left on device|disk is full/, 'diskFull'],
   [/^(YOU_BLOCKED_USER|USER_IS_BLOCKED)|was blocked/, 'blocked'],
   [
     /^CHAT_WRITE_FORBIDDEN|no write access|^Need administrator rights|^Not enough rights to send text/,

@@ -8,7 +8,12 @@ import { ignore } from '../../../utils/ignore';
 import type { SessionClient } from '../NetworkClient';
 import type { TdTransport } from '../transport';
 import { connect, type Connection, type Request } from './connection';
-import { eraseDatabase, prepareDatabase, type Database } from './database';
+import {
+  blameDatabase,
+  eraseDatabase,
+  prepareDatabase,
+  type Database,
+} from './database';
 import { toEvent } from './toEvent';
 
 export interface TdlibSettings extends Database {
@@ -69,20 +74,22 @@ export function createSession(settings: TdlibSettings) {
   async function openDatabase(client: Connection, isAfresh: boolean) {
     if (isAfresh) await eraseDatabase(settings);
     const { key, path } = await prepareDatabase(settings);
-    await client.request({
-      _: 'setTdlibParameters',
-      database_directory: path,
-      database_encryption_key: key,
-      use_file_database: true,
-      use_chat_info_database: true,
-      use_message_database: true,
-      use_secret_chats: true,
-      api_id: settings.apiId,
-      api_hash: settings.apiHash,
-      system_language_code: settings.languageTag,
-      device_model: settings.deviceModel,
-      application_version: settings.appVersion,
-    });
+    await client
+      .request({
+        _: 'setTdlibParameters',
+        database_directory: path,
+        database_encryption_key: key,
+        use_file_database: true,
+        use_chat_info_database: true,
+        use_message_database: true,
+        use_secret_chats: true,
+        api_id: settings.apiId,
+        api_hash: settings.apiHash,
+        system_language_code: settings.languageTag,
+        device_model: settings.deviceModel,
+        application_version: settings.appVersion,
+      })
+      .catch(blameDatabase);
   }
 
   function open(isAfresh: boolean) {

@@ -9,7 +9,7 @@ import { Explanation } from '../Explanation';
 import { KeyRound } from '../icons';
 
 /** The way on from a database that can no longer be opened. */
-export function LostKey() {
+export function UnopenedDatabase({ reason }: { reason: string }) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const [isAsking, setIsAsking] = useState(false);
@@ -18,17 +18,17 @@ export function LostKey() {
       <Explanation
         picture={<Emblem icon={KeyRound} />}
         title={t('startUp.stopped')}
-        text={t('failure.databaseKeyLost')}
+        text={reason}
         action={
           <>
             <Button
-              label={t('startUp.signInAgain')}
-              onPress={() => setIsAsking(true)}
+              label={t('common.tryAgain')}
+              onPress={() => dispatch(startNetwork())}
             />
             <Button
               kind="link"
-              label={t('common.tryAgain')}
-              onPress={() => dispatch(startNetwork())}
+              label={t('startUp.signInAgain')}
+              onPress={() => setIsAsking(true)}
             />
           </>
         }
