@@ -59,6 +59,8 @@ export const chatWords = {
     notSent: 'Not sent. {{reason}}',
     retry: 'Retry',
     cannotShow: 'Open it in another Telegram app',
+    undrawable: 'This message can’t be shown',
+
     barrier: {
       readOnly: 'Only admins can post here.',
       restricted: 'An admin has stopped you from writing here.',
@@ -195,6 +197,7 @@ export const chatWords = {
     unpin: 'Unpin',
     react: 'React',
     reactWith: 'React with {{emoji}}',
+    unreact: 'Remove your {{emoji}}',
     copy: 'Copy',
     edit: 'Edit',
     delete: 'Delete',

@@ -28,8 +28,9 @@ for (const [, name, body] of source.matchAll(
 }
 
 export const membersOf = union => unions.get(union);
+export const fieldsOf = name => classes.get(name);
 
-const itemTypeOf = type => /^(?:Readonly)?Array<(.+)>$/.exec(type)?.[1];
+export const itemTypeOf = type => /^(?:Readonly)?Array<(.+)>$/.exec(type)?.[1];
 const ZEROS = { number: 0, string: '', boolean: false };
 
 /** Throws unless `value` has exactly the shape of `type`. */

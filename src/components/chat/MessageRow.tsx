@@ -13,6 +13,7 @@ import { selectSearch } from '../../redux/features/search/searchSelectors';
 import type { RootState } from '../../redux/types';
 import { gutter } from '../../theme/tokens';
 import type { TextFormat } from '../../types/text';
+import { MessageGuard } from '../MessageGuard';
 import { BotButtons } from './BotButtons';
 import { Bubble } from './Bubble';
 import { MessageFooter } from './MessageFooter';
@@ -68,32 +69,34 @@ export const MessageRow = memo((props: Props) => {
     <View style={message.isOutgoing ? styles.outgoing : styles.incoming}>
       {row.isFirstUnread && <UnreadDivider />}
       {startsDay && <DaySeparator date={message.date} />}
-      {message.content.type === 'service' ? (
-        <ServiceLine message={message} onPress={showOriginal} />
-      ) : (
-        <>
-          {namesSender && <Sender senderId={message.senderId} />}
-          <Bubble
-            message={message}
-            query={row.query}
-            isCurrentMatch={row.isCurrentMatch}
-            onMenu={onMenu}
-            onLink={onLink}
-            onQuote={showOriginal}
-          />
-          {message.buttons && (
-            <View style={styles.buttons}>
-              <BotButtons
-                message={message}
-                rows={message.buttons}
-                onLink={onLink}
-              />
-            </View>
-          )}
-          {message.reactions && <Reactions message={message} />}
-          <MessageFooter message={message} />
-        </>
-      )}
+      <MessageGuard message={message}>
+        {message.content.type === 'service' ? (
+          <ServiceLine message={message} onPress={showOriginal} />
+        ) : (
+          <>
+            {namesSender && <Sender senderId={message.senderId} />}
+            <Bubble
+              message={message}
+              query={row.query}
+              isCurrentMatch={row.isCurrentMatch}
+              onMenu={onMenu}
+              onLink={onLink}
+              onQuote={showOriginal}
+            />
+            {message.buttons && (
+              <View style={styles.buttons}>
+                <BotButtons
+                  message={message}
+                  rows={message.buttons}
+                  onLink={onLink}
+                />
+              </View>
+            )}
+            {message.reactions && <Reactions message={message} />}
+            <MessageFooter message={message} />
+          </>
+        )}
+      </MessageGuard>
     </View>
   );
 });

@@ -14,6 +14,7 @@ import type { Message } from '../../types/message';
 import { oneLine } from '../../utils/text';
 import { IconButton } from '../IconButton';
 import { Pin, X } from '../icons';
+import { MessageGuard } from '../MessageGuard';
 import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 import { UnpinPrompt } from './MessagePrompts';
@@ -85,7 +86,13 @@ export const PinnedBar = memo(({ chatId }: { chatId: number }) => {
     state => selectPins(state, chatId),
     shallowEqual,
   );
-  return pins.length > 0 && <Bar pins={pins} />;
+  return (
+    pins.length > 0 && (
+      <MessageGuard message={pins[0]}>
+        <Bar pins={pins} />
+      </MessageGuard>
+    )
+  );
 });
 
 const useStyles = themedStyles(colors => ({

@@ -12,13 +12,19 @@ import { toNotice } from './toNotice';
 /** For content that has no `Media`. */
 const UNDRAWN: Partial<Record<Td.MessageContent['_'], AttachmentKind>> = {
   messagePhoto: 'photo',
-
   messageLocation: 'location',
   messageLiveLocation: 'location',
   messageVenue: 'location',
   messageContact: 'contact',
   messageCall: 'call',
   messageGroupCall: 'call',
+};
+
+export const UNSUPPORTED: MessageContent = {
+  type: 'attachment',
+  kind: 'unknown',
+  takesCaption: false,
+  text: '',
 };
 
 function toPreview(page: Td.linkPreview): LinkPreview | undefined {
@@ -40,13 +46,12 @@ export function toContent(
   senderId?: number,
 ): MessageContent {
   if (content._ === 'messageText') {
-    return {
-      type: 'text',
-      ...toFormattedText(content.text),
-      preview: content.link_preview && toPreview(content.link_preview),
-    };
+    const preview = content.link_preview && toPreview(content.link_preview);
+    return preview || content.text.text.trim()
+      ? { type: 'text', ...toFormattedText(content.text), preview }
+      : UNSUPPORTED;
   }
-  if (content._ === 'messageAnimatedEmoji') {
+  if (content._ === 'messageAnimatedEmoji' && content.emoji.trim()) {
     const {
       emoji,
       animated_emoji: { sticker },

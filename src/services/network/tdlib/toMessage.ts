@@ -4,7 +4,7 @@ import { mediaIn } from '../../../utils/media/content';
 import { isSendable } from './asInputContent';
 import { toFailure } from './errors';
 import { toButtons, toKeyboard } from './toBotMarkup';
-import { toContent } from './toContent';
+import { UNSUPPORTED, toContent } from './toContent';
 import { toFormattedText } from './toFormattedText';
 
 export const toSenderId = (sender: Td.MessageSender) =>
@@ -91,12 +91,26 @@ function toReply(
   };
 }
 
+/** The parts that a sender shapes. A fault in them costs no other message of the page. */
+function toBody(message: Td.message, senderId: number) {
+  const reason = message.restriction_info?.restriction_reason;
+  try {
+    return {
+      content: reason
+        ? { type: 'restricted' as const, reason }
+        : toContent(message.content, message.chat_id, senderId),
+      buttons: toButtons(message.reply_markup),
+      keyboard: toKeyboard(message.reply_markup),
+      ...toReply(message),
+    };
+  } catch {
+    return { content: UNSUPPORTED };
+  }
+}
+
 export function toMessage(message: Td.message): Message {
   const senderId = toSenderId(message.sender_id);
-  const reason = message.restriction_info?.restriction_reason;
-  const content: Message['content'] = reason
-    ? { type: 'restricted', reason }
-    : toContent(message.content, message.chat_id, senderId);
+  const body = toBody(message, senderId);
   return {
     id: message.id,
     chatId: message.chat_id,
@@ -107,7 +121,6 @@ export function toMessage(message: Td.message): Message {
     isProtected: !message.can_be_saved,
     timer: toTimer(message),
     isPinned: message.is_pinned,
-    content,
     albumId: Number(message.media_album_id)
       ? message.media_album_id
       : undefined,
@@ -116,9 +129,7 @@ export function toMessage(message: Td.message): Message {
     forwardedFrom:
       message.forward_info && toOrigin(message.forward_info.origin),
     reactions: toReactions(message.interaction_info),
-    buttons: toButtons(message.reply_markup),
-    keyboard: toKeyboard(message.reply_markup),
-    ...toReply(message),
-    ...toSendState(message.sending_state, content),
+    ...body,
+    ...toSendState(message.sending_state, body.content),
   };
 }

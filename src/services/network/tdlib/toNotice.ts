@@ -72,7 +72,9 @@ export function toNotice(
     case 'messageGameScore':
       return { notice: 'scored', detail: String(content.score) };
     case 'messageCustomServiceAction':
-      return { notice: 'custom', detail: content.text };
+      return content.text.trim()
+        ? { notice: 'custom', detail: content.text }
+        : undefined;
     case 'messageChatSetMessageAutoDeleteTime': {
       const seconds = content.message_auto_delete_time;
       return { notice: seconds ? 'timerSet' : 'timerOff', seconds };

@@ -11,16 +11,16 @@ export function toPoll(poll: Td.poll): Poll {
     isPending: option.is_being_chosen,
     isCorrect: Boolean(quiz?.correct_option_ids.includes(index)),
   }));
+  const placeOf = (index: number) => poll.option_order.indexOf(index);
   const isOpen = !poll.is_closed && !poll.vote_restriction_reason;
   const hasVoted = options.some(option => option.isChosen);
   const isSettled = hasVoted || poll.is_closed;
   return {
     kind: 'poll',
     question: poll.question.text,
-    options:
-      poll.option_order.length > 0
-        ? poll.option_order.map(index => options[index])
-        : options,
+    options: options.sort(
+      (a, b) => placeOf(a.index) - placeOf(b.index) || a.index - b.index,
+    ),
     voterCount: poll.total_voter_count,
     isAnonymous: poll.is_anonymous,
     isQuiz: quiz !== undefined,
