@@ -34,7 +34,7 @@ const onCompiledModule = [
   {
     ...common,
     displayName: 'native',
-    testMatch: ['<rootDir>/test/native/*.test.js'],
+    testMatch: ['<rootDir>/test/{native,soak}/*.test.js'],
   },
   ...['android', 'ios'].map(platform => ({
     ...rendering,

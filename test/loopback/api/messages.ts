@@ -3,6 +3,7 @@ import type { tl } from '@mtcute/core';
 import { emit, post, revise, updatesView } from '../events';
 import {
   hasOwnBox,
+  historyOf,
   idOf,
   isSavedMessages,
   type Box,
@@ -59,9 +60,12 @@ async function send(
   const { world, me } = call;
   const chat = world.chat(peer, me);
   if (clearDraft && chat.drafts.has(me)) storeDraft(call, chat);
+  // A reply whose original has gone is sent as a plain message.
   const replyTo =
     reply?._ === 'inputReplyToMessage'
-      ? world.message(peer, reply.replyToMsgId, me)
+      ? historyOf(chat, me).findLast(
+          each => idOf(each, me) === reply.replyToMsgId,
+        )
       : undefined;
   const albumId = letters.length > 1 ? world.nextId() : undefined;
   const attachments = await Promise.all(

@@ -58,12 +58,22 @@ function* unpack(frame: Buffer): Generator<{ id: bigint; body: Buffer }> {
 const isService = (query: { _: string }): query is In<mtp.TlObject> =>
   query._.startsWith('mt_');
 
-function unwrap(query: Query): Query {
+/** A call that was told to follow others is refused unless they succeeded. That keeps sends in order. */
+function requireDone(ids: bigint[], { seen, failed }: Session) {
+  if (ids.some(id => failed.has(id))) refuse(400, 'MSG_WAIT_FAILED');
+  if (ids.some(id => !seen.has(id))) refuse(400, 'MSG_WAIT_TIMEOUT');
+}
+
+function unwrap(query: Query, session: Session): Query {
+  if (query._ === 'invokeAfterMsg') requireDone([query.msgId], session);
+  if (query._ === 'invokeAfterMsgs') requireDone(query.msgIds, session);
   if (query._ === 'invokeWithLayer' && query.layer !== LAYER) {
     throw new Error(`the client speaks layer ${query.layer}, not ${LAYER}`);
   }
   const isWrapper = /^(invoke|initConnection)/.test(query._);
-  return isWrapper && 'query' in query ? unwrap(query.query as Query) : query;
+  return isWrapper && 'query' in query
+    ? unwrap(query.query as Query, session)
+    : query;
 }
 
 export function createEndpoint({ invoke, onBug }: Api) {
@@ -98,8 +108,14 @@ export function createEndpoint({ invoke, onBug }: Api) {
     return true;
   }
 
-  async function answer(query: Query, key: KnownKey, session: Session) {
+  async function answer(
+    id: bigint,
+    wrapped: Query,
+    key: KnownKey,
+    session: Session,
+  ) {
     try {
+      const query = unwrap(wrapped, session);
       const result =
         query._ === 'auth.bindTempAuthKey'
           ? bindTemporaryKey(key, query)
@@ -113,6 +129,7 @@ export function createEndpoint({ invoke, onBug }: Api) {
         ? bytes
         : encode({ _: 'mt_gzip_packed', data: gzipSync(bytes) });
     } catch (error) {
+      session.failed.add(id);
       if (!(error instanceof RpcError)) onBug(error);
       // A bug of ours goes out as 400, because TDLib silently retries a 500.
       const { code, message } =
@@ -141,7 +158,7 @@ export function createEndpoint({ invoke, onBug }: Api) {
         const reply = answerService(query, id, session);
         if (reply) session.send(encode(reply));
       } else {
-        const result = await answer(unwrap(query), key, session);
+        const result = await answer(id, query, key, session);
         session.send(Buffer.concat([int32(RPC_RESULT), int64(id), result]), {
           isReliable: true,
         });

@@ -22,6 +22,7 @@ export function nextFrameId(isReply: boolean) {
 /** Outlives its TCP connection: whatever was not acknowledged goes out again. */
 export class Session {
   readonly seen = new Set<bigint>();
+  readonly failed = new Set<bigint>();
   readonly unacknowledged = new Map<bigint, Buffer>();
   private sequence = 0;
 
