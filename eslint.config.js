@@ -104,7 +104,7 @@ module.exports = [
   {
     files: ['test/**/*.js', 'scripts/**'],
     languageOptions: {
-      globals: { ...globals.node, ...globals.jest, document: 'readonly' },
+      globals: { ...globals.node, ...globals.jest, ...globals.browser },
     },
     rules: {
       'jest/expect-expect': [

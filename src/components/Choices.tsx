@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { MIN_TOUCH_SIZE, font, radius, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Touchable } from './Touchable';
@@ -26,10 +26,14 @@ export function Choices<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
       role="radiogroup"
       aria-label={label}
-      style={[styles.row, isMain && styles.bar]}
+      style={[styles.strip, isMain && styles.bar]}
+      contentContainerStyle={[styles.row, isMain && styles.inBar]}
     >
       {values.map(value => {
         const isChosen = value === chosen;
@@ -63,14 +67,16 @@ export function Choices<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  // Large text scrolls sideways, since wrapping would push the answer off the screen.
+  strip: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 1, gap: 4 },
+  inBar: { paddingHorizontal: 4 },
   bar: {
-    paddingHorizontal: 4,
     borderRadius: radius.pill,
     backgroundColor: colors.field,
   },
@@ -83,7 +89,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.full,
   },
   chip: { marginVertical: 1, borderWidth: 1, borderColor: colors.divider },
-  chosenChip: { borderColor: colors.primary, backgroundColor: colors.tint },
+  chosenChip: { borderColor: colors.icon, backgroundColor: colors.tint },
   chosenMain: { backgroundColor: colors.primary },
   name: { ...type.preview, fontFamily: font.medium, color: colors.muted },
   mainName: { ...type.body, fontFamily: font.semibold },

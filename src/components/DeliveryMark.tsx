@@ -8,7 +8,7 @@ import { Check, CheckCheck, CircleAlert, Clock } from './icons';
 const MARKS = {
   pending: [Clock, 'muted'],
   sent: [Check, 'muted'],
-  read: [CheckCheck, 'primary'],
+  read: [CheckCheck, 'icon'],
   failed: [CircleAlert, 'danger'],
 } as const;
 

@@ -14,7 +14,7 @@ interface Props {
 export function Explanation({ picture, title, text, action }: Props) {
   const styles = useStyles();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       {picture}
       <Text role="heading" style={styles.title}>
         {title}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { centred, gutter, radius, type } from '../theme/tokens';
+import { centred, gutter, listRow, radius, type } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Avatar } from './Avatar';
 import { Check, type Icon } from './icons';
@@ -83,9 +83,7 @@ export function PeerRow({
 
 const useStyles = themedStyles(colors => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+    ...listRow,
     paddingVertical: 8,
   },
   checked: { backgroundColor: colors.tint },

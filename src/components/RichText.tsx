@@ -34,6 +34,9 @@ export const directionOf = (text: string) =>
 const isName = ({ mentions, command, hashtag }: TextFormat) =>
   (mentions ?? command ?? hashtag) !== undefined;
 
+export const isTappable = ({ format = {} }: TextRun) =>
+  Boolean(format.href || format.isSpoiler) || isName(format);
+
 function styleOf(format: TextFormat, accent: string): StyleProp<TextStyle> {
   const { isBold, isStruck, isCode } = format;
   const isLink = format.href !== undefined;

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useToastFloor } from '../hooks/useToastFloor';
-import { font, type } from '../theme/tokens';
+import { MINOR_TEXT_MAX_SCALE, font, type } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { NEW_CHAT_REACH } from './chatList/NewChatButton';
 import { MessageCircle, UserRoundSearch } from './icons';
@@ -36,7 +36,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <Glyph size={24} color={isChosen ? colors.icon : colors.muted} />
-            <Text style={[styles.label, isChosen && styles.chosen]}>
+            <Text
+              maxFontSizeMultiplier={MINOR_TEXT_MAX_SCALE}
+              style={[styles.label, isChosen && styles.chosen]}
+            >
               {t(`tabs.${name}`)}
             </Text>
           </Touchable>

@@ -5,9 +5,28 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { i18n } from '../i18n';
 import { opacity } from '../theme/tokens';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style' | 'onLongPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onLongPress?(): void;
+};
+
+const HOLD = { name: 'longpress', label: i18n.t('menu.title') };
+
+/** A screen reader offers a long press among its actions. */
+const withHoldOffered = ({
+  accessibilityActions = [],
+  onAccessibilityAction,
+  onLongPress,
+}: Props): PressableProps => ({
+  accessibilityActions: [...accessibilityActions, HOLD],
+  onAccessibilityAction: event =>
+    event.nativeEvent.actionName === HOLD.name
+      ? onLongPress?.()
+      : onAccessibilityAction?.(event),
+});
 
 /** The one pressable: it always has a role, and shows that it was pressed. */
 export function Touchable({ style, ...props }: Props) {
@@ -15,6 +34,7 @@ export function Touchable({ style, ...props }: Props) {
     <Pressable
       role="button"
       {...props}
+      {...(props.onLongPress && withHoldOffered(props))}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

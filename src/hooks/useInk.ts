@@ -13,8 +13,8 @@ export function useInk(isOutgoing: boolean) {
     : {
         text: colors.onBubbleIn,
         link: colors.linkIn,
-        fill: colors.primary,
-        onFill: colors.onPrimary,
+        fill: colors.fillIn,
+        onFill: colors.onFillIn,
       };
 }
 

@@ -43,6 +43,8 @@ export const mediaWords = {
     play: 'Play',
     pause: 'Pause',
     position: 'Position',
+    increment: 'Skip forward',
+    decrement: 'Skip back',
     progress: '{{done}} / {{length}}',
     unheard: 'Not listened to',
   },

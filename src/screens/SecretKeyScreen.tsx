@@ -9,7 +9,7 @@ import { useStoreSelector } from '../hooks/store';
 import { useChatIdentity } from '../hooks/useChatIdentity';
 import { selectMembership } from '../redux/features/peers/peersSelectors';
 import { keyShades } from '../theme/palettes';
-import { font, radius, type } from '../theme/tokens';
+import { MINOR_TEXT_MAX_SCALE, font, radius, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import type { ScreenProps } from '../types/navigation';
 import { toKeyPicture } from '../utils/keyPicture';
@@ -50,7 +50,12 @@ export function SecretKeyScreen({ route }: ScreenProps<'SecretKey'>) {
             ))}
           </Svg>
         </View>
-        <Text style={styles.digits}>{lines.join('\n')}</Text>
+        <Text
+          maxFontSizeMultiplier={MINOR_TEXT_MAX_SCALE}
+          style={styles.digits}
+        >
+          {lines.join('\n')}
+        </Text>
       </SettingsGroup>
       <SettingsGroup holds="content">
         <Text style={styles.lead}>{t('compare', { name })}</Text>

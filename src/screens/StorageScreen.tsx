@@ -14,7 +14,7 @@ import {
   clearCache,
   fetchStorageUse,
 } from '../redux/features/files/filesThunks';
-import { type } from '../theme/tokens';
+import { roomy, type, wrappingRow } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { formatSize } from '../utils/text';
 
@@ -36,7 +36,7 @@ export function StorageScreen() {
       ) : (
         <SettingsGroup holds="content">
           {PARTS.map(part => (
-            <View key={part} accessible role="listitem" style={styles.line}>
+            <View key={part} accessible role="group" style={styles.line}>
               <Text style={styles.part}>{t(`storage.${part}`)}</Text>
               {result ? (
                 <Text style={styles.size}>{formatSize(result[part])}</Text>
@@ -60,7 +60,7 @@ export function StorageScreen() {
 }
 
 const useStyles = themedStyles(colors => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  part: { ...type.label, flex: 1, color: colors.text },
+  line: { ...wrappingRow, columnGap: 12 },
+  part: { ...type.label, ...roomy, color: colors.text },
   size: { ...type.name, fontVariant: ['tabular-nums'], color: colors.text },
 }));

@@ -41,6 +41,7 @@ export function buildTheme(palette: Palette, ground: Ground = 'surface') {
     starkOn(bubble);
   const divider = blend(surface, text, 12);
   const onBubbleOut = inkOn(bubbleOut);
+  const fillIn = legible(primary, [bubbleIn], starkOn(bubbleIn), ICON_CONTRAST);
 
   return {
     palette,
@@ -58,6 +59,8 @@ export function buildTheme(palette: Palette, ground: Ground = 'surface') {
       icon: legible(primary, [surface, background], text, ICON_CONTRAST),
       onBubbleOut,
       onBubbleIn: inkOn(bubbleIn),
+      fillIn,
+      onFillIn: legible(palette.onPrimary, [fillIn]),
       linkIn: legible(palette.accent, [bubbleIn]),
       muted: legible(blend(surface, text, 70), grounds, text),
       danger: legible(RED, grounds, text),
@@ -69,7 +72,7 @@ export function buildTheme(palette: Palette, ground: Ground = 'surface') {
       tint: blend(surface, primary, 12),
       quoteOut: blend(bubbleOut, starkOn(onBubbleOut), 18),
       veil: transparentize(text, 0.82),
-      flash: transparentize(primary, 0.76),
+      flash: transparentize(primary, 0.82),
       match: '#FCD34D',
       currentMatch: '#F59E0B',
       onMatch: BLACK,

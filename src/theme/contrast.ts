@@ -3,7 +3,7 @@ import type { Palette, Slot } from '../types/theme';
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
-export const TEXT_CONTRAST = 4.5;
+const TEXT_CONTRAST = 4.5;
 export const ICON_CONTRAST = 3;
 
 export const blend = (ground: string, ink: string, percent: number) =>

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 // One file per face, named the same on Android, iOS and the web.
 export const font = {
@@ -17,7 +17,7 @@ const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({
   lineHeight,
 });
 
-export const type = {
+export const type = StyleSheet.create({
   hero: face(font.bold, 26, 32),
   largeTitle: face(font.bold, 22, 28),
   title: face(font.bold, 17, 22),
@@ -33,7 +33,10 @@ export const type = {
   caption: face(font.regular, 12, 16),
   captionStrong: face(font.semibold, 12, 16),
   time: face(font.regular, 11, 14),
-};
+});
+
+/** Large text stops here for what must share a line with something that matters more. */
+export const MINOR_TEXT_MAX_SCALE = 1.25;
 
 export const radius = {
   medium: 12,
@@ -58,6 +61,23 @@ export const opacity = { pressed: 0.7, busy: 0.65, disabled: 0.4 };
 export const motion = { inMs: 200, outMs: 160 };
 
 export const MIN_TOUCH_SIZE = 44;
+
+/** A row whose parts drop to the next line when large text leaves no room. */
+export const wrappingRow = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+} as const;
+
+/** Takes the spare width of such a row, or a line of its own. */
+export const roomy = { flexGrow: 1, flexShrink: 1 } as const;
+
+export const listRow = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 12,
+  paddingHorizontal: gutter.list,
+} as const;
 
 export const centred = {
   alignItems: 'center',

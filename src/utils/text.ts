@@ -26,6 +26,10 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 export const isRightToLeft = (text: string) =>
   RIGHT_TO_LEFT.test(/\p{L}/u.exec(text)?.[0] ?? '');
 
+/** Keeps a right-to-left name from reversing the left-to-right line around it. */
+export const isolated = (text: string) =>
+  isRightToLeft(text) ? `\u200e\u2068${text}\u2069` : text;
+
 /** Telegram's ❤ and its like lack the mark that stops phones drawing them as black type. */
 export const inColour = (emoji: string) =>
   emoji.replace(/[\u2600-\u27bf](?!\ufe0f)/g, '$&\ufe0f');

@@ -4,10 +4,16 @@ import { nextPhone } from '../support/phones';
 function asDevice(page) {
   const button = name => page.getByRole('button', { name, exact: true });
   const field = name => page.getByLabel(name, { exact: true });
+  /** One that has controls inside is a group, and has no name. */
+  const bubble = text =>
+    button(text).or(
+      page.getByTestId('history').getByRole('group').filter({ hasText: text }),
+    );
   const device = {
     page,
     button,
     field,
+    bubble,
     alert: page.getByRole('alert'),
     text: text =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
@@ -41,7 +47,7 @@ function asDevice(page) {
       await button('Send').click();
     },
     pick: name => page.getByRole('radio', { name, exact: true }).click(),
-    hold: messageText => button(messageText).click({ delay: 700 }),
+    hold: messageText => bubble(messageText).click({ delay: 700 }),
     confirm: name => page.getByRole('dialog').locator(button(name)).click(),
     closeSheet: () => button('Close').click({ position: { x: 20, y: 20 } }),
     async choose(action, messageText) {

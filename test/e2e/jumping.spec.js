@@ -79,9 +79,9 @@ test('search goes on past its first page and the loaded history', async ({
     await device.button('Older result').click();
   }
   await expect(device.text('54/54')).toBeVisible();
-  await expect(device.button(/^1:/)).toBeInViewport();
+  await expect(device.bubble(/^1:/)).toBeInViewport();
   await device.button('Back to where you were').click();
-  await expect(device.button(/^1600:/)).toBeInViewport();
+  await expect(device.bubble(/^1600:/)).toBeInViewport();
 });
 
 for (const kind of ['private', 'supergroup']) {
@@ -93,7 +93,7 @@ for (const kind of ['private', 'supergroup']) {
       messages: [...mixedHeights(5199), { text: 'about that', answers: 199 }],
     });
     await expect(ann.link(/^Ben 200:/)).toBeVisible();
-    await expect(ann.button(/^200:/)).toHaveCount(0);
+    await expect(ann.bubble(/^200:/)).toHaveCount(0);
     const watching = watchFlash(ann.page);
     await ann.link(/^Ben 200:/).click();
     const { textContent, middles } = await watching;
@@ -106,9 +106,9 @@ for (const kind of ['private', 'supergroup']) {
 
     await ben.send('meanwhile');
     await expect(ann.mark('1 unread')).toBeVisible();
-    await expect(ann.button(/^200:/)).toBeInViewport();
+    await expect(ann.bubble(/^200:/)).toBeInViewport();
     await ann.button('Back to where you were').click();
-    await expect(ann.button(/about that$/)).toBeInViewport();
+    await expect(ann.bubble(/about that$/)).toBeInViewport();
     await expect(ann.button('Back to where you were')).toBeHidden();
   });
 }
@@ -146,7 +146,7 @@ for (const [kind, unread] of [
     expect(await count()).toBeGreaterThan(unread - 12);
 
     await device.button('Go to latest').click();
-    await expect(device.button(/^400:/)).toBeInViewport();
+    await expect(device.bubble(/^400:/)).toBeInViewport();
     await device.page.waitForTimeout(600);
     await device.button('Back').click();
     await expect(device.button(/^Club/)).toBeVisible();
@@ -162,10 +162,10 @@ test('what arrives while the device is locked starts at a divider, and stays unr
   await device.page.waitForTimeout(300);
   await device.set({ locked: true });
   for (const text of mixedHeights(40)) await benWrites(text);
-  await expect(device.button(/^40:/)).toBeAttached();
+  await expect(device.bubble(/^40:/)).toBeAttached();
   await device.set({ locked: false });
   await expect(device.text('Unread messages')).toBeInViewport();
-  await expect(device.button(/^1:/)).toBeInViewport();
+  await expect(device.bubble(/^1:/)).toBeInViewport();
   await expect(device.mark(/^3\d unread$/)).toBeVisible();
 });
 

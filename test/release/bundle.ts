@@ -12,7 +12,7 @@ const HERMESC = join(
 );
 const run = promisify(execFile);
 
-export const CREDENTIALS = {
+const CREDENTIALS = {
   TELEGRAM_API_ID: ' 271828',
   TELEGRAM_API_HASH: '0123456789ABCDEF0123456789abcdef ',
 };

@@ -29,6 +29,11 @@ export async function renderApp(app) {
     },
     type: (label, text) =>
       fireEvent.changeText(screen.getByLabelText(label), text),
+    /** For a bubble that is no button, because it has controls inside. */
+    async pressText(text) {
+      await userEvent.press(screen.getByText(text));
+      await settle();
+    },
     async press(name, role = 'button') {
       await userEvent.press(screen.getByRole(role, { name }));
       await settle();

@@ -15,7 +15,7 @@ export const REED = {
   },
 };
 
-export const anyHex = fc
+const anyHex = fc
   .nat(0xffffff)
   .map(value => `#${value.toString(16).padStart(6, '0').toUpperCase()}`);
 

@@ -88,3 +88,9 @@ test.each([
     ).toBe(shown);
   },
 );
+
+test('a right-to-left name does not turn the English around it', () => {
+  const typing = name => i18n.t('activity.typing_named', { name });
+  expect(typing('ليلى')).toBe('\u200e\u2068ليلى\u2069 is typing…');
+  expect(typing('<Ann> & Co')).toBe('<Ann> & Co is typing…');
+});

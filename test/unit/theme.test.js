@@ -67,6 +67,8 @@ const ALWAYS = [
   ['onBubbleOut', 'quoteOut', 4.5],
   ['onBubbleIn', 'bubbleIn', 4.5],
   ['linkIn', 'bubbleIn', 4.5],
+  ['fillIn', 'bubbleIn', 3],
+  ['onFillIn', 'fillIn', 4.5],
   ['onDivider', 'divider', 4.5],
   ['text', 'field', 3],
   ['text', 'tint', 3],

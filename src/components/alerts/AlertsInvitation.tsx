@@ -4,7 +4,7 @@ import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { selectAlertStatus } from '../../redux/features/alerts/alertsSelectors';
 import { turnAlertsOn } from '../../redux/features/alerts/alertsThunks';
 import { chooseAlertSetting } from '../../redux/features/settings/settingsThunks';
-import { gutter, radius, type } from '../../theme/tokens';
+import { gutter, radius, roomy, type, wrappingRow } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -19,12 +19,14 @@ export function AlertsInvitation() {
   if (useStoreSelector(selectAlertStatus) !== 'unasked') return null;
   return (
     <View style={styles.card}>
-      <Text style={styles.text}>{t('invitation')}</Text>
-      <Button
-        kind="link"
-        label={t('accept')}
-        onPress={() => dispatch(turnAlertsOn())}
-      />
+      <View style={styles.offer}>
+        <Text style={styles.text}>{t('invitation')}</Text>
+        <Button
+          kind="link"
+          label={t('accept')}
+          onPress={() => dispatch(turnAlertsOn())}
+        />
+      </View>
       <IconButton
         icon={X}
         label={t('decline')}
@@ -49,5 +51,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
-  text: { ...type.preview, flex: 1, color: colors.text },
+  offer: { ...wrappingRow, flex: 1, justifyContent: 'flex-end' },
+  text: { ...type.preview, ...roomy, flexBasis: 120, color: colors.text },
 }));

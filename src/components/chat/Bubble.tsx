@@ -14,7 +14,7 @@ import { mediaIn } from '../../utils/media/content';
 import { runsOf } from '../../utils/runs';
 import { MEDIA_WIDTH } from '../media/mediaProps';
 import { MediaView } from '../media/MediaView';
-import { RichText, directionOf } from '../RichText';
+import { RichText, directionOf, isTappable } from '../RichText';
 import { Touchable } from '../Touchable';
 import { AttachmentName } from './AttachmentName';
 import { InsetCard } from './InsetCard';
@@ -79,17 +79,15 @@ export function Bubble({
   const preview = content.type === 'text' ? content.preview : undefined;
   const textStyle = isOutgoing ? styles.outgoingText : styles.incomingText;
   const accent = useInk(isOutgoing).link;
+  const hasControls = Boolean(
+    media || onQuote || preview || runs?.some(isTappable),
+  );
   return (
     <Touchable
-      // Media has controls of its own, which must stay within reach.
-      role={media ? 'group' : 'button'}
-      accessible={!media}
+      // A screen reader takes a button as one thing, and could not reach the controls inside.
+      role={hasControls ? 'group' : 'button'}
+      accessible={!hasControls}
       accessibilityHint={t('menu.hint')}
-      // A screen reader takes the bubble as one thing, and cannot tap the quote inside it.
-      accessibilityActions={
-        onQuote && [{ name: 'quote', label: t('chat.showOriginal') }]
-      }
-      onAccessibilityAction={onQuote}
       hitSlop={HIT_SLOP}
       onPress={onMenu}
       onLongPress={onMenu}
@@ -99,6 +97,14 @@ export function Bubble({
         layout && !hasHeading && !hasWords && styles.unfilled,
       ]}
     >
+      {hasControls && (
+        <Touchable
+          aria-label={t('menu.title')}
+          onPress={onMenu}
+          onAccessibilityTap={onMenu}
+          style={styles.forScreenReader}
+        />
+      )}
       {forwardedFrom !== undefined && (
         <ForwardedFrom origin={forwardedFrom} color={accent} />
       )}
@@ -169,6 +175,7 @@ const useStyles = themedStyles(colors => ({
     borderTopLeftRadius: 4,
     backgroundColor: colors.bubbleIn,
   },
+  forScreenReader: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   fixed: { width: MEDIA_WIDTH, overflow: 'hidden' },
   bare: {
     paddingHorizontal: 0,

@@ -32,17 +32,18 @@ export function ReactionTray({ message, allowed, layout, onDone }: Props) {
       {allowed.map(emoji => (
         <Touchable
           key={emoji}
-          aria-label={t('menu.reactWith', { emoji })}
-          aria-selected={hasChosen(message, emoji)}
+          aria-label={t(
+            hasChosen(message, emoji) ? 'menu.unreact' : 'menu.reactWith',
+            { emoji },
+          )}
+
           onPress={() => {
             onDone();
             dispatch(toggleReaction(message, emoji));
           }}
           style={[styles.choice, hasChosen(message, emoji) && styles.chosen]}
         >
-          <Text allowFontScaling={false} style={styles.emoji}>
-            {inColour(emoji)}
-          </Text>
+          <Text style={styles.emoji}>{inColour(emoji)}</Text>
         </Touchable>
       ))}
     </ScrollView>
@@ -68,8 +69,8 @@ const useStyles = themedStyles(colors => ({
     paddingTop: 6,
   },
   choice: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     borderRadius: radius.full,
     alignItems: 'center',
     justifyContent: 'center',

@@ -57,9 +57,10 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: 16,
-    marginHorizontal: -11,
+    columnGap: 8,
+    marginHorizontal: -7,
   },
-  tile: { alignItems: 'center', gap: 6, minWidth: 74 },
+  tile: { alignItems: 'center', gap: 6, minWidth: 64 },
   square: {
     width: 52,
     height: 52,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { moreChatsWanted } from '../../redux/features/chats/chatsSlice';
-import { MIN_TOUCH_SIZE, gutter, type } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, listRow, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { CountBadge } from '../CountBadge';
 import { Archive } from '../icons';
@@ -44,11 +44,8 @@ export function ArchiveEntry({ onPress }: { onPress(): void }) {
 
 const useStyles = themedStyles(colors => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+    ...listRow,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: gutter.list,
   },
   icon: { width: 52, alignItems: 'center' },
   label: { ...type.name, flex: 1, color: colors.muted },

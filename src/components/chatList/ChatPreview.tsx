@@ -9,7 +9,7 @@ import type { RootState } from '../../redux/types';
 import { font, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { Chat } from '../../types/chat';
-import { oneLine } from '../../utils/text';
+import { isolated, oneLine } from '../../utils/text';
 
 /** What a secret chat's row says in place of its last message. */
 function selectStandIn(state: RootState, chat: Chat) {
@@ -57,7 +57,9 @@ export function ChatPreview({ chat }: { chat: Chat }) {
       style={[styles.preview, chat.unreadCount > 0 && styles.unread]}
     >
       {who !== undefined && (
-        <Text style={draftText ? styles.live : styles.sender}>{who}: </Text>
+        <Text style={draftText ? styles.live : styles.sender}>
+          {isolated(who)}:{' '}
+        </Text>
       )}
       {oneLine(draftText || line)}
     </Text>

@@ -8,13 +8,14 @@ import {
   selectDelivery,
   selectIsMuted,
 } from '../../redux/features/chats/chatsSelectors';
-import { gutter, type } from '../../theme/tokens';
+import { MINOR_TEXT_MAX_SCALE, listRow, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { formatListTime } from '../../utils/time';
 import { Avatar } from '../Avatar';
 import { CountBadge } from '../CountBadge';
 import { DeliveryMark } from '../DeliveryMark';
 import { BellOff, Lock, Pin } from '../icons';
+import { MessageGuard } from '../MessageGuard';
 import { Touchable } from '../Touchable';
 import { ChatPreview } from './ChatPreview';
 
@@ -69,13 +70,18 @@ export const ChatRow = memo(({ chatId, onOpen, onHold }: Props) => {
           )}
           {delivery && <DeliveryMark delivery={delivery} />}
           {chat.lastMessage && (
-            <Text style={styles.time}>
+            <Text
+              maxFontSizeMultiplier={MINOR_TEXT_MAX_SCALE}
+              style={styles.time}
+            >
               {formatListTime(chat.lastMessage.date, today, uses24HourClock)}
             </Text>
           )}
         </View>
         <View style={styles.line}>
-          <ChatPreview chat={chat} />
+          <MessageGuard message={chat.lastMessage}>
+            <ChatPreview chat={chat} />
+          </MessageGuard>
           {(chat.unreadCount > 0 || chat.isMarkedUnread) && (
             <CountBadge count={chat.unreadCount} isMuted={isMuted} />
           )}
@@ -87,10 +93,7 @@ export const ChatRow = memo(({ chatId, onOpen, onHold }: Props) => {
 
 const useStyles = themedStyles(colors => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: gutter.list,
+    ...listRow,
     paddingVertical: 8,
   },
   body: { flex: 1, gap: 2 },

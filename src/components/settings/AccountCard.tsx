@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
 import { selectOwnUser } from '../../redux/features/peers/peersSelectors';
-import { gutter, type } from '../../theme/tokens';
+import { MINOR_TEXT_MAX_SCALE, gutter, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 import { Avatar } from '../Avatar';
@@ -14,8 +14,15 @@ export function AccountCard() {
     <View style={styles.card}>
       <Avatar peerId={user.id} name={user.fullName} size={64} />
       <View style={styles.words}>
-        <Text style={styles.name}>{user.fullName}</Text>
-        <Text style={styles.detail}>{formatPhoneNumber(user.phone)}</Text>
+        <Text numberOfLines={2} style={styles.name}>
+          {user.fullName}
+        </Text>
+        <Text
+          maxFontSizeMultiplier={MINOR_TEXT_MAX_SCALE}
+          style={styles.detail}
+        >
+          {formatPhoneNumber(user.phone)}
+        </Text>
         {user.username !== undefined && (
           <Text style={styles.detail}>@{user.username}</Text>
         )}

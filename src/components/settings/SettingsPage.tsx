@@ -34,6 +34,8 @@ export function SettingsPage({
       <TitleBar title={title} onBack={onBack ?? navigation.goBack} />
       {header}
       <KeyboardAwareScrollView
+        // So that a keyboard can scroll a page that has no controls.
+        tabIndex={0}
         bottomOffset={ABOVE_KEYBOARD}
         keyboardShouldPersistTaps="handled"
         style={styles.ground}

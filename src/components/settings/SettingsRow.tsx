@@ -124,5 +124,5 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.outline,
   },
   chosen: { borderColor: colors.icon },
-  dot: { flex: 1, borderRadius: radius.full, backgroundColor: colors.primary },
+  dot: { flex: 1, borderRadius: radius.full, backgroundColor: colors.icon },
 }));

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Text } from 'react-native';
+import { FlatList, Text, View } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
-import { gutter, type } from '../../theme/tokens';
+import { gutter, roomy, type, wrappingRow } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { Country } from '../../types/auth';
 import { flagOf, searchCountries } from '../../utils/countries';
@@ -46,8 +46,10 @@ export function CountryList({
             style={styles.row}
           >
             <Text style={styles.flag}>{flagOf(item)}</Text>
-            <Text style={styles.name}>{item.name}</Text>
-            <Text style={styles.callingCode}>+{item.callingCode}</Text>
+            <View style={styles.words}>
+              <Text style={styles.name}>{item.name}</Text>
+              <Text style={styles.callingCode}>+{item.callingCode}</Text>
+            </View>
           </Touchable>
         )}
       />
@@ -64,6 +66,7 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 12,
   },
   flag: { fontSize: 22, lineHeight: 28, color: colors.text },
-  name: { ...type.label, flex: 1, color: colors.text },
+  words: { ...wrappingRow, flex: 1, columnGap: 14 },
+  name: { ...type.label, ...roomy, color: colors.text },
   callingCode: { ...type.message, color: colors.muted },
 }));

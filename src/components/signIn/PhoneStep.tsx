@@ -15,6 +15,7 @@ export function PhoneStep() {
   const dispatch = useStoreDispatch();
   useEffect(() => dispatch(loadCountries()), [dispatch]);
   const countries = useStoreSelector(state => state.auth.countries);
+  const hasLostAccount = useStoreSelector(state => state.auth.hasLostAccount);
   const lastPhone = useStoreSelector(state => state.auth.phone);
   const [homeCode, setHomeCode] = useState(
     useStoreSelector(state => state.device.country),
@@ -41,7 +42,7 @@ export function PhoneStep() {
       isFirst
       form={form}
       title={t('signIn.phone.title')}
-      lead={t('signIn.phone.lead')}
+      lead={t(hasLostAccount ? 'signIn.phone.lost' : 'signIn.phone.lead')}
       footnote={t('signIn.phone.notice')}
     >
       <CountryField

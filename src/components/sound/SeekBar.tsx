@@ -21,7 +21,7 @@ interface Props {
 const [BAR_COUNT, BAR_WIDTH, BAR_STEP, TALLEST] = [32, 3, 5, 28];
 const WIDTH = BAR_COUNT * BAR_STEP;
 const LINE_HEIGHT = 12;
-const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEPS = ['increment', 'decrement'] as const;
 
 function strokesOf(waveform?: number[]) {
   return resampled(waveform ?? [], BAR_COUNT).map((level, index) => {
@@ -63,7 +63,10 @@ export function SeekBar({
       aria-valuemax={length}
       aria-valuenow={Math.floor(position)}
       aria-valuetext={formatPlayTime(position)}
-      accessibilityActions={STEPS}
+      accessibilityActions={STEPS.map(name => ({
+        name,
+        label: t(`sound.${name}`),
+      }))}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onSeek(position + (actionName === 'increment' ? step : -step))
       }

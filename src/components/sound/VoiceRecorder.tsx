@@ -17,7 +17,6 @@ interface Props {
   replyToId?: number;
 }
 
-const ACTIVATE = [{ name: 'activate' }];
 const DISC_SIZE = 58;
 
 /** The microphone button. While it records, its card covers the rest of the row. */
@@ -41,6 +40,7 @@ export function VoiceRecorder({ chatId, replyToId }: Props) {
   const press = sends
     ? () => dispatch(recordingEnded({ chatId, ending: 'send' }))
     : startHandsFree;
+  const label = t(sends ? 'composer.send' : 'recorder.record');
   const HeldGlyph = willCancel ? Trash : Mic;
   const Glyph = sends ? SendHorizontal : HeldGlyph;
   return (
@@ -61,9 +61,9 @@ export function VoiceRecorder({ chatId, replyToId }: Props) {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={centred}>
           <Touchable
-            aria-label={t(sends ? 'composer.send' : 'recorder.record')}
+            aria-label={label}
             accessibilityHint={sends ? undefined : t('recorder.hint')}
-            accessibilityActions={ACTIVATE}
+            accessibilityActions={[{ name: 'activate', label }]}
             onAccessibilityAction={press}
             onAccessibilityTap={press}
             onPress={press}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
-import { gutter, radius, type } from '../../theme/tokens';
+import { gutter, radius, type, wrappingRow } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { Palette, Slot } from '../../types/theme';
 import { Button } from '../Button';
@@ -24,10 +24,12 @@ function Picker({ slot, palette, onChange, onClose }: Props) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.head}>
-        <Text role="heading" style={styles.title}>
-          {t(`themes.slots.${slot}`)}
-        </Text>
-        <Text style={styles.hex}>{palette[slot]}</Text>
+        <View style={styles.names}>
+          <Text role="heading" style={styles.title}>
+            {t(`themes.slots.${slot}`)}
+          </Text>
+          <Text style={styles.hex}>{palette[slot]}</Text>
+        </View>
         <Button kind="link" label={t('common.done')} onPress={onClose} />
       </View>
       <ColorPicker
@@ -61,10 +63,10 @@ export function ColourSheet({
 const useStyles = themedStyles(colors => ({
   content: { paddingHorizontal: gutter.settings, paddingBottom: 16 },
   head: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  names: { ...wrappingRow, flex: 1, columnGap: 10 },
   title: { ...type.title, flexShrink: 1, color: colors.text },
   hex: {
     ...type.body,
-    flexGrow: 1,
     color: colors.muted,
     fontVariant: ['tabular-nums'],
   },

@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { findClash } from '../../theme/contrast';
-import { MIN_TOUCH_SIZE, gutter, radius, type } from '../../theme/tokens';
+import {
+  MIN_TOUCH_SIZE,
+  gutter,
+  radius,
+  roomy,
+  type,
+  wrappingRow,
+} from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { Palette, Slot } from '../../types/theme';
 import { readHex } from '../../utils/themes/form';
@@ -21,6 +28,8 @@ interface Props {
   onChange(text: string): void;
   onPick(): void;
 }
+
+const WIDEST_HEX = `#${'D'.repeat(6)}`;
 
 export function SlotRow({
   slot,
@@ -41,7 +50,7 @@ export function SlotRow({
   const clash = findClash(palette, slot);
   return (
     <View style={styles.slot}>
-      <View style={styles.row}>
+      <View style={styles.line}>
         <Touchable
           aria-label={t('pick', { name })}
           onPress={onPick}
@@ -50,24 +59,31 @@ export function SlotRow({
           <View style={[styles.swatch, { backgroundColor: palette[slot] }]} />
           <Text style={[styles.name, styles.wide]}>{name}</Text>
         </Touchable>
-        <TextInput
-          aria-label={name}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          selectTextOnFocus
-          cursorColor={colors.icon}
-          value={typed}
-          onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            if (hex) onChange(hex);
-          }}
-          style={[
-            styles.hex,
-            isRefused ? field.refused : isFocused && field.focused,
-          ]}
-        />
+        <View>
+          {/* Gives the field its width at any text size. */}
+          <Text aria-hidden style={[styles.hex, styles.gauge]}>
+            {WIDEST_HEX}
+          </Text>
+          <TextInput
+            aria-label={name}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            selectTextOnFocus
+            cursorColor={colors.icon}
+            value={typed}
+            onChangeText={onChange}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              if (hex) onChange(hex);
+            }}
+            style={[
+              styles.hex,
+              StyleSheet.absoluteFill,
+              isRefused ? field.refused : isFocused && field.focused,
+            ]}
+          />
+        </View>
       </View>
       {isRefused && <ErrorText>{t('badHex')}</ErrorText>}
       {!isRefused && clash && (
@@ -97,7 +113,9 @@ const useStyles = themedStyles(colors => ({
     gap: 12,
     minHeight: MIN_TOUCH_SIZE,
   },
-  wide: { flex: 1 },
+  line: { ...wrappingRow, columnGap: 12 },
+  wide: roomy,
+  gauge: { opacity: 0, paddingHorizontal: 12 },
   swatch: {
     width: 32,
     height: 32,
@@ -108,7 +126,6 @@ const useStyles = themedStyles(colors => ({
   name: { ...type.label, color: colors.text },
   hex: {
     ...type.message,
-    width: '34%',
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: radius.medium,
     borderWidth: 1,

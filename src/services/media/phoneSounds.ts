@@ -20,6 +20,13 @@ const SPEECH = {
   AudioEncodingBitRate: 48_000,
 };
 
+/** After a failed stop, Android's library keeps its meter running until it is stopped again. */
+const stopRecorder = () =>
+  Sound.stopRecorder().catch(async error => {
+    await Sound.stopRecorder();
+    throw error;
+  });
+
 export const phoneRecorder: Recorder = {
   async start(onLevel) {
     const path = await newStagedPath('.m4a');
@@ -30,7 +37,7 @@ export const phoneRecorder: Recorder = {
     await Sound.startRecorder(path, SPEECH, true);
     return () => {
       Sound.removeRecordBackListener();
-      return writeStaged(path, Sound.stopRecorder());
+      return writeStaged(path, stopRecorder());
     };
   },
 };
