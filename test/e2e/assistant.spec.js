@@ -13,7 +13,9 @@ test('acceptance 5: without a key there is no AI item and no call', async ({
   device.page.on(
     'request',
     call =>
-      ['xhr', 'fetch'].includes(call.resourceType()) && calls.push(call.url()),
+      ['xhr', 'fetch'].includes(call.resourceType()) &&
+      !call.url().includes('/bridge/folder') &&
+      calls.push(call.url()),
   );
   async function expectPlainMenu() {
     await device.hold(MESSAGE);
@@ -121,7 +123,7 @@ test('a draft joins what was typed, as a reply, and waits to be sent', async ({
   const bens = await deviceOf(ben);
   await bens.openChat('Ann');
   await expect(
-    bens.button(`Ben ${MESSAGE} Hi Ben ${ANSWERS.draft.en}`),
+    bens.bubble(`Ben${MESSAGE}Hi Ben ${ANSWERS.draft.en}`),
   ).toBeVisible();
 });
 

@@ -6,9 +6,14 @@ function asDevice(page) {
   const field = name => page.getByLabel(name, { exact: true });
   /** One that has controls inside is a group, and has no name. */
   const bubble = text =>
-    button(text).or(
-      page.getByTestId('history').getByRole('group').filter({ hasText: text }),
-    );
+    button(text)
+      .or(
+        page
+          .getByTestId('history')
+          .getByRole('group')
+          .filter({ hasText: text }),
+      )
+      .last();
   const device = {
     page,
     button,

@@ -7,7 +7,7 @@ const tap = name => userEvent.press(screen.getByRole('link', { name }));
 
 test('a spoiler is nowhere on screen, menu included, until it is tapped', async () => {
   const app = await renderChat(saying(['It was ', ['the butler', 'Spoiler']]));
-  await app.pressText(/It was/);
+  await app.holdText(/It was/);
   await app.answer('getMessageProperties', td('messageProperties'));
   expect(screen.getAllByText('It was ••• ••••••')).toHaveLength(2);
   expect(screen.queryByText(/butler/)).toBeNull();

@@ -25,7 +25,7 @@ export async function renderAssistedChat(
 ) {
   const app = await renderChat(history, { ...withSavedKey(), ...stored });
   async function openMenu() {
-    await app.pressText(/Ciao/);
+    await app.holdText(/Ciao/);
     await app.answer(
       'getMessageProperties',
       td('messageProperties', { can_be_saved: true }),

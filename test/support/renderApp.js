@@ -30,8 +30,8 @@ export async function renderApp(app) {
     type: (label, text) =>
       fireEvent.changeText(screen.getByLabelText(label), text),
     /** For a bubble that is no button, because it has controls inside. */
-    async pressText(text) {
-      await userEvent.press(screen.getByText(text));
+    async holdText(text) {
+      await userEvent.longPress(screen.getByText(text));
       await settle();
     },
     async press(name, role = 'button') {

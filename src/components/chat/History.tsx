@@ -12,6 +12,7 @@ import {
 } from '../../redux/features/history/historySelectors';
 import { watchingChanged } from '../../redux/features/history/historySlice';
 import { reportVisible } from '../../redux/features/history/historyThunks';
+import { followsArrivals } from '../../redux/features/history/historyWindow';
 import type { RootState } from '../../redux/types';
 import { themedStyles } from '../../theme/useTheme';
 import type { IdRange } from '../../types/message';
@@ -36,11 +37,13 @@ function Messages({
 }: Props & { ref: Ref<MessageListHandle>; swipe: Swipe }) {
   const dispatch = useStoreDispatch();
   const shown = useStoreSelector(state => {
-    const { run, hasNewer, destination } = selectWindow(state, chatId) ?? {};
+    const window = selectWindow(state, chatId);
+    const { run, hasNewer, destination } = window ?? {};
     return {
       run,
       hasNewer,
       destination,
+      isAtNewest: window && followsArrivals(window),
       isForeground: state.device.isForeground,
     };
   }, shallowEqual);
@@ -82,6 +85,7 @@ function Messages({
       ids={ids}
       renderRow={renderRow}
       followsNewest={!shown.hasNewer}
+      isAtNewest={shown.isAtNewest}
       destination={shown.destination}
       swipe={swipe}
       onVisible={isWatched ? onVisible : undefined}

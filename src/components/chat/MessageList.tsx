@@ -43,6 +43,8 @@ interface MessageListProps {
   renderRow(id: number, previousId?: number): ReactNode;
   /** Whether a reader at the newest row is carried on to rows added after it. */
   followsNewest: boolean;
+  /** The reader is known to be there now. */
+  isAtNewest?: boolean;
   /** The list goes to each new one. */
   destination?: Destination;
   swipe?: Swipe;
@@ -83,6 +85,7 @@ export function MessageList({
   ids,
   renderRow,
   followsNewest,
+  isAtNewest,
   destination,
   swipe,
   onVisible,
@@ -123,13 +126,12 @@ export function MessageList({
     countWhile(ids, id => id <= (destination?.id ?? id)) - SCREENFUL_OF_ROWS;
   // So do those that a flood has carried past the screen before they were drawn.
   const newestMounted = useDeferredValue(ids[ids.length - 1]);
-  const lastScreen = followsNewest ? ids.length - SCREENFUL_OF_ROWS : 0;
+  const lastScreen = isAtNewest ? ids.length - SCREENFUL_OF_ROWS : 0;
   const cells = [];
   for (let index = ids.length - 1; index >= 0; index--) {
     const id = ids[index];
     if (id < oldestMounted && index < firstNeeded) break;
-    if (id > newestMounted && index < lastScreen && id !== destination?.id)
-      continue;
+    if (id > newestMounted && index < lastScreen) continue;
     const isSwiped = swipe?.id === id;
     cells.push(
       <Cell

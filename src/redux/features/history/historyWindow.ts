@@ -101,13 +101,13 @@ function without(window: HistoryWindow, unwanted: number[]): HistoryWindow {
 }
 
 /** Such a reader is carried along by arrivals, faster than the list reports. */
-const followsArrivals = ({
+export const followsArrivals = ({
   isScrolledUp,
   hasNewer,
   leftAtId,
   visible,
 }: HistoryWindow) =>
-  visible && !isScrolledUp && !hasNewer && leftAtId === undefined;
+  visible !== undefined && !isScrolledUp && !hasNewer && leftAtId === undefined;
 
 /** Drops the overflow from whichever end is farther from the reader. */
 function trimmed(window: HistoryWindow): HistoryWindow {
