@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   jumpTo,
   reportVisible,
@@ -154,4 +154,20 @@ test('a fallback keeps its caption, and restricted content shows only the reason
   ).toBeOnTheScreen();
   expect(screen.getByText('Not available here')).toBeOnTheScreen();
   expect(screen.queryByText('message 2')).toBeNull();
+});
+
+test('coming back reads nothing before the jump to what is new, even if a measurement is overdue', async () => {
+  const everywhere = jest
+    .spyOn(View.prototype, 'getBoundingClientRect')
+    .mockReturnValue({ top: 0, bottom: 500, height: 500 });
+  const app = await renderChat();
+  const newestViewed = () =>
+    Math.max(...app.requests('viewMessages').flatMap(each => each.message_ids));
+  await app.wait(100);
+  await act(() => app.device.setForeground(false));
+  await app.feed(td('updateNewMessage', { message: message(101) }));
+  jest.setSystemTime(Date.now() + 100);
+  await act(() => app.device.setForeground(true));
+  everywhere.mockRestore();
+  expect(newestViewed()).toBe(100);
 });

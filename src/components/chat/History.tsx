@@ -44,6 +44,8 @@ function Messages({
       hasNewer,
       destination,
       isAtNewest: window && followsArrivals(window),
+      // This turns true together with the jump that a return makes, and never before it.
+      isBack: window?.leftAtId === undefined,
       isForeground: state.device.isForeground,
     };
   }, shallowEqual);
@@ -88,7 +90,7 @@ function Messages({
       isAtNewest={shown.isAtNewest}
       destination={shown.destination}
       swipe={swipe}
-      onVisible={isWatched ? onVisible : undefined}
+      onVisible={isWatched && shown.isBack ? onVisible : undefined}
       above={<HistoryStatus chatId={chatId} />}
     />
   );
