@@ -128,13 +128,17 @@ test('a jump flashes its message for 1.2 s, and draws no row', async () => {
   expect(screen.queryByTestId('flash')).toBeNull();
 });
 
-test('every message of a flood is drawn once', async () => {
+test('a flood draws its last screenful first, and every message once', async () => {
   const app = await renderChat();
-  const flood = range(101, 150).map(id =>
+  await act(() =>
+    app.dispatch(reportVisible(FRIEND, { oldest: 95, newest: 100 })),
+  );
+  const flood = range(101, 200).map(id =>
     td('updateNewMessage', { message: message(id) }),
   );
   const { messages } = await rowsDrawnBy(() => app.feed(...flood));
-  expect(messages).toEqual(range(101, 150).reverse());
+  expect(messages.slice(0, 15)).toEqual([...range(187, 200).reverse(), 141]);
+  expect(messages.sort()).toEqual(range(101, 200));
 });
 
 test('a fallback keeps its caption, and restricted content shows only the reason', async () => {

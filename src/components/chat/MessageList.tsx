@@ -3,7 +3,6 @@
 // newest message, and an older page grows the far end without moving the reader.
 import {
   memo,
-  useDeferredValue,
   useImperativeHandle,
   useState,
   type ComponentProps,
@@ -18,9 +17,9 @@ import {
   type ScrollEvent,
 } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { SCREENFUL_OF_ROWS } from '../../config/limits';
 import { useFlash } from '../../hooks/useFlash';
 import { useHoming } from '../../hooks/useHoming';
+import { useMountedRows } from '../../hooks/useMountedRows';
 import type { Swipe } from '../../hooks/useSwipeToReply';
 import {
   useVisibleRows,
@@ -28,7 +27,6 @@ import {
   type RowViews,
 } from '../../hooks/useVisibleRows';
 import type { Destination, IdRange } from '../../types/message';
-import { countWhile } from '../../utils/countWhile';
 import { Flash, ReplyDisc } from './RowEffects';
 
 export interface MessageListHandle {
@@ -120,18 +118,11 @@ export function MessageList({
     rows.measureAfresh();
   }
 
-  // Rows beyond the first screenful follow without blocking it.
-  const oldestMounted = useDeferredValue(ids[0], Infinity);
-  const firstNeeded =
-    countWhile(ids, id => id <= (destination?.id ?? id)) - SCREENFUL_OF_ROWS;
-  // So do those that a flood has carried past the screen before they were drawn.
-  const newestMounted = useDeferredValue(ids[ids.length - 1]);
-  const lastScreen = isAtNewest ? ids.length - SCREENFUL_OF_ROWS : 0;
+  const isMounted = useMountedRows(ids, destination?.id, isAtNewest);
   const cells = [];
   for (let index = ids.length - 1; index >= 0; index--) {
+    if (!isMounted(index)) continue;
     const id = ids[index];
-    if (id < oldestMounted && index < firstNeeded) break;
-    if (id > newestMounted && index < lastScreen) continue;
     const isSwiped = swipe?.id === id;
     cells.push(
       <Cell
