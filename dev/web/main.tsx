@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { startApp } from '../../src/bootstrap/startApp';
+import { SIGNED_IN_KEY } from '../../src/redux/features/auth/authEffects';
 import type { AiMode } from '../aiRouting';
 import type { Network } from '../routes';
 import { createBrowserServices } from './browserServices';
@@ -14,6 +15,9 @@ declare const __AI_MODE__: AiMode;
 const [phone, system, panel] = [
   ...document.querySelectorAll('#phone, #system, #panel'),
 ].map(element => createRoot(element));
+
+// A demo account ends with the preview that made it, which is no damage.
+if (__NETWORK__ === 'loopback') localStorage.removeItem(SIGNED_IN_KEY);
 
 const store = startApp(createBrowserServices(__NETWORK__, __AI_MODE__));
 phone.render(<App store={store} />);

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { authState } from '../support/factories';
 import { renderApp } from '../support/renderApp';
-import { startSignedIn } from '../support/scriptedApp';
+import { td } from '../support/schema';
+import { startScriptedApp, startSignedIn } from '../support/scriptedApp';
 
 const DAMAGED = {
   'v1.appearance': 'da\0k',
@@ -59,4 +61,26 @@ test('a choice that cannot be stored says so, and holds for now', async () => {
   await app.press('Dark', 'radio');
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   expect(app.state().settings.appearance).toBe('dark');
+});
+
+test('a database that will not open is erased only after a question', async () => {
+  const folder = { exists: async () => false, erase: jest.fn() };
+  const app = await renderApp(
+    startScriptedApp({ folder, preferences: new Map(Object.entries(SOUND)) }),
+  );
+  await app.answer(
+    'setTdlibParameters',
+    td('error', { code: 400, message: 'File "td.binlog" can’t be opened' }),
+  );
+  expect(
+    screen.getByText(/can’t be read. Nothing has been erased/),
+  ).toBeOnTheScreen();
+  await app.press('Sign in again');
+  expect(folder.erase).not.toHaveBeenCalled();
+  await app.press('Erase and sign in');
+  expect(folder.erase).toHaveBeenCalledTimes(1);
+  await app.feed(authState('WaitPhoneNumber'));
+  expect(
+    screen.getByText(/they will come back from Telegram/),
+  ).toBeOnTheScreen();
 });

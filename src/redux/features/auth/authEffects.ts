@@ -2,7 +2,7 @@ import type { Listen } from '../../types';
 import { savePreferences } from '../settings/preferenceThunks';
 import { accountLost } from './authSlice';
 
-const SIGNED_IN_KEY = 'v1.signedIn';
+export const SIGNED_IN_KEY = 'v1.signedIn';
 
 /** TDLib drops a database that it finds damaged, and asks for a phone number as if it were new. */
 export const noticeLostAccount = (listen: Listen) =>
