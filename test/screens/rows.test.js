@@ -15,7 +15,7 @@ import {
   textContent,
 } from '../support/factories';
 import { renderApp, renderChat } from '../support/renderApp';
-import { td } from '../support/schema';
+import { membersOf, td } from '../support/schema';
 import { startSignedIn } from '../support/scriptedApp';
 
 // Each row draws one of these whenever it renders. They are watched, not replaced.
@@ -139,6 +139,30 @@ test('a flood draws its last screenful first, and every message once', async () 
   const { messages } = await rowsDrawnBy(() => app.feed(...flood));
   expect(messages.slice(0, 15)).toEqual([...range(187, 200).reverse(), 141]);
   expect(messages.sort()).toEqual(range(101, 200));
+});
+
+test('every kind of content that is not drawn is put into words', async () => {
+  const kinds = membersOf('MessageContent').filter(
+    kind =>
+      ![
+        'messageText',
+        'messageAnimatedEmoji',
+        'messageCustomServiceAction',
+        ...'Animation Audio Document Poll Sticker Video VideoNote VoiceNote'
+          .split(' ')
+          .map(name => `message${name}`),
+      ].includes(kind),
+  );
+  await renderChat(
+    td('messages', {
+      messages: kinds.map((kind, index) =>
+        message(index + 1, { content: td(kind) }),
+      ),
+    }),
+  );
+  const fallbacks = screen.getAllByText('Open it in another Telegram app');
+  const serviceLines = screen.getAllByText(/^(Robin|The|A|You) [^{]+$/);
+  expect(fallbacks.length + serviceLines.length).toBe(kinds.length);
 });
 
 test('a fallback keeps its caption, and restricted content shows only the reason', async () => {
