@@ -109,6 +109,17 @@ async function relaunch(app) {
   return inChat(again, app.chatId);
 }
 
+async function failToSend(app, file, caption) {
+  await network.server.refuseNext({
+    phone: app.phone,
+    method: 'upload.saveFilePart',
+    code: 400,
+    text: 'FILE_PARTS_INVALID',
+  });
+  await app.send([file], caption);
+  return app.expectMessages(1, 'failed');
+}
+
 describe.each(Object.keys(CHATS))('in the %s chat', type => {
   test('a photo, a video, a GIF and documents arrive with their caption', async () => {
     const [ann, ben] = await CHATS[type]();
@@ -257,14 +268,7 @@ describe.each(Object.keys(CHATS))('in the %s chat', type => {
   test('a refused upload shows the server’s words, and Retry sends it once', async () => {
     const [ann, ben] = await CHATS[type]();
     const file = randomDocument('big.zip');
-    await network.server.refuseNext({
-      phone: ann.phone,
-      method: 'upload.saveFilePart',
-      code: 400,
-      text: 'FILE_PARTS_INVALID',
-    });
-    await ann.send([file], 'here');
-    const [failed] = await ann.expectMessages(1, 'failed');
+    const [failed] = await failToSend(ann, file, 'here');
     expect(failed.sendFailure).toMatchObject({
       detail: 'FILE_PARTS_INVALID',
       canRetry: true,
@@ -284,6 +288,20 @@ describe.each(Object.keys(CHATS))('in the %s chat', type => {
       media: { name: 'big.zip' },
     });
     await ben.expectBytes(received, file.bytes);
+  });
+
+  test('Clear cache keeps the file of a send that failed before a restart', async () => {
+    const [ann, ben] = await CHATS[type]();
+    const file = randomDocument('big.zip');
+    await failToSend(ann, file);
+    await ben.dispatch(sendDraft(ben.chatId, { text: 'well?' }));
+    await read(ann, ann.chatId, 'well?');
+
+    const again = await relaunch(ann);
+    await again.dispatch(clearCache());
+    const [failed] = await again.expectMessages(1, 'failed');
+    await again.dispatch(retrySend(failed));
+    await ben.expectBytes((await ben.expectMessages(1))[0], file.bytes);
   });
 });
 

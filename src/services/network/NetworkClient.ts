@@ -195,6 +195,7 @@ export interface FilesClient {
   cancelDownload(id: number): Promise<void>;
   finishHandOver(id: string, hasWorked: boolean): Promise<void>;
   getStorageUse(): Promise<StorageUse>;
+  /** It also spares each chat where a send has failed. */
   clearCache(sparedChatIds: number[]): Promise<void>;
 }
 

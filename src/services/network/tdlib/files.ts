@@ -19,6 +19,32 @@ const CACHED_TYPES = [
   'VoiceNote',
 ] as const;
 
+const EVERY_CHAT = -1;
+
+/** Of those that have files. The search is on the device, and reaches earlier runs. */
+async function chatsWithFailedSends(request: Request) {
+  const { by_chat } = await request({
+    _: 'getStorageStatistics',
+    chat_limit: EVERY_CHAT,
+  });
+  const chatIds = by_chat.map(each => each.chat_id).filter(Boolean);
+  const hasOne = await Promise.all(
+    chatIds.map(chat_id =>
+      request({
+        _: 'searchChatMessages',
+        chat_id,
+        filter: { _: 'searchMessagesFilterFailedToSend' },
+        limit: 1,
+      }).then(
+        ({ messages }) => messages.length > 0,
+        // A chat that is out of reach takes no retry.
+        () => false,
+      ),
+    ),
+  );
+  return chatIds.filter((_, index) => hasOne[index]);
+}
+
 export const createFilesClient = (request: Request): FilesClient => ({
   async downloadFile(file_id, urgency) {
     const { local } = await request(
@@ -51,7 +77,8 @@ export const createFilesClient = (request: Request): FilesClient => ({
     ]);
     return { media: files.size, messages: rest.database_size };
   },
-  async clearCache(exclude_chat_ids) {
+  async clearCache(sparedChatIds) {
+    const failedIn = await chatsWithFailedSends(request);
     await request({
       _: 'optimizeStorage',
       size: 0,
@@ -59,7 +86,7 @@ export const createFilesClient = (request: Request): FilesClient => ({
       count: 0,
       immunity_delay: 0,
       file_types: CACHED_TYPES.map(name => ({ _: `fileType${name}` })),
-      exclude_chat_ids,
+      exclude_chat_ids: [...sparedChatIds, ...failedIn],
     });
   },
 });
