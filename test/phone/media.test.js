@@ -28,6 +28,7 @@ import {
   picture,
   recording,
   turnedPhoto,
+  turnedVideo,
 } from '../support/sampleFiles';
 
 const network = withRealNetwork();
@@ -150,6 +151,35 @@ test('R33, R34: picked files reach the other account whatever their address, and
   expect([...staged(), ...scratch]).toEqual([]);
   expect(existsSync(onDisk('/phone/card/my notes.txt'))).toBe(true);
   expect(RNPermissions.request).not.toHaveBeenCalled();
+  expect(RNDocumentPicker.pick.mock.lastCall[0].type).toEqual([
+    isIos ? 'public.data' : '*/*',
+  ]);
+});
+
+test('a video that was filmed upright is sent as an upright one', async () => {
+  const { expectAtBen } = await openChatWithBen();
+  const asset = (name, bytes, [width, height]) => ({
+    type: 'video/mp4',
+    uri: place(`/phone/caches/${name}`, bytes),
+    fileName: name,
+    fileSize: bytes.length,
+    width,
+    height,
+  });
+  const assets = [
+    asset('tall.mov', turnedVideo(), isIos ? [32, 18] : [18, 32]),
+    asset('wide.mp4', recording('flight.mp4'), [32, 18]),
+  ];
+  ImagePicker.launchImageLibrary.mockImplementation((_, done) =>
+    done({ assets }),
+  );
+  await press('Attach', 'Photo or video');
+  await button('Remove wide.mp4');
+  await press('Send');
+  expect(await expectAtBen(2)).toMatchObject([
+    { width: 18, height: 32 },
+    { width: 32, height: 18 },
+  ]);
 });
 
 test('a photo is saved and shared, and a document opens in another app', async () => {

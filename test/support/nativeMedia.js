@@ -37,8 +37,8 @@ export function nativeMedia(onDisk) {
       stat: path => disk.stat(onDisk(path)),
       readDir: path => disk.readdir(onDisk(path), { withFileTypes: true }),
       readFile: path => disk.readFile(onDisk(path), 'base64'),
-      read: async (path, length) =>
-        (await disk.readFile(onDisk(path))).toString('base64', 0, length),
+      read: async (path, length, at) =>
+        (await disk.readFile(onDisk(path))).toString('base64', at, at + length),
       writeFile: (path, base64) =>
         disk.writeFile(onDisk(path), base64, 'base64'),
       // Like iOS, it fails if the name is taken.

@@ -16,6 +16,9 @@ export const turnedPhoto = () =>
     .jpeg()
     .toBuffer();
 
+/** Stored as 32×18, with the quarter turn that ffmpeg's -display_rotation writes. */
+export const turnedVideo = () => readFileSync('test/support/turned.mov');
+
 export const UPRIGHT = {
   width: 1920,
   height: 2560,

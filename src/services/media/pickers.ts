@@ -2,6 +2,7 @@
 import {
   CachesDirectoryPath,
   TemporaryDirectoryPath,
+  read,
   readdir,
 } from '@dr.pogodin/react-native-fs';
 import {
@@ -9,12 +10,17 @@ import {
   isErrorWithCode,
   pick,
 } from '@react-native-documents/picker';
+import { toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { ATTACHMENTS_MAX } from '../../config/limits';
 import type { PickedFile } from '../../types/media';
 import { FailureError } from '../../utils/failure';
+import { hasQuarterTurn } from '../../utils/media/rotation';
 import { remove } from '../device/phoneFolder';
 import { ORIGIN } from './staging';
+
+const isIos = Platform.OS === 'ios';
 
 /** The file library takes a content:// address as it is, but does not decode a file:// one. */
 export const sourceOf = ({ uri }: PickedFile) =>
@@ -48,6 +54,18 @@ function kindOf(mime = ''): PickedFile['kind'] {
   return mime.startsWith('image/') ? 'photo' : 'video';
 }
 
+/** On iOS the library gives a video's size as it is stored, not as it is shown. */
+async function withUprightSize(picked: PickedFile): Promise<PickedFile> {
+  const { kind, size = 0, width, height } = picked;
+  const readBytes = (at: number, length: number) =>
+    read(sourceOf(picked), length, at, 'base64').then(toByteArray);
+  const isTurned =
+    isIos &&
+    kind === 'video' &&
+    (await hasQuarterTurn(readBytes, size).catch(() => false));
+  return isTurned ? { ...picked, width: height, height: width } : picked;
+}
+
 export async function pickFromLibrary() {
   // An earlier pick may still be being staged.
   const older = await readdir(CachesDirectoryPath);
@@ -69,12 +87,14 @@ export async function pickFromLibrary() {
     }),
   );
   await removeStrayCopies(picked, older);
-  return picked;
+  return Promise.all(picked.map(withUprightSize));
 }
 
 export async function pickDocuments(): Promise<PickedFile[]> {
   try {
-    return (await pick({ allowMultiSelection: true })).map(file => ({
+    // iOS would also offer documents that are really folders.
+    const type = isIos ? 'public.data' : undefined;
+    return (await pick({ allowMultiSelection: true, type })).map(file => ({
       kind: 'document',
       uri: file.uri,
       name: file.name ?? '',
@@ -83,6 +103,6 @@ export async function pickDocuments(): Promise<PickedFile[]> {
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED)
       return [];
-    throw error;
+    throw new FailureError({ reason: 'pickFailed' });
   }
 }
