@@ -93,12 +93,27 @@ test('a tap on an alert opens its chat from a cold start', async () => {
   await phone.native.call('reload');
 
   if (Platform.OS === 'android')
-    native.getInitialNotification.mockResolvedValueOnce({ notification });
+    native.getInitialNotification.mockResolvedValueOnce({
+      notification,
+      pressAction: notification.android.pressAction,
+    });
   const store = startApp(createPhoneServices());
   if (Platform.OS === 'ios') nativeAlerts.emit(EventType.PRESS, notification);
   await render(<App store={store} />);
   await screen.findByRole('heading', { name: 'Ben' });
   await eventually(() => expect(shown.size).toBe(0));
+});
+
+test('a start from Recents does not repeat an old tap', async () => {
+  native.getInitialNotification.mockResolvedValueOnce({
+    notification: { id: 'chat:5' },
+  });
+  const onTap = jest.fn();
+  const { push } = createPhoneServices();
+  push.watch({ onTap });
+  await push.withdrawAllBut([]);
+  nativeAlerts.emit(EventType.PRESS, { id: 'chat:6' });
+  expect(onTap.mock.calls).toEqual([[6]]);
 });
 
 test('Android offers a service that stays connected, and iOS says that it cannot', async () => {

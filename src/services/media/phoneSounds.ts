@@ -3,12 +3,12 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import Sound from 'react-native-nitro-sound';
 import { SOUND_TICK_MS } from '../../config/limits';
-import { ignore } from '../../utils/ignore';
 import {
   OGG_OPUS_SIGNATURE_BYTES,
   isOggOpus,
   oggToCaf,
 } from '../../utils/media/opus';
+import { createQueue } from '../../utils/queue';
 import { remove } from '../device/phoneFolder';
 import type { Player, Recorder } from './Sounds';
 import { newStagedPath, writeStaged } from './staging';
@@ -57,14 +57,8 @@ async function playablePath(path: string) {
   return repackedPath;
 }
 
-let queue = Promise.resolve();
-
 /** A stop that overtook a start would leave the sound playing. */
-function inTurn(step: () => Promise<unknown>) {
-  const done = queue.then(step).then(ignore);
-  queue = done.catch(ignore);
-  return done;
-}
+const inTurn = createQueue();
 
 export const phonePlayer: Player = {
   play: (path, { onProgress, onEnd }) =>

@@ -8,6 +8,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import type { Permission } from '../../types/device';
 import { ignore } from '../../utils/ignore';
+import { createQueue } from '../../utils/queue';
 import type { AlertListener, PushGateway } from './PushGateway';
 import {
   CHANNELS,
@@ -40,15 +41,17 @@ function watch({ onTap, onDismiss }: AlertListener) {
   if (isAndroid)
     notifee
       .getInitialNotification()
-      .then(detail => detail && report({ type: EventType.PRESS, detail }))
+      // Without an action it is an old tap, which Android replays on a start from Recents.
+      .then(
+        detail =>
+          detail?.pressAction && report({ type: EventType.PRESS, detail }),
+      )
       .catch(ignore);
 }
 
 export function createNotifeeGateway(look: AlertLook): PushGateway {
   // The library works on a pool of threads, where a withdrawal could overtake its alert.
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  const inTurn = (work: () => Promise<unknown>) =>
-    (lastTurn = lastTurn.then(work, work)).then(ignore);
+  const inTurn = createQueue();
 
   let hasChannels = false;
   async function display(notification: Notification) {
