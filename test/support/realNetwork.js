@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { submitAnswer } from '../../src/redux/features/auth/authThunks';
 import { moreChatsWanted } from '../../src/redux/features/chats/chatsSlice';
 import { selectWindow } from '../../src/redux/features/history/historySelectors';
+import { toEvent } from '../../src/services/network/tdlib/toEvent';
+import { decodeBatch } from '../../src/services/network/tdlib/wire';
 import { lookUp } from '../../src/utils/table';
 import { startLoopbackHost } from '../tdlib/host';
 import { eventually } from './eventually';
@@ -11,16 +13,27 @@ import { startTestApp } from './testApp';
 
 /** Gives a test file the real TDLib, and fails any test that upsets it or the server. */
 export function withRealNetwork() {
-  const badRequests = [];
+  const faults = [];
+  function note(check) {
+    try {
+      check();
+    } catch (error) {
+      faults.push(error.message);
+    }
+  }
   const checkedTransport = deviceId => async listener => {
-    const channel = await network.host.connect(deviceId, listener);
+    const channel = await network.host.connect(deviceId, {
+      ...listener,
+      onBatch(json) {
+        // The app skips an update that it cannot read, so a test would not notice.
+        for (const object of decodeBatch(json))
+          if (!('@extra' in object)) note(() => toEvent(object));
+        listener.onBatch(json);
+      },
+    });
     return {
       send(json) {
-        try {
-          readRequest(json);
-        } catch (error) {
-          badRequests.push(error.message);
-        }
+        note(() => readRequest(json));
         channel.send(json);
       },
     };
@@ -98,10 +111,9 @@ export function withRealNetwork() {
     network.server = network.host.server;
   });
   afterEach(async () =>
-    expect([
-      ...badRequests.splice(0),
-      ...(await network.server.problems()),
-    ]).toEqual([]),
+    expect([...faults.splice(0), ...(await network.server.problems())]).toEqual(
+      [],
+    ),
   );
   afterAll(() => network.host.stop());
   return network;

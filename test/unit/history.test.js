@@ -192,6 +192,15 @@ test('a failed page is asked for again only on request', async () => {
   expect(ids()).toEqual([1, 2]);
 });
 
+test('a page that cannot be read fails alone', async () => {
+  const { '@extra': id } = app.replyTo('getChatHistory');
+  app.listeners
+    .at(-1)
+    .onBatch(`[{"@type":"messages","messages":[{}],"@extra":${id}}]`);
+  await app.feed(arrival(1));
+  expect([window().failure, ids()]).toEqual([{ reason: 'unknown' }, [1]]);
+});
+
 test('a page for a chat that has closed is dropped', async () => {
   app.dispatch(closeChat(FRIEND));
   await app.answer('getChatHistory', page(1, 2));

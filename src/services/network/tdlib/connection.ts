@@ -58,8 +58,14 @@ export function connect(
     }
     // So that a reply can be sent back as part of another request.
     reply['@extra'] = reply['@client_id'] = undefined;
-    caller?.resolve(reply as never);
-    return caller?.toEvent?.(reply as never);
+    try {
+      const event = caller?.toEvent?.(reply as never);
+      caller?.resolve(reply as never);
+      return event;
+    } catch {
+      caller?.reject(new FailureError({ reason: 'unknown' }));
+      return undefined;
+    }
   }
 
   /** An update that cannot be read must not cost the rest of its batch. */
