@@ -43,6 +43,7 @@ export const chatWords = {
     empty: 'No messages yet',
     emptyHint: 'Write the first one below.',
     failed: 'Messages didn’t load',
+    pageFailed: 'More messages didn’t load. {{reason}}',
     toLatest: 'Go to latest',
     edited: 'edited',
     toWhereYouWere: 'Back to where you were',

@@ -8,6 +8,7 @@ import { Composer, type ComposerHandle } from '../components/chat/Composer';
 import { History } from '../components/chat/History';
 import { MessageEditor } from '../components/chat/MessageEditor';
 import { MessageSheet } from '../components/chat/MessageSheet';
+import { PagingFailure } from '../components/chat/PagingFailure';
 import { PinnedBar } from '../components/chat/PinnedBar';
 import { SearchHeader } from '../components/chat/SearchHeader';
 import { ConnectionBanner } from '../components/ConnectionBanner';
@@ -79,6 +80,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
       )}
       <ConnectionBanner />
       {firstQuery === undefined && <PinnedBar chatId={chatId} />}
+      <PagingFailure chatId={chatId} />
       <Themed ground="background">
         <History
           chatId={chatId}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import {
   jumpTo,
@@ -198,4 +198,23 @@ test('coming back reads nothing before the jump to what is new, even if a measur
   await act(() => app.device.setForeground(true));
   everywhere.mockRestore();
   expect(newestViewed()).toBe(100);
+});
+
+test('a page that fails says so outside the list, and loads on Try again', async () => {
+  const app = await renderChat(page(96, 100));
+  await app.answer(
+    'getChatHistory',
+    td('error', { code: 500, message: 'HISTORY_GET_FAILED' }),
+  );
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /^More messages didn’t load/,
+  );
+  expect(
+    within(screen.getByTestId('history')).queryByText('Try again'),
+  ).toBeNull();
+
+  await app.press('Try again');
+  await app.answer('getChatHistory', page(91, 95));
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(app.state().history[FRIEND].ids).toEqual(range(91, 100));
 });

@@ -18,7 +18,7 @@ import { Explanation } from '../Explanation';
 import { SecretIntroduction } from '../secretChat/SecretIntroduction';
 import { Spinner } from '../Spinner';
 
-/** What lies before the oldest loaded message: more to come, a failure, or an empty chat. */
+/** Before the oldest loaded message, that more are to come. With none, why not. */
 export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
@@ -38,11 +38,13 @@ export const HistoryStatus = memo(({ chatId }: { chatId: number }) => {
 
   if (failure) {
     return (
-      <ErrorState
-        title={t('chat.failed')}
-        reason={describeFailure(t, failure)}
-        onRetry={() => dispatch(historyRetried({ chatId }))}
-      />
+      isEmpty && (
+        <ErrorState
+          title={t('chat.failed')}
+          reason={describeFailure(t, failure)}
+          onRetry={() => dispatch(historyRetried({ chatId }))}
+        />
+      )
     );
   }
   if (hasOlder) return isSlow && <Spinner style={styles.spinner} />;
