@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, Text, View } from 'react-native';
-import { type } from '../theme/tokens';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { centred, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 
 interface Props {
@@ -10,11 +11,20 @@ interface Props {
   action?: ReactNode;
 }
 
+const PADDING = 32;
+
 /** Fills a screen or list that has nothing else to show. */
 export function Explanation({ picture, title, text, action }: Props) {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: Math.max(PADDING, bottom) },
+      ]}
+    >
       {picture}
       <Text role="heading" style={styles.title}>
         {title}
@@ -27,11 +37,10 @@ export function Explanation({ picture, title, text, action }: Props) {
 
 const useStyles = themedStyles(colors => ({
   content: {
+    ...centred,
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 8,
-    padding: 32,
+    padding: PADDING,
   },
   title: {
     ...type.title,

@@ -8,7 +8,12 @@ export function Screen({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { isDark } = useTheme();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      // Clears the controls of an iPad's window too.
+      cornerAdaptation="vertical"
+      style={styles.screen}
+    >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </SafeAreaView>

@@ -33,7 +33,7 @@ export function Sheet(props: Props) {
 function ShownSheet({ isOpen, label, onClose, size, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const presence = useSharedValue(0);
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
@@ -77,7 +77,7 @@ function ShownSheet({ isOpen, label, onClose, size, children }: Props) {
             style={[
               styles.sheet,
               size && styles[size],
-              { paddingBottom: bottom },
+              { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
               rise,
             ]}
           >

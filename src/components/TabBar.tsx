@@ -22,7 +22,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       onLayout={useToastFloor(NEW_CHAT_REACH)}
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       {TABS.map(([name, Glyph]) => {
         const isChosen = state.routes[state.index].name === name;

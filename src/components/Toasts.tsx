@@ -55,14 +55,18 @@ function ToastCard({ toast }: { toast: Toast }) {
 
 export function Toasts() {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const { shown, floor } = useStoreSelector(state => state.toasts);
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
       style={[
         styles.stack,
-        { marginBottom: bottom + Math.max(floor, LOWEST_FLOOR) },
+        {
+          marginBottom: bottom + Math.max(floor, LOWEST_FLOOR),
+          marginLeft: left,
+          marginRight: right,
+        },
       ]}
     >
       {shown.map(toast => (

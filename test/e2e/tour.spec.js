@@ -27,10 +27,15 @@ const AWKWARD = {
 };
 
 const LOOKS = {
-  'light, 390 wide': { width: 390 },
-  'dark, 320 wide': { width: 320, colorScheme: 'dark' },
-  'a custom theme, 390 wide': { width: 390, theme: AWKWARD },
-  'double-size text, 320 wide': { width: 320, textScale: 2 },
+  'light, 390 wide': { size: [390, 844] },
+  'dark, 320 wide': { size: [320, 640], colorScheme: 'dark' },
+  'a custom theme, 390 wide': {
+    size: [390, 844],
+    theme: AWKWARD,
+    insets: { top: 47, bottom: 34 },
+  },
+  'double-size text, 320 wide': { size: [320, 640], textScale: 2 },
+  'on its side': { size: [800, 360], insets: { top: 24, left: 32, right: 48 } },
 };
 
 /** Runs in the page. Like a phone's setting, it scales text and nothing else. */
@@ -49,27 +54,30 @@ function dress({ theme, textScale = 1 }) {
   };
 }
 
-/** Runs in the page. Gives the text and controls that run off the side of the screen. */
-function findOverflow() {
-  const isClipped = element =>
-    element.parentElement &&
-    (getComputedStyle(element).textOverflow === 'ellipsis' ||
-      /auto|scroll/.test(getComputedStyle(element).overflowX) ||
-      isClipped(element.parentElement));
+/** Runs in the page. Gives the text and controls that are stuck outside the safe area. */
+function findOverflow({ left: start = 0, right: end = 0, bottom: floor = 0 }) {
+  const isWithin = ({ parentElement: parent }, matches) =>
+    parent &&
+    (matches(parent, getComputedStyle(parent)) || isWithin(parent, matches));
+  const clipsSideways = (_, style) =>
+    style.textOverflow === 'ellipsis' || /auto|scroll/.test(style.overflowX);
+  const scrolls = (box, style) =>
+    /auto|scroll/.test(style.overflowY) && box.scrollHeight > box.clientHeight;
   return [...document.querySelectorAll('[dir=auto], [role=button], input')]
     .filter(element => {
-      const { left, right } = element.getBoundingClientRect();
-      return (
-        (left < -1 || right > innerWidth + 1) &&
-        !isClipped(element.parentElement)
-      );
+      const { left, right, bottom, height } = element.getBoundingClientRect();
+      const isScrim = height === innerHeight;
+      if (height === 0 || isScrim) return false;
+      return left < start - 1 || right > innerWidth - end + 1
+        ? !isWithin(element, clipsSideways)
+        : bottom > innerHeight - floor + 1 && !isWithin(element, scrolls);
     })
     .map(
-      element => `off the screen: ${element.ariaLabel ?? element.textContent}`,
+      element => `out of reach: ${element.ariaLabel ?? element.textContent}`,
     );
 }
 
-async function findFaults(page) {
+async function findFaults(page, insets) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
@@ -81,7 +89,7 @@ async function findFaults(page) {
         ({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
       ),
     )
-    .concat(await page.evaluate(findOverflow));
+    .concat(await page.evaluate(findOverflow, insets));
 }
 
 const ANIMATION_MS = 300;
@@ -100,10 +108,13 @@ for (const [title, look] of Object.entries(LOOKS)) {
     const addresses = [];
     page.context().on('request', sent => addresses.push(sent.url()));
     page.on('websocket', socket => addresses.push(socket.url()));
-    await page.setViewportSize({
-      width: look.width,
-      height: look.width > 320 ? 844 : 640,
-    });
+    const {
+      size: [width, height],
+      insets = {},
+    } = look;
+    await page.setViewportSize({ width, height });
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.emulateMedia({ colorScheme: look.colorScheme });
     await page.addInitScript(dress, look);
     await page.reload();
@@ -128,12 +139,13 @@ for (const [title, look] of Object.entries(LOOKS)) {
         await page.screenshot({
           path: info.outputPath(`${index + 10} ${name}.png`),
         });
-        for (const fault of await findFaults(page))
+        for (const fault of await findFaults(page, insets))
           faults.push(`${name}: ${fault}`);
       });
     }
 
     expect(await server('problems')).toEqual([
+      expect.stringMatching(/GetHistoryQuery.*NOT_TODAY/),
       expect.stringMatching(/SearchPublicDialogsQuery.*NOT_TODAY/),
     ]);
     expect(faults).toEqual([]);

@@ -93,7 +93,7 @@ export function tourStops(
       'Chat offline reply',
       [
         set({ online: false }),
-        () => device.send('Nearly there'),
+        () => device.send('Nearly at example.org/hide'),
         hold('Ciao'),
         'Reply',
       ],
@@ -125,7 +125,12 @@ export function tourStops(
     ['Chat timer', [/timer/i], '1 week'],
     ['SecretKey', [close, /^Jonas/, 'Encryption key'], 'Encryption key'],
 
-    ['NewChat', ['Back', 'Back', 'Back', 'New chat'], /^ليلى/],
+    [
+      'Chat failed page',
+      ['Back', 'Back', 'Back', refuse('messages.getHistory'), /^ليلى/],
+      /didn’t load/,
+    ],
+    ['NewChat', ['Back', 'New chat'], /^ليلى/],
     ['NewSecretChat', ['New secret chat'], /^ليلى/],
     [
       'NewGroup',

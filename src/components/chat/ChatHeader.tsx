@@ -1,7 +1,5 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, Text, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text, View } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { useChatStatus } from '../../hooks/useChatStatus';
@@ -10,38 +8,10 @@ import { font, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { IconButton } from '../IconButton';
-import { ChevronLeft, Lock, Search } from '../icons';
+import { Lock, Search } from '../icons';
 import { TimerButton } from '../secretChat/TimerButton';
 import { Touchable } from '../Touchable';
-
-export function HeaderBar({
-  backLabel,
-  onBack,
-  children,
-}: {
-  backLabel: string;
-  onBack(): void;
-  children: ReactNode;
-}) {
-  const styles = useStyles();
-  const { colors, isPrimaryDark } = useTheme();
-  const { top } = useSafeAreaInsets();
-  return (
-    <View style={[styles.ground, { paddingTop: top }]}>
-      <StatusBar barStyle={isPrimaryDark ? 'light-content' : 'dark-content'} />
-      <View style={styles.bar}>
-        <IconButton
-          icon={ChevronLeft}
-          label={backLabel}
-          color={colors.onPrimary}
-          size={24}
-          onPress={onBack}
-        />
-        {children}
-      </View>
-    </View>
-  );
-}
+import { HeaderBar } from './HeaderBar';
 
 interface Props {
   chatId: number;
@@ -96,13 +66,6 @@ export function ChatHeader({ chatId, onBack, onInfo, onSearch }: Props) {
 }
 
 const useStyles = themedStyles(colors => ({
-  ground: { backgroundColor: colors.primary },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 58,
-    paddingHorizontal: 4,
-  },
   identity: {
     flex: 1,
     flexDirection: 'row',

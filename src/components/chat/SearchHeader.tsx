@@ -18,7 +18,7 @@ import { IconButton } from '../IconButton';
 import { ChevronDown, ChevronUp } from '../icons';
 import { Strip } from '../Strip';
 import { Spinner } from '../Spinner';
-import { HeaderBar } from './ChatHeader';
+import { HeaderBar } from './HeaderBar';
 
 interface Props {
   chatId: number;

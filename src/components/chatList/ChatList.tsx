@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
-import { useChatActionSheet } from '../../hooks/useChatActions';
+import { useChatActionSheet } from '../../hooks/useChatActionSheet';
 import { useOpenChat } from '../../hooks/useOpenChat';
 import { describeFailure } from '../../i18n/describe';
 import { moreChatsWanted } from '../../redux/features/chats/chatsSlice';
@@ -59,7 +59,7 @@ function Remainder({
 interface Props {
   list: ChatListName;
   above?: ReactElement;
-  /** Free space after the last row. */
+  /** Free space after the last row, in place of the screen's bottom inset. */
   clearance?: number;
 }
 
@@ -68,7 +68,7 @@ const Rows = memo(
     list,
     ids,
     above,
-    clearance = 0,
+    clearance,
     onHold,
   }: Props & { ids: number[]; onHold(chatId: number): void }) => {
     const dispatch = useStoreDispatch();
@@ -101,7 +101,7 @@ const Rows = memo(
         onEndReached={loadMore}
         ListHeaderComponent={above}
         ListFooterComponent={<Remainder list={list} />}
-        ListFooterComponentStyle={{ paddingBottom: bottom + clearance }}
+        ListFooterComponentStyle={{ paddingBottom: clearance ?? bottom }}
       />
     );
   },

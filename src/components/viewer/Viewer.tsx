@@ -9,7 +9,7 @@ import { deviceChanged } from '../../redux/features/device/deviceSlice';
 import { selectCanExport } from '../../redux/features/files/filesSelectors';
 import { download, markOpened } from '../../redux/features/files/filesThunks';
 import { playbackEnded } from '../../redux/features/sound/playbackSlice';
-import { radius, type } from '../../theme/tokens';
+import { centred, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { Visual } from '../../types/media';
 import type { Message } from '../../types/message';
@@ -59,7 +59,7 @@ export function Viewer({ message, media, onBack }: Props) {
   }, [dispatch, canExport]);
 
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView cornerAdaptation="vertical" style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <ViewerBar
         message={message}
@@ -89,7 +89,11 @@ export function Viewer({ message, media, onBack }: Props) {
 
 const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
+  stage: {
+    ...centred,
+    flex: 1,
+    gap: 12,
+  },
   status: {
     ...type.preview,
     paddingHorizontal: 10,
