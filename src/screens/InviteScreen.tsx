@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { Avatar } from '../components/Avatar';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { JoinButton } from '../components/JoinButton';
 import { Masthead } from '../components/Masthead';
-import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { useEnterChat } from '../hooks/useEnterChat';
 import { describeAudience } from '../i18n/describe';
-import { type } from '../theme/tokens';
+import { gutter, radius, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import type { ScreenProps } from '../types/navigation';
 
@@ -20,7 +19,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
   const enterChat = useEnterChat();
   return (
     <SettingsPage title={t('join.invitation')} header={<ConnectionBanner />}>
-      <SettingsGroup holds="content">
+      <View style={styles.card}>
         <Masthead
           picture={<Avatar name={title} size={96} />}
           title={title}
@@ -33,12 +32,19 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
           onJoined={enterChat}
         />
         {needsApproval && <Text style={styles.note}>{t('join.approval')}</Text>}
-      </SettingsGroup>
+      </View>
     </SettingsPage>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  card: {
+    gap: 14,
+    margin: gutter.settings,
+    padding: gutter.list,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
   about: {
     ...type.message,
     marginBottom: 8,

@@ -94,7 +94,16 @@ export function NewThemeCard({ onPress }: { onPress(): void }) {
 }
 
 export function ThemeGrid({ children }: { children: ReactNode }) {
-  return <View style={useStyles().grid}>{children}</View>;
+  const { t } = useTranslation();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('themes.title')}
+      style={useStyles().grid}
+    >
+      {children}
+    </View>
+  );
 }
 
 const useStyles = themedStyles(colors => ({
