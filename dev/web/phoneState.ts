@@ -68,11 +68,12 @@ export function watchPhone(
 const socket = openSocket(bridge, 'device');
 const opened = new Promise(resolve => (socket.onopen = resolve));
 /** Until then, the state is only a guess. */
-export const firstReport = new Promise(resolve =>
-  socket.addEventListener('message', () => setTimeout(resolve), { once: true }),
-);
-socket.onmessage = (event: MessageEvent<string>) =>
-  changePhone(JSON.parse(event.data));
+export const firstReport = new Promise<void>(resolve => {
+  socket.onmessage = (event: MessageEvent<string>) => {
+    changePhone(JSON.parse(event.data));
+    resolve();
+  };
+});
 
 export const tellServer = (report: DeviceReport) =>
   opened.then(() => socket.send(JSON.stringify(report)));

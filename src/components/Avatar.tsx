@@ -2,7 +2,7 @@ import { Image, Text, View } from 'react-native';
 import { useStoreSelector } from '../hooks/store';
 import { useFile } from '../hooks/useFile';
 import { selectPhoto } from '../redux/features/peers/peersSelectors';
-import { font, radius } from '../theme/tokens';
+import { centred, font, radius } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import type { MediaFile } from '../types/media';
 import { Bookmark, UserRound, type Icon } from './icons';
@@ -71,10 +71,9 @@ export function Avatar({ name, size, peerId, isSaved, icon, isRinged }: Props) {
 
 const useStyles = themedStyles(colors => ({
   disc: {
+    ...centred,
     borderRadius: radius.full,
     backgroundColor: colors.primary,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   photo: { position: 'absolute', inset: 0, borderRadius: radius.full },
   tinted: { backgroundColor: colors.tint },

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
-import { MIN_TOUCH_SIZE, opacity, radius, type } from '../theme/tokens';
+import {
+  MIN_TOUCH_SIZE,
+  centred,
+  opacity,
+  radius,
+  type,
+} from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import type { Icon } from './icons';
 import { Touchable } from './Touchable';
@@ -71,14 +77,13 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const useStyles = themedStyles(colors => ({
   button: {
+    ...centred,
     flexDirection: 'row',
     gap: 8,
     minHeight: 52,
     paddingHorizontal: 24,
     paddingVertical: 8,
     borderRadius: radius.full,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   primary: { backgroundColor: colors.primary },
   quiet: { backgroundColor: colors.field },

@@ -1,5 +1,5 @@
 import { ScrollView, Text, View } from 'react-native';
-import { MIN_TOUCH_SIZE, font, radius, type } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, centred, font, radius, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Touchable } from './Touchable';
 
@@ -82,9 +82,8 @@ const useStyles = themedStyles(colors => ({
   },
   target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 4 },
   pill: {
+    ...centred,
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: 3,
     borderRadius: radius.full,
   },

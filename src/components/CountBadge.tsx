@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { UNREAD_BADGE_MAX } from '../config/limits';
-import { font, radius, type } from '../theme/tokens';
+import { centred, font, radius, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 
 /** A count of 0 is a plain dot, for a chat that was marked unread. */
@@ -31,12 +31,11 @@ export function CountBadge({
 
 const useStyles = themedStyles(colors => ({
   badge: {
+    ...centred,
     minWidth: 20,
     minHeight: 20,
     paddingHorizontal: 6,
     borderRadius: radius.full,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.primary,
   },
   muted: { backgroundColor: colors.divider },

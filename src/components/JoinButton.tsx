@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoreDispatch } from '../hooks/store';
+import { useBusy } from '../hooks/useBusy';
 import { joinChat } from '../redux/features/discovery/discoveryThunks';
 import { Button } from './Button';
 
@@ -14,17 +15,17 @@ interface Props {
 export function JoinButton({ chat, needsApproval, onJoined }: Props) {
   const { t } = useTranslation('translation', { keyPrefix: 'join' });
   const dispatch = useStoreDispatch();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isBusy, during] = useBusy();
   const [isRequested, setIsRequested] = useState(false);
-  async function join() {
-    setIsBusy(true);
-    await dispatch(
-      joinChat(chat, chatId =>
-        chatId ? onJoined?.(chatId) : setIsRequested(true),
+  const join = () =>
+    during(
+      dispatch(
+        joinChat(chat, chatId =>
+          chatId ? onJoined?.(chatId) : setIsRequested(true),
+        ),
       ),
     );
-    setIsBusy(false);
-  }
+
   const offer = needsApproval ? 'request' : 'join';
   return (
     <Button

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { type } from '../theme/tokens';
+import { centred, type } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 
 /** A line of news under a header. */
@@ -22,9 +22,8 @@ export function Strip({
 
 const useStyles = themedStyles(colors => ({
   strip: {
+    ...centred,
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 4,
     minHeight: 30,
     paddingHorizontal: 14,

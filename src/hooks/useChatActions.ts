@@ -1,4 +1,3 @@
-import { useCallback, useState } from 'react';
 import {
   selectChat,
   selectIsMuted,
@@ -64,18 +63,4 @@ export function useChatActions(chatId: number) {
   if (!userId && standing !== 'notMember') grave.push('leave');
   else if (isListed) grave.push('delete');
   return { quick, grave };
-}
-
-/** The state of a `ChatActionSheet`. With no action it offers them all. */
-export function useChatActionSheet() {
-  const [subject, setSubject] = useState<{
-    chatId: number;
-    action?: GraveAction;
-  }>();
-  const [isOpen, setIsOpen] = useState(false);
-  const open = useCallback((chatId: number, action?: GraveAction) => {
-    setSubject({ chatId, action });
-    setIsOpen(true);
-  }, []);
-  return { subject, isOpen, open, close: () => setIsOpen(false) };
 }

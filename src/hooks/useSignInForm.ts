@@ -5,6 +5,7 @@ import { selectWaitEnd } from '../redux/features/auth/authSelectors';
 import { submitAnswer } from '../redux/features/auth/authThunks';
 import type { SignInAnswer } from '../types/auth';
 import { useStoreDispatch, useStoreSelector } from './store';
+import { useBusy } from './useBusy';
 import { useCountdown } from './useCountdown';
 
 /** Submits one sign-in answer. With an `objection`, shows that and sends nothing. */
@@ -13,7 +14,7 @@ export function useSignInForm(answer: SignInAnswer, objection?: string) {
   const dispatch = useStoreDispatch();
   const retryAt = useStoreSelector(state => selectWaitEnd(state, answer));
   const mustWait = useCountdown(retryAt) > 0;
-  const [isBusy, setIsBusy] = useState(false);
+  const [isBusy, during] = useBusy();
   const [refusal, setRefusal] = useState<{ of: string; text: string }>();
   const answerKey = JSON.stringify(answer);
 
@@ -21,9 +22,7 @@ export function useSignInForm(answer: SignInAnswer, objection?: string) {
     if (isBusy || mustWait) return;
     setRefusal(objection ? { of: answerKey, text: objection } : undefined);
     if (objection) return;
-    setIsBusy(true);
-    const failure = await dispatch(submitAnswer(answer));
-    setIsBusy(false);
+    const failure = await during(dispatch(submitAnswer(answer)));
     if (failure && !failure.retryAt)
       setRefusal({ of: answerKey, text: describeFailure(t, failure) });
   }

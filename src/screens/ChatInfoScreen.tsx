@@ -8,7 +8,8 @@ import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { SettingsRow } from '../components/settings/SettingsRow';
 import { useStoreSelector } from '../hooks/store';
-import { useChatActionSheet, useChatActions } from '../hooks/useChatActions';
+import { useChatActions } from '../hooks/useChatActions';
+import { useChatActionSheet } from '../hooks/useChatActionSheet';
 import { selectListsMembers } from '../redux/features/chats/chatsSelectors';
 import type { ScreenProps } from '../types/navigation';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { toFormattedText } from '../../src/services/network/tdlib/toFormattedText';
 import { toAiInput } from '../../src/utils/ai/input';
-import { fromMarkedText, toMarkedText } from '../../src/utils/ai/markers';
+import { resolveMarkers, insertMarkers } from '../../src/utils/ai/markers';
 import { toAiOutput } from '../../src/utils/ai/output';
 import { plainTextOf, runsOf } from '../../src/utils/runs';
 import { countCharacters } from '../../src/utils/text';
@@ -21,8 +21,8 @@ const visibleFormats = runs =>
 test('an answer that keeps the markers gives back the text and its formats', () => {
   fc.assert(
     fc.property(anyRuns, runs => {
-      const { text, slots, isCut } = toMarkedText(runs, 8000);
-      const back = fromMarkedText(text, slots, true);
+      const { text, slots, isCut } = insertMarkers(runs, 8000);
+      const back = resolveMarkers(text, slots, true);
       expect(text).not.toContain('hidden.example');
       expect([
         isCut,
@@ -37,9 +37,9 @@ test('an answer that keeps the markers gives back the text and its formats', () 
 test('no part of a marker shows while an answer arrives', () => {
   fc.assert(
     fc.property(anyRuns, runs => {
-      const { text, slots } = toMarkedText(runs, 8000);
+      const { text, slots } = insertMarkers(runs, 8000);
       const steps = Array.from(text, (_, end) =>
-        fromMarkedText(text.slice(0, end), slots, false),
+        resolveMarkers(text.slice(0, end), slots, false),
       );
       const whole = plainTextOf(runs);
       expect(
@@ -55,8 +55,8 @@ test('the cut keeps within its limit, and splits no character or marker', () => 
   fc.assert(
     fc.property(anyRuns, fc.integer({ min: 1, max: 90 }), (runs, limit) => {
       const whole = plainTextOf(runs);
-      const { text, slots, isCut } = toMarkedText(runs, limit);
-      const back = fromMarkedText(text, slots, true);
+      const { text, slots, isCut } = insertMarkers(runs, limit);
+      const back = resolveMarkers(text, slots, true);
       const kept = plainTextOf(back.runs);
       const starts = [...segmenter.segment(whole)].map(({ index }) =>
         whole.slice(0, index),
@@ -71,8 +71,8 @@ test('the cut keeps within its limit, and splits no character or marker', () => 
 test('whatever comes back, no link is invented and no literal text is lost', () => {
   fc.assert(
     fc.property(anyRuns, fc.array(anyFragment), (runs, fragments) => {
-      const { slots } = toMarkedText(runs, 8000);
-      const back = fromMarkedText(
+      const { slots } = insertMarkers(runs, 8000);
+      const back = resolveMarkers(
         `${fragments.join('')} https://invented.example`,
         slots,
         true,

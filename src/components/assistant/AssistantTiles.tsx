@@ -5,7 +5,7 @@ import { selectAiAccess } from '../../redux/features/ai/aiSelectors';
 import { themedStyles } from '../../theme/useTheme';
 import { AI_ACTIONS, type AiAction } from '../../types/ai';
 import type { MessageRef } from '../../types/message';
-import { Tile, TileRow } from '../chat/Tile';
+import { Tile, TileRow } from '../Tile';
 import { Languages, ListCollapse, MessageSquareReply } from '../icons';
 import { AccessNote } from './AccessNote';
 

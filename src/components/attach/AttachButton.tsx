@@ -11,7 +11,7 @@ import {
 import type { PickSource } from '../../types/media';
 import type { SignedInRoutes } from '../../types/navigation';
 import { ComposerButton } from '../chat/ComposerButton';
-import { Tile } from '../chat/Tile';
+import { Tile } from '../Tile';
 import { ChartBar, FileText, Paperclip, Picture } from '../icons';
 import { Sheet } from '../Sheet';
 

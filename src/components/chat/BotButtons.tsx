@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
 import { useStoreDispatch } from '../../hooks/store';
+import { useBusy } from '../../hooks/useBusy';
 import { pressBotButton } from '../../redux/features/history/interactionThunks';
-import { MIN_TOUCH_SIZE, radius, type } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, centred, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { BotButton } from '../../types/bot';
 import type { Message } from '../../types/message';
@@ -18,12 +18,8 @@ function Key({ message, button, onLink }: Props & { button: BotButton }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useStoreDispatch();
-  const [isBusy, setIsBusy] = useState(false);
-  async function press() {
-    setIsBusy(true);
-    await dispatch(pressBotButton(message, button, onLink));
-    setIsBusy(false);
-  }
+  const [isBusy, during] = useBusy();
+  const press = () => during(dispatch(pressBotButton(message, button, onLink)));
   const isWaiting = isBusy && button.does === 'ask';
   return (
     <Touchable
@@ -65,11 +61,10 @@ export function BotButtons({
 const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row', gap: 4, marginTop: 4 },
   key: {
+    ...centred,
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     padding: 6,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.medium,
     backgroundColor: colors.tint,
   },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CAPTION_MAX_LENGTH, MESSAGE_MAX_LENGTH } from '../../config/limits';
 import { useStoreDispatch } from '../../hooks/store';
+import { useBusy } from '../../hooks/useBusy';
 import { editText } from '../../redux/features/history/messageThunks';
 import type { Message } from '../../types/message';
 import { wordsIn } from '../../utils/runs';
@@ -24,13 +25,13 @@ export function MessageEditor({ message, onDone }: Props) {
   const original = wordsIn(message.content)?.text ?? '';
   const isCaption = message.content.type === 'attachment';
   const [text, setText] = useState(original);
-  const [isSaving, setIsSaving] = useState(false);
+  const [isSaving, during] = useBusy();
 
   async function save() {
-    setIsSaving(true);
     const failure =
-      text === original ? undefined : await dispatch(editText(message, text));
-    setIsSaving(false);
+      text === original
+        ? undefined
+        : await during(dispatch(editText(message, text)));
     if (!failure) onDone();
     return failure;
   }

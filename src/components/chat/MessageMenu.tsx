@@ -23,7 +23,7 @@ import {
   UnpinPrompt,
 } from './MessagePrompts';
 import { ReactionTray } from './ReactionTray';
-import { Tile, TileRow } from './Tile';
+import { Tile, TileRow } from '../Tile';
 
 interface Props {
   message: Message;

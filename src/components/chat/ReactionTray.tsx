@@ -5,7 +5,7 @@ import {
   hasChosen,
   toggleReaction,
 } from '../../redux/features/history/interactionThunks';
-import { MIN_TOUCH_SIZE, gutter, radius } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, centred, gutter, radius } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import type { Message } from '../../types/message';
 import { inColour } from '../../utils/text';
@@ -69,11 +69,10 @@ const useStyles = themedStyles(colors => ({
     paddingTop: 6,
   },
   choice: {
+    ...centred,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: radius.full,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   chosen: {
     borderWidth: 1,

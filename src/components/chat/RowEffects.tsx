@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { FLASH_MS } from '../../config/limits';
 import { REPLY_TRAVEL, type Swipe } from '../../hooks/useSwipeToReply';
-import { radius } from '../../theme/tokens';
+import { centred, radius } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { Destination } from '../../types/message';
 import { Reply } from '../icons';
@@ -54,6 +54,7 @@ export function ReplyDisc({ travel }: Swipe) {
 const useStyles = themedStyles(colors => ({
   flash: { position: 'absolute', inset: 0, backgroundColor: colors.flash },
   disc: {
+    ...centred,
     position: 'absolute',
     top: '50%',
     left: -DISC_SIZE,
@@ -62,8 +63,6 @@ const useStyles = themedStyles(colors => ({
     // Level with the bubble, which has the time under it.
     marginTop: -DISC_SIZE / 2 - 8,
     borderRadius: radius.full,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.primary,
   },
 }));

@@ -67,12 +67,12 @@ export function ServiceLine({
   );
 }
 
-const centred = { alignSelf: 'center', textAlign: 'center' } as const;
+const midline = { alignSelf: 'center', textAlign: 'center' } as const;
 
 const useStyles = themedStyles(colors => ({
   day: {
     ...type.captionStrong,
-    ...centred,
+    ...midline,
     paddingVertical: 12,
     color: colors.muted,
   },
@@ -89,7 +89,7 @@ const useStyles = themedStyles(colors => ({
   },
   service: {
     ...type.caption,
-    ...centred,
+    ...midline,
     paddingVertical: 6,
     color: colors.muted,
   },

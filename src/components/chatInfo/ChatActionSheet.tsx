@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
-import {
-  useChatActions,
-  type GraveAction,
-  type useChatActionSheet,
-} from '../../hooks/useChatActions';
+import { useChatActions, type GraveAction } from '../../hooks/useChatActions';
+import type { useChatActionSheet } from '../../hooks/useChatActionSheet';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { selectChat } from '../../redux/features/chats/chatsSelectors';
 import {
@@ -17,7 +14,7 @@ import { endSecretChat } from '../../redux/features/secretChats/secretChatsThunk
 import { gutter, type } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { ActionPrompt, type ActionChoice } from '../ActionPrompt';
-import { Tile, TileRow } from '../chat/Tile';
+import { Tile, TileRow } from '../Tile';
 import { Sheet } from '../Sheet';
 import { ACTION_ICONS } from './actionIcons';
 import { ReportFlow } from './ReportFlow';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { radius } from '../../theme/tokens';
+import { centred, radius } from '../../theme/tokens';
 import { Pause, Play, type Icon } from '../icons';
 
 export interface DiscLook {
@@ -53,8 +53,7 @@ export function Disc({ icon: Glyph, progress, size, fill, ink }: Props) {
 
 const styles = StyleSheet.create({
   disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     borderRadius: radius.full,
   },
   ring: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },

@@ -5,7 +5,7 @@ import { selectCanExport } from '../../redux/features/files/filesSelectors';
 import { shareFile } from '../../redux/features/files/filesThunks';
 import type { Message } from '../../types/message';
 import { mediaIn } from '../../utils/media/content';
-import { Tile } from '../chat/Tile';
+import { Tile } from '../Tile';
 import { Share } from '../icons';
 
 /** For a downloaded file that may leave the app. */

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Ink } from '../../hooks/useInk';
-import { MIN_TOUCH_SIZE, font, radius, type } from '../../theme/tokens';
+import {
+  MIN_TOUCH_SIZE,
+  centred,
+  font,
+  radius,
+  type,
+} from '../../theme/tokens';
 import type { Poll, PollOption } from '../../types/poll';
 import { Check, Clock, X } from '../icons';
 import { Touchable } from '../Touchable';
@@ -91,10 +97,9 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   box: {
+    ...centred,
     width: 22,
     height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radius.full,

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBusy } from '../../hooks/useBusy';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { gutter } from '../../theme/tokens';
 import { AtSign, Link } from '../icons';
@@ -16,17 +16,13 @@ export function LinkRow({
 }) {
   const { t } = useTranslation('translation', { keyPrefix: 'globalSearch' });
   const open = useOpenLink();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isBusy, during] = useBusy();
   return (
     <PeerRow
       icon={username ? AtSign : Link}
       name={username ? t('openName', { username }) : t('openLink')}
       inset={gutter.list}
-      onPress={async () => {
-        setIsBusy(true);
-        await open(href);
-        setIsBusy(false);
-      }}
+      onPress={() => isBusy || during(open(href))}
     >
       {isBusy && <Spinner />}
     </PeerRow>

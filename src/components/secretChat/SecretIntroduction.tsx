@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
-import { gutter, radius, type } from '../../theme/tokens';
+import { centred, gutter, radius, type } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Lock } from '../icons';
 import { SecretPromises } from './SecretPromises';
@@ -27,9 +27,8 @@ export function SecretIntroduction() {
 
 const useStyles = themedStyles(colors => ({
   stage: {
+    ...centred,
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     padding: gutter.list,
   },
   card: {

@@ -4,8 +4,9 @@ import { Image, StyleSheet, Text, View } from 'react-native';
 import { ANIMATION_MAX_BYTES, STICKER_MAX_BYTES } from '../../config/limits';
 import { useFile } from '../../hooks/useFile';
 import { useLookup } from '../../hooks/useLookup';
-import { useMotion } from '../../hooks/useOnScreen';
+import { useMotion } from '../../hooks/useMotion';
 import { fetchAnimation } from '../../redux/features/attachments/stickerThunks';
+import { centred } from '../../theme/tokens';
 import type { Sticker } from '../../types/media';
 import { inColour } from '../../utils/text';
 
@@ -77,5 +78,8 @@ export const StickerArt = memo(
 );
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: {
+    ...centred,
+    overflow: 'hidden',
+  },
 });

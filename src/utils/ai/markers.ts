@@ -12,12 +12,12 @@ const MARKUP =
 const HALF_ARRIVED = /<\/?(m\d* ?\/?)?$/i;
 
 /** What one marker stands for. Marker 1 is the first slot. */
-export interface Slot {
+export interface MarkerSlot {
   kind: 'formatted' | 'literal';
   runs: TextRun[];
 }
 
-type Piece = Slot | { kind: 'plain'; runs: TextRun[] };
+type Piece = MarkerSlot | { kind: 'plain'; runs: TextRun[] };
 
 /** Splitting on MARKUP leaves words at even places and markup at odd ones. */
 const isMarkupAt = (index: number) => index % 2 === 1;
@@ -59,11 +59,11 @@ function startOf(runs: TextRun[], length: number) {
 }
 
 /** At most `limit` characters, cut between characters and outside markers. */
-export function toMarkedText(
+export function insertMarkers(
   runs: TextRun[],
   limit: number,
-): { text: string; slots: Slot[]; isCut: boolean } {
-  const slots: Slot[] = [];
+): { text: string; slots: MarkerSlot[]; isCut: boolean } {
+  const slots: MarkerSlot[] = [];
   let text = '';
   let room = limit;
   let taken = 0;
@@ -75,7 +75,7 @@ export function toMarkedText(
     if (room < 0) {
       if (piece.kind !== 'literal') taken += Math.max(size + room, 0);
       const { length } = cutText(plainTextOf(runs), taken);
-      return { ...toMarkedText(startOf(runs, length), limit), isCut: true };
+      return { ...insertMarkers(startOf(runs, length), limit), isCut: true };
     }
     text += spelt;
     taken += size;
@@ -87,14 +87,14 @@ export function toMarkedText(
  * With damaged markers the runs are plain, and literal text whose marker was
  * lost comes last. An answer that is not whole may simply not have reached one.
  */
-export function fromMarkedText(
+export function resolveMarkers(
   answer: string,
-  slots: Slot[],
+  slots: MarkerSlot[],
   isWhole: boolean,
 ) {
   const runs: TextRun[] = [];
   const unused = new Set(slots);
-  let open: Slot | undefined;
+  let open: MarkerSlot | undefined;
   let isDamaged = false;
 
   const arrived = isWhole ? answer : answer.replace(HALF_ARRIVED, '');
@@ -105,7 +105,7 @@ export function fromMarkedText(
       continue;
     }
     const [, closes, number, standsAlone] = MARKER.exec(text) ?? [];
-    const slot: Slot | undefined = slots[Number(number) - 1];
+    const slot: MarkerSlot | undefined = slots[Number(number) - 1];
     if (slot?.kind === 'literal' && unused.delete(slot)) {
       runs.push(...slot.runs);
     } else if (slot?.kind === 'formatted' && !standsAlone) {

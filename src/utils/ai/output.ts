@@ -1,7 +1,7 @@
 import type { FormattedText } from '../../types/text';
 import { hasSpoiler } from '../runs';
 import type { AiInput } from './input';
-import { fromMarkedText } from './markers';
+import { resolveMarkers } from './markers';
 
 /** An answer as it is shown. */
 export function toAiOutput(
@@ -11,7 +11,7 @@ export function toAiOutput(
   isWhole: boolean,
 ) {
   const { runs, isDamaged } = slots
-    ? fromMarkedText(text, slots, isWhole)
+    ? resolveMarkers(text, slots, isWhole)
     : { runs: [{ text }], isDamaged: false };
   // Only a whole translation with sound markers says where the spoiler is.
   const isSpoilerPlaced = slots !== undefined && isWhole && !isDamaged;

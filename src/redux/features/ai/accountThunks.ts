@@ -4,21 +4,21 @@ import type { AppThunk, RootState } from '../../types';
 import { aiAccountSet } from '../settings/settingsSlice';
 import { toastOnFailure } from '../toasts/toastsThunks';
 
-function requireConnection(state: RootState) {
+function requireOnline(state: RootState) {
   if (!state.device.isOnline) throw new AiError('offline');
 }
 
 export const testAiSetup =
   (setup: AiSetup, signal: AbortSignal): AppThunk<Promise<void>> =>
   async (_, getState, { ai }) => {
-    requireConnection(getState());
+    requireOnline(getState());
     await ai.test(setup, signal);
   };
 
 export const listAiModels =
   (setup: AiSetup, signal: AbortSignal): AppThunk<Promise<string[]>> =>
   async (_, getState, { ai }) => {
-    requireConnection(getState());
+    requireOnline(getState());
     return ai.listModels(setup, signal);
   };
 

@@ -90,9 +90,10 @@ function margins({ ids, visible, destination }: HistoryWindow) {
 }
 
 function without(window: HistoryWindow, unwanted: number[]): HistoryWindow {
-  if (!unwanted.some(id => lookUp(window.byId, id))) return window;
-  const byId = unwanted.reduce(withoutRecord, window.byId);
-  const gone = new Set(unwanted);
+  const held = unwanted.filter(id => lookUp(window.byId, id));
+  if (held.length === 0) return window;
+  const byId = held.reduce(withoutRecord, window.byId);
+  const gone = new Set(held);
   const ids = window.ids.filter(id => !gone.has(id));
   // With no message left to page from, only the latest ones can be asked for.
   return ids.length === 0 && window.hasNewer

@@ -1,7 +1,7 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { toByteArray } from 'base64-js';
 import type * as Td from 'tdlib-types';
 import { ANIMATIONS_KEPT } from '../../../config/limits';
-import type { Animation } from '../../../types/media';
 import { unpackAnimation } from '../../../utils/media/animation';
 import type { MediaClient } from '../NetworkClient';
 import { asInputContent } from './asInputContent';
@@ -11,8 +11,14 @@ import { asFormattedText } from './markedText';
 import { toSticker } from './toMedia';
 
 export function createMediaClient(request: Request): MediaClient {
-  /** By path, the most recently used last. */
-  const animations = new Map<string, Promise<Animation>>();
+  // The path is part of the key, since another account reuses the id.
+  const animationOf = lruMemoize(
+    (file_id: number, _path: string) =>
+      request({ _: 'readFilePart', file_id }).then(({ data }) =>
+        unpackAnimation(toByteArray(data)),
+      ),
+    { maxSize: ANIMATIONS_KEPT },
+  );
 
   async function send(
     chat_id: number,
@@ -55,18 +61,7 @@ export function createMediaClient(request: Request): MediaClient {
       );
       return stickers.map(toSticker);
     },
-    getAnimation({ id, path }) {
-      const animation =
-        animations.get(path) ??
-        request({ _: 'readFilePart', file_id: id }).then(({ data }) =>
-          unpackAnimation(toByteArray(data)),
-        );
-      animations.delete(path);
-      animations.set(path, animation);
-      const [oldest] = animations.keys();
-      if (animations.size > ANIMATIONS_KEPT) animations.delete(oldest);
-      return animation;
-    },
+    getAnimation: ({ id, path }) => animationOf(id, path),
 
     sendPoll: (chatId, { correctIndex, ...poll }) =>
       send(chatId, [

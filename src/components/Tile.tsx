@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { font, radius, type } from '../../theme/tokens';
-import { themedStyles, useTheme } from '../../theme/useTheme';
-import type { Icon } from '../icons';
-import { Touchable } from '../Touchable';
+import { centred, font, radius, type } from '../theme/tokens';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import type { Icon } from './icons';
+import { Touchable } from './Touchable';
 
 interface Props {
   icon: Icon;
@@ -62,11 +62,10 @@ const useStyles = themedStyles(colors => ({
   },
   tile: { alignItems: 'center', gap: 6, minWidth: 64 },
   square: {
+    ...centred,
     width: 52,
     height: 52,
     borderRadius: radius.large,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.tint,
   },
   disabled: { backgroundColor: colors.field },
