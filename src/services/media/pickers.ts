@@ -103,6 +103,6 @@ export async function pickDocuments(): Promise<PickedFile[]> {
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED)
       return [];
-    throw new FailureError({ reason: 'pickFailed' });
+    throw error;
   }
 }
