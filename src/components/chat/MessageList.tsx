@@ -173,7 +173,11 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  content: { paddingTop: 7 },
+  content: {
+    paddingTop: 7,
+    // A browser's flex layout would measure every row again for each new one.
+    ...Platform.select<object>({ web: { display: 'block' } }),
+  },
   scrollable: { minHeight: '101%' },
   flipped: { transform: [FLIP] },
 });
