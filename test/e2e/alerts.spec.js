@@ -6,16 +6,14 @@ test('once allowed, an alert opens its chat, and the settings hide its text or s
 }) => {
   const { benWrites } = await openChatWithBen();
   const toggle = name => device.page.getByRole('switch', { name });
-  for (const name of ['Back', 'Turn on', 'Allow', 'Settings'])
-    await device.button(name).click();
+  await device.tap('Back', 'Turn on', 'Allow', 'Settings');
   await expect(device.button('Notifications')).toContainText('On');
   await benWrites('<b>tea</b> at 4?');
   await device.button('Linnet Ben <b>tea</b> at 4?').click();
   await expect(device.button('<b>tea</b> at 4?')).toBeInViewport();
   await expect.poll(device.alerts).toEqual([]);
 
-  for (const name of ['Back', 'Notifications'])
-    await device.button(name).click();
+  await device.tap('Back', 'Notifications');
   await toggle('Show message text').click();
   await benWrites('and cake');
   await expect
@@ -26,8 +24,7 @@ test('once allowed, an alert opens its chat, and the settings hide its text or s
   await expect.poll(device.alerts).toEqual([]);
 
   await device.page.reload();
-  for (const name of ['Settings', 'Notifications'])
-    await device.button(name).click();
+  await device.tap('Settings', 'Notifications');
   await expect(device.page.getByRole('switch', { checked: false })).toHaveText([
     'Show notifications',
     'Groups',

@@ -94,8 +94,7 @@ test('acceptance 7: an invalid key is rejected, and can be replaced from there',
   await expect(
     device.text('The key works with gpt-sample-mini.'),
   ).toBeVisible();
-  for (const name of ['Save', 'Agree and save', 'Back'])
-    await device.button(name).click();
+  await device.tap('Save', 'Agree and save', 'Back');
   await device.choose('Summarise', MESSAGE);
   await expect(device.text(ANSWERS.summarise.en)).toBeVisible();
 });

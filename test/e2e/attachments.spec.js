@@ -101,13 +101,12 @@ test('a document shows its progress, is cancelled and retried both ways, and ope
   await expect(ben.button(/download$/i)).toBeHidden();
   expect((await exported(ben, /^survey/)).equals(file.buffer)).toBe(true);
 
-  for (const name of ['Back', 'Settings', 'Storage'])
-    await ben.button(name).click();
+  await ben.tap('Back', 'Settings', 'Storage');
   await expect(ben.text('8 MB')).toBeVisible();
   await ben.button('Clear cache').click();
   await ben.confirm('Clear cache');
   await expect(ben.text('0 B')).toBeVisible();
-  for (const name of ['Back', 'Back', /^Ann/]) await ben.button(name).click();
+  await ben.tap('Back', 'Back', /^Ann/);
   await expect(ben.button('Download')).toBeVisible();
 });
 

@@ -13,16 +13,15 @@ test('a picked sticker and a lone emoji move on the other device, and the sticke
   meet,
 }) => {
   const { ann, ben } = await meet();
-  const tab = name => ann.page.getByRole('tab', { name });
   await ann.button('Stickers').click();
-  await tab('Dancing Birds').click();
+  await ann.tab('Dancing Birds').click();
   await ann.confirm('👋 sticker');
   await expectMoving(ben.button('👋 sticker'));
   await ann.send('🌞');
   await expectMoving(ben.button('🌞'));
 
   await ann.button('Stickers').click();
-  await expect(tab('Recent')).toHaveAttribute('aria-selected', 'true');
+  await expect(ann.tab('Recent')).toHaveAttribute('aria-selected', 'true');
   await ann.page
     .getByRole('dialog')
     .locator(ann.button('👋 sticker'))

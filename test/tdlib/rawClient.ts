@@ -60,7 +60,7 @@ export async function signInRawClient(host: LoopbackHost, phone: string) {
         typeAt(update, 'authorization_state') ===
         'authorizationStateLoggingOut',
     );
-  return { send, call, updates, isSignedOut, close: channel.close };
+  return { send, call, isSignedOut, close: channel.close };
 }
 
 export type RawClient = Awaited<ReturnType<typeof signInRawClient>>;
