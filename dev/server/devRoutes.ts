@@ -31,6 +31,7 @@ const control = z.enum([
   'revokeDevices',
   'setLatency',
   'setOutage',
+  'surroundings',
   'texts',
 ]);
 

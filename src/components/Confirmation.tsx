@@ -10,11 +10,18 @@ interface Props {
   title: string;
   warning: string | ReactElement;
   choices: ButtonProps[];
+  cancelLabel?: string;
   onCancel(): void;
 }
 
 /** The content of a sheet that asks before going on. */
-export function Confirmation({ title, warning, choices, onCancel }: Props) {
+export function Confirmation({
+  title,
+  warning,
+  choices,
+  cancelLabel,
+  onCancel,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -35,7 +42,11 @@ export function Confirmation({ title, warning, choices, onCancel }: Props) {
       {choices.map(choice => (
         <Button key={choice.label} kind="danger" {...choice} />
       ))}
-      <Button kind="link" label={t('common.cancel')} onPress={onCancel} />
+      <Button
+        kind="link"
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={onCancel}
+      />
     </ScrollView>
   );
 }

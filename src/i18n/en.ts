@@ -65,6 +65,11 @@ export const en = {
       aiKey: 'the AI key',
     },
     reset: 'Reset those settings',
+    cache: {
+      title: 'Messages couldn’t be read',
+      explanation:
+        'The copy on this device was damaged. They will come back from Telegram, except for those in secret chats.',
+    },
   },
   signIn: {
     changeNumber: 'Change number',

@@ -37,6 +37,8 @@ export type NetworkEvent =
   | { type: 'ownId'; userId: number }
   /** Everything known about the account is void. */
   | { type: 'accountClosed' }
+  /** The stored messages were corrupt, and are gone. */
+  | { type: 'cacheDiscarded' }
   | { type: 'user'; user: User }
   | { type: 'lastSeen'; userId: number; lastSeen: User['lastSeen'] }
   | { type: 'muteDefault'; scope: MuteScope; isMuted: boolean }

@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { ANSWERS } from '../aiStandIn/answers';
 import { REED, payloadOf } from '../support/themes';
 
@@ -10,6 +11,15 @@ export function tourStops(
   { ann, inviteHash },
 ) {
   const { page } = device;
+  /** As TDLib does when it meets damage while running. */
+  async function discardCache() {
+    const { directory } = await server('surroundings');
+    const [{ value: id }] = await page.context().cookies();
+    for (const part of ['', '-wal', '-shm'])
+      rmSync(`${directory}/devices/${id}/db_test.sqlite${part}`, {
+        force: true,
+      });
+  }
   const type = (text, label) => () =>
     (label ? device.field(label) : page.getByRole('textbox')).fill(text);
   const tab = name => () => device.tab(name).click();
@@ -188,8 +198,13 @@ export function tourStops(
       /out of storage/,
     ],
     [
+      'ChatList damaged messages',
+      [discardCache, set({ freeBytes: 1e9 }), 'Try again'],
+      'Messages couldn’t be read',
+    ],
+    [
       'ChatList damaged settings',
-      [set({ freeBytes: 1e9 }), 'Try again'],
+      [() => device.confirm('Continue')],
       'Reset those settings',
     ],
     [

@@ -86,6 +86,7 @@ async function expectEverythingIn(folder) {
     expect(app.texts(chatId)).toEqual(['hi', 'unsent']);
   });
   expect(selectChat(app.state(), chatId).draft.text).toBe('a draft');
+  expect(app.state().auth.hasLostCache).toBe(false);
   expect(selectActiveTheme(app.state())).toMatchObject(REED);
   expect(app.state().settings).toEqual({
     appearance: 'dark',
@@ -150,13 +151,21 @@ describe('a damaged database', () => {
     expect(app.state().chats.main.ids).toEqual([friend.id]);
   });
 
-  test('whose cache is ruined stays signed in, and fills again', async () => {
+  test('whose cache is ruined says so once, stays signed in, and fills again', async () => {
     const { app, friend } = await relaunchAfter(({ cache }) =>
       disk.writeFileSync(cache, randomBytes(8192)),
     );
     await app.expectStep({ name: 'ready' });
     app.dispatch(moreChatsWanted('main'));
     await read(app, friend.id, 'hi');
+    await eventually(() => expect(app.state().auth.hasLostCache).toBe(true));
+
+    await network.quit(app);
+    const next = network.launch(app);
+    await next.expectStep({ name: 'ready' });
+    next.dispatch(moreChatsWanted('main'));
+    await read(next, friend.id, 'hi');
+    expect(next.state().auth.hasLostCache).toBe(false);
     expect(String(await network.server.problems())).toContain(
       'Destroy bad SQLite',
     );

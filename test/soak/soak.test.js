@@ -74,7 +74,10 @@ async function expectAgreement() {
       });
     }),
   );
-  for (const phone of phones) expectDraftsKept(phone, ledger);
+  for (const phone of phones) {
+    expectDraftsKept(phone, ledger);
+    expect(phone.app.state().auth.hasLostCache).toBe(false);
+  }
 }
 
 test(

@@ -69,6 +69,12 @@ export const chatActions: Handlers = {
     return updatesView(me, chat, updates);
   },
 
+  'messages.getDialogUnreadMarks': (_, { world, me }) =>
+    world
+      .chatsOf(me)
+      .filter(chat => choicesOf(chat, me).unreadMark)
+      .map(chat => ({ _: 'dialogPeer', peer: peerView(chat, me) })),
+
   'messages.markDialogUnread'({ peer: input, unread }, { world, me, device }) {
     const chat =
       'peer' in input

@@ -13,6 +13,8 @@ interface AuthState {
   countries: Country[];
   /** It was gone at start-up, though nobody signed out. */
   hasLostAccount: boolean;
+  /** The stored messages are gone, and the user has yet to be told. */
+  hasLostCache: boolean;
 }
 
 const initialState: AuthState = {
@@ -22,6 +24,7 @@ const initialState: AuthState = {
   waits: {},
   countries: [],
   hasLostAccount: false,
+  hasLostCache: false,
 };
 
 function enterStep(state: AuthState, step: AuthStep) {
@@ -53,6 +56,9 @@ export const authSlice = createSlice({
     accountLost(state) {
       state.hasLostAccount = true;
     },
+    lostCacheSeen(state) {
+      state.hasLostCache = false;
+    },
     countriesLoaded(state, { payload }: PayloadAction<Country[]>) {
       state.countries = payload;
     },
@@ -62,9 +68,15 @@ export const authSlice = createSlice({
       for (const event of events) {
         if (event.type === 'authStep') enterStep(state, event.step);
         else if (event.type === 'connection') state.connection = event.state;
+        else if (event.type === 'cacheDiscarded') state.hasLostCache = true;
       }
     }),
 });
 
-export const { phoneSubmitted, waitImposed, accountLost, countriesLoaded } =
-  authSlice.actions;
+export const {
+  phoneSubmitted,
+  waitImposed,
+  accountLost,
+  lostCacheSeen,
+  countriesLoaded,
+} = authSlice.actions;

@@ -7,6 +7,7 @@ import { FailureError, failureOf } from '../../../utils/failure';
 import { ignore } from '../../../utils/ignore';
 import type { SessionClient } from '../NetworkClient';
 import type { TdTransport } from '../transport';
+import { wasCacheDiscarded } from './cacheMark';
 import { connect, type Connection, type Request } from './connection';
 import {
   blameDatabase,
@@ -92,6 +93,13 @@ export function createSession(settings: TdlibSettings) {
       .catch(blameDatabase);
   }
 
+  function checkCache(client: Connection) {
+    wasCacheDiscarded(client.request).then(
+      isLost => isLost && emit([{ type: 'cacheDiscarded' }]),
+      ignore,
+    );
+  }
+
   function open(isAfresh: boolean) {
     let isErasing = false;
     const client = connect(settings.transport, {
@@ -102,6 +110,7 @@ export function createSession(settings: TdlibSettings) {
         for (const event of events) {
           isErasing ||=
             event.type === 'authStep' && event.step.name === 'signingOut';
+          if (event.type === 'ownId') checkCache(client);
           if (event.type === 'accountClosed') open(isErasing);
         }
       },
