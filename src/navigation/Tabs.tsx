@@ -15,11 +15,7 @@ const renderBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function Tabs() {
   useTappedAlert();
   return (
-    <Tab.Navigator
-      tabBar={renderBar}
-
-      screenOptions={{ headerShown: false }}
-    >
+    <Tab.Navigator tabBar={renderBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="ChatList" component={ChatListScreen} />
       <Tab.Screen name="FindFriends" component={FindFriendsScreen} />
     </Tab.Navigator>

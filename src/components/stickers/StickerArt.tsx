@@ -78,8 +78,5 @@ export const StickerArt = memo(
 );
 
 const styles = StyleSheet.create({
-  frame: {
-    ...centred,
-    overflow: 'hidden',
-  },
+  frame: { ...centred, overflow: 'hidden' },
 });

@@ -89,11 +89,7 @@ export function Viewer({ message, media, onBack }: Props) {
 
 const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  stage: {
-    ...centred,
-    flex: 1,
-    gap: 12,
-  },
+  stage: { ...centred, flex: 1, gap: 12 },
   status: {
     ...type.preview,
     paddingHorizontal: 10,
